@@ -1,0 +1,134 @@
+import type { Size } from '../geometry';
+import type { StampFacts } from '../stamp/facts';
+import { IMPORTED_MARK, offsetText } from '../stamp/text';
+import { bytesOf, encodeTiff, textField, type Directories, type Field } from './tiff';
+
+const TAG = {
+  orientation: 0x0112,
+  xResolution: 0x011a,
+  yResolution: 0x011b,
+  resolutionUnit: 0x0128,
+  yCbCrPositioning: 0x0213,
+  exifVersion: 0x9000,
+  dateTimeOriginal: 0x9003,
+  offsetTimeOriginal: 0x9011,
+  componentsConfiguration: 0x9101,
+  userComment: 0x9286,
+  subSecTimeOriginal: 0x9291,
+  flashpixVersion: 0xa000,
+  colorSpace: 0xa001,
+  pixelWidth: 0xa002,
+  pixelHeight: 0xa003,
+  gpsVersion: 0x00,
+  gpsLatitudeRef: 0x01,
+  gpsLatitude: 0x02,
+  gpsLongitudeRef: 0x03,
+  gpsLongitude: 0x04,
+  gpsAccuracy: 0x1f,
+} as const;
+
+const APP0 = 0xe0;
+const APP1 = 0xe1;
+const APP15 = 0xef;
+const MICRO = 1_000_000;
+const NOTHING_KEPT: Directories = { image: [], exif: [], gps: [] };
+
+/** What the standard requires of every JPEG. Stored pixels are always upright. */
+const IMAGE_FIELDS: Field[] = [
+  { tag: TAG.orientation, type: 'short', numbers: [1] },
+  { tag: TAG.xResolution, type: 'rational', numbers: [72, 1] },
+  { tag: TAG.yResolution, type: 'rational', numbers: [72, 1] },
+  { tag: TAG.resolutionUnit, type: 'short', numbers: [2] },
+  { tag: TAG.yCbCrPositioning, type: 'short', numbers: [1] },
+];
+
+function exifFields({ localTime, offsetMinutes, source }: StampFacts, size: Size): Field[] {
+  const fields: Field[] = [
+    { tag: TAG.exifVersion, type: 'opaque', numbers: bytesOf('0232') },
+    { tag: TAG.componentsConfiguration, type: 'opaque', numbers: [1, 2, 3, 0] },
+    { tag: TAG.flashpixVersion, type: 'opaque', numbers: bytesOf('0100') },
+    { tag: TAG.colorSpace, type: 'short', numbers: [1] },
+    { tag: TAG.pixelWidth, type: 'long', numbers: [size.width] },
+    { tag: TAG.pixelHeight, type: 'long', numbers: [size.height] },
+  ];
+  if (localTime !== null)
+    fields.push(textField(TAG.dateTimeOriginal, localTime.replace(/-/g, ':').replace('T', ' ')));
+  if (offsetMinutes !== null) fields.push(textField(TAG.offsetTimeOriginal, offsetText(offsetMinutes)));
+  if (source === 'library')
+    fields.push({ tag: TAG.userComment, type: 'opaque', numbers: bytesOf(`ASCII\0\0\0${IMPORTED_MARK}`) });
+  return fields;
+}
+
+/** Split from one whole number, so that rounding carries into minutes and degrees. */
+function sexagesimal(tag: number, degrees: number): Field {
+  const microseconds = Math.round(Math.abs(degrees) * 3600 * MICRO);
+  const minutes = Math.floor(microseconds / (60 * MICRO));
+  return {
+    tag,
+    type: 'rational',
+    numbers: [Math.floor(minutes / 60), 1, minutes % 60, 1, microseconds % (60 * MICRO), MICRO],
+  };
+}
+
+function gpsFields({ lat, lng, accuracyM }: StampFacts, kept: Field[]): Field[] {
+  if (lat === null || lng === null) return [];
+  const fields: Field[] = [
+    ...kept,
+    { tag: TAG.gpsVersion, type: 'byte', numbers: [2, 3, 0, 0] },
+    textField(TAG.gpsLatitudeRef, lat < 0 ? 'S' : 'N'),
+    sexagesimal(TAG.gpsLatitude, lat),
+    textField(TAG.gpsLongitudeRef, lng < 0 ? 'W' : 'E'),
+    sexagesimal(TAG.gpsLongitude, lng),
+  ];
+  if (accuracyM !== null)
+    fields.push({ tag: TAG.gpsAccuracy, type: 'rational', numbers: [Math.round(accuracyM * 1000), 1000] });
+  return fields;
+}
+
+function exifSegment(facts: StampFacts, size: Size, kept: Directories): Uint8Array {
+  // A shot's time and place are those of the tap, so the camera's own must not be mixed into them.
+  const imported = facts.source === 'library';
+  const tiff = encodeTiff({
+    image: [...IMAGE_FIELDS, ...kept.image],
+    exif: [
+      ...exifFields(facts, size),
+      ...kept.exif.filter(({ tag }) => imported || tag !== TAG.subSecTimeOriginal),
+    ],
+    gps: gpsFields(facts, imported ? kept.gps : []),
+  });
+  const length = tiff.length + 8;
+  return Uint8Array.from([0xff, APP1, length >> 8, length & 0xff, ...bytesOf('Exif\0\0'), ...tiff]);
+}
+
+/** The JPEG with the stamp's facts, and any tags kept from its source, in place of whatever EXIF it had. */
+export function withExif(
+  jpeg: Uint8Array,
+  facts: StampFacts,
+  size: Size,
+  kept = NOTHING_KEPT,
+): Uint8Array<ArrayBuffer> {
+  const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.byteLength);
+  if (jpeg.length < 4 || view.getUint16(0) !== 0xffd8) throw new Error('The image is not a JPEG.');
+
+  const parts = [jpeg.subarray(0, 2), exifSegment(facts, size, kept)];
+  let at = 2;
+  for (
+    let marker = view.getUint8(at + 1);
+    marker >= APP0 && marker <= APP15;
+    marker = view.getUint8(at + 1)
+  ) {
+    const end = at + 2 + view.getUint16(at + 2);
+    // EXIF takes the place of JFIF (APP0). Later segments, such as the colour profile, stay.
+    if (marker > APP1) parts.push(jpeg.subarray(at, end));
+    at = end;
+  }
+  parts.push(jpeg.subarray(at));
+
+  const result = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let written = 0;
+  for (const part of parts) {
+    result.set(part, written);
+    written += part.length;
+  }
+  return result;
+}

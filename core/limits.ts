@@ -1,0 +1,21 @@
+/** Longest text that each field holds, in characters. */
+export const TEXT_LIMITS = {
+  name: 120,
+  phone: 40,
+  email: 254,
+  address: 300,
+  notes: 5000,
+  caption: 200,
+  website: 200,
+  licenceNo: 60,
+  paymentInstructions: 1000,
+} as const;
+
+/** 1,000,000.00 in minor units. */
+export const MAX_AMOUNT = 100_000_000;
+export const MAX_PHOTOS_PER_JOB = 100;
+export const MAX_PHOTO_EDGE = 2560;
+
+export const DAY_MS = 86_400_000;
+/** How long a deleted record and its files are kept before they are purged. */
+export const DELETED_RETENTION_MS = 30 * DAY_MS;

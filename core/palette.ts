@@ -1,0 +1,23 @@
+/** The colours that the app, the report and the portal share. `…Text` colours meet WCAG AA on their tint. */
+export const palette = {
+  primary: '#007AFF',
+  deep: '#0066CC',
+  sky: '#0099FF',
+  tint: '#E3F2FD',
+  success: '#34C759',
+  successText: '#1B6E30',
+  successTint: '#E4F7E9',
+  warning: '#FF9500',
+  warningText: '#854D00',
+  warningTint: '#FFF2DE',
+  danger: '#FF3B30',
+  dangerText: '#C4211A',
+  dangerTint: '#FFECEB',
+  neutral: '#8E8E93',
+  neutralTint: '#F0F0F2',
+  page: '#F8F9FA',
+  card: '#FFFFFF',
+  hairline: '#E0E0E0',
+  text: '#333333',
+  secondary: '#666666',
+} as const;
