@@ -1,0 +1,12 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+/** The `updatedAt` of a change made now. It rises even if the clock was set back. */
+export function touched(table: { updatedAt: SQLiteColumn }, now: number): { updatedAt: SQL } {
+  return { updatedAt: sql`max(${now}, ${table.updatedAt} + 1)` };
+}
+
+/** Whether writing `changes` would alter `row`. */
+export function alters<Row extends object>(row: Row, changes: Partial<Row>): boolean {
+  return (Object.keys(changes) as (keyof Row)[]).some((key) => changes[key] !== row[key]);
+}

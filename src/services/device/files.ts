@@ -1,0 +1,72 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStore } from './files.types';
+
+/** The camera's folder is not among these: a shot is never cleaned up. */
+const LIBRARY_CACHES = ['ImageManipulator', 'ImagePicker', 'Print'];
+
+const fileAt = (path: string) => new File(Paths.document, path);
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Neither a write nor a move between folders is atomic, so a file is filled under another name first. */
+async function place(path: string, fill: (draft: File) => void | Promise<void>): Promise<void> {
+  const draft = () => fileAt(`${path}.part`);
+  draft().parentDirectory.create({ intermediates: true, idempotent: true });
+  deleteIfPresent(draft());
+  try {
+    await fill(draft());
+    await draft().move(fileAt(path), { overwrite: true });
+  } finally {
+    deleteIfPresent(draft());
+  }
+}
+
+async function pour(stream: ReadableStream<Uint8Array>, file: File): Promise<void> {
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    const reader = stream.getReader();
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read())
+      handle.writeBytes(chunk.value);
+  } finally {
+    handle.close();
+  }
+}
+
+export const deviceFiles: FileStore = {
+  // A phone runs one copy of an app.
+  claim: async () => undefined,
+  adopt: (uri, path) => place(path, (draft) => new File(uri).move(draft)),
+  write: (path, bytes) => place(path, (draft) => draft.write(bytes)),
+  writeStream: (path, stream) => place(path, (draft) => pour(stream, draft)),
+  copy: (from, to) => place(to, (draft) => fileAt(from).copy(draft)),
+  read: (path) => fileAt(path).bytes(),
+  readBase64: (path) => fileAt(path).base64(),
+  exists: async (path) => fileAt(path).exists,
+  async uriOf(path) {
+    const file = fileAt(path);
+    return file.exists ? file.uri : null;
+  },
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
+  },
+  remove: async (path) => deleteIfPresent(fileAt(path)),
+  removeFolder: async (folder) => deleteIfPresent(new Directory(Paths.document, folder)),
+
+  sizeOfTemporary: async (uri) => new File(uri).size,
+  readTemporary: (uri) => new File(uri).bytes(),
+  discardTemporary(uri) {
+    try {
+      deleteIfPresent(new File(uri));
+    } catch {
+      // The system empties its temporary folders by itself.
+    }
+  },
+  async clearTemporary() {
+    for (const name of LIBRARY_CACHES) deleteIfPresent(new Directory(Paths.cache, name));
+  },
+};

@@ -1,0 +1,103 @@
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+
+import { withTimeout } from '../../utils/async';
+import type { FileStore } from './files.types';
+
+/** Long enough for a page that is being reloaded to let go. */
+const CLAIM_WAIT_MS = 2000;
+const MEDIA_TYPES: Record<string, string> = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  pdf: 'application/pdf',
+  zip: 'application/zip',
+};
+
+const blobs = createStore('job-documentation-files', 'files');
+const uris = new Map<string, string>();
+let claimed: Promise<void> | undefined;
+
+const within = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+const temporaryBlob = async (uri: string) => (await fetch(uri)).blob();
+const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
+function forgetUri(path: string): void {
+  const uri = uris.get(path);
+  if (uri) URL.revokeObjectURL(uri);
+  uris.delete(path);
+}
+
+async function put(path: string, content: BlobPart): Promise<void> {
+  await set(path, new Blob([content], { type: MEDIA_TYPES[path.slice(-3)] }), blobs);
+  forgetUri(path);
+}
+
+async function blobAt(path: string): Promise<Blob> {
+  const blob = await get<Blob>(path, blobs);
+  if (!blob) throw new Error(`There is no file at ${path}.`);
+  return blob;
+}
+
+async function base64Of(blob: Blob): Promise<string> {
+  const reader = new FileReader();
+  await new Promise((resolve, reject) => {
+    reader.onload = resolve;
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+  const uri = String(reader.result);
+  return uri.slice(uri.indexOf(',') + 1);
+}
+
+export const deviceFiles: FileStore = {
+  claim() {
+    claimed ??= new Promise((granted) => {
+      void navigator.storage.persist();
+      // The lock is held until the page closes.
+      void navigator.locks.request('job-documentation', () => new Promise(() => granted()));
+    });
+    return withTimeout(
+      claimed,
+      CLAIM_WAIT_MS,
+      'The app is open in another tab. Close that tab, then try again.',
+    );
+  },
+  async adopt(uri, path) {
+    // Copied out, because a blob from the file picker only points at the user's own file.
+    await put(path, await (await fetch(uri)).arrayBuffer());
+    URL.revokeObjectURL(uri);
+  },
+  write: put,
+  async writeStream(path, stream) {
+    // Piped by hand, because a Response would replace the stream's error with its own.
+    const parts: Blob[] = [];
+    await stream.pipeTo(
+      new WritableStream({ write: (chunk) => void parts.push(new Blob([chunk as BlobPart])) }),
+    );
+    await put(path, new Blob(parts));
+  },
+  copy: async (from, to) => put(to, await blobAt(from)),
+  read: async (path) => bytesOf(await blobAt(path)),
+  readBase64: async (path) => base64Of(await blobAt(path)),
+  exists: async (path) => (await blobs('readonly', (store) => promisifyRequest(store.count(path)))) > 0,
+  async uriOf(path) {
+    const blob = uris.has(path) ? undefined : await get<Blob>(path, blobs);
+    if (blob && !uris.has(path)) uris.set(path, URL.createObjectURL(blob));
+    return uris.get(path) ?? null;
+  },
+  list: async (folder) =>
+    (await blobs('readonly', (store) => promisifyRequest(store.getAllKeys(within(folder))))).map(String),
+  async remove(path) {
+    await del(path, blobs);
+    forgetUri(path);
+  },
+  async removeFolder(folder) {
+    await blobs('readwrite', (store) => promisifyRequest(store.delete(within(folder))));
+    [...uris.keys()].filter((path) => path.startsWith(`${folder}/`)).forEach(forgetUri);
+  },
+
+  sizeOfTemporary: async (uri) => (await temporaryBlob(uri)).size,
+  readTemporary: async (uri) => bytesOf(await temporaryBlob(uri)),
+  discardTemporary: (uri) => URL.revokeObjectURL(uri),
+  // Object URLs end with the page.
+  clearTemporary: async () => undefined,
+};

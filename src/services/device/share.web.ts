@@ -1,0 +1,14 @@
+import type { OpenShareSheet } from './share.types';
+
+/** Where the browser has no share sheet, or refuses this file, the file is downloaded. */
+export const openShareSheet: OpenShareSheet = async ({ uri, name, mimeType }) => {
+  const files = [new File([await (await fetch(uri)).blob()], name, { type: mimeType })];
+  if (navigator.canShare?.({ files })) {
+    const returned = await navigator.share({ files }).then(
+      () => true,
+      (error: Error) => error.name === 'AbortError',
+    );
+    if (returned) return;
+  }
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+};

@@ -1,0 +1,92 @@
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+
+import { laterStatus, type JobStatus } from '../../../core/jobs';
+import type { JobDetails } from '../../../core/records';
+import { foldForSearch } from '../../../core/search';
+import type { Job } from '../../types/rows';
+import { alters, touched } from '../database/changes';
+import type { Sql } from '../database/database';
+import { jobs, photos, reports } from '../database/schema';
+import type { Store } from '../store';
+
+export type JobChanges = Partial<JobDetails & Pick<Job, 'amountDraft'>>;
+
+export const searchTextOf = (job: Pick<Job, 'clientName' | 'address'>): string =>
+  foldForSearch(`${job.clientName} ${job.address}`);
+
+export async function createJob({ database, now, newId }: Store, currency: string): Promise<string> {
+  const id = newId();
+  await database.write((db) =>
+    db.insert(jobs).values({ id, currency, isNew: true, createdAt: now(), updatedAt: now() }),
+  );
+  return id;
+}
+
+/** Null once the job is deleted. */
+export async function selectJob(db: Sql, id: string): Promise<Job | null> {
+  const [job] = await db
+    .select()
+    .from(jobs)
+    .where(and(eq(jobs.id, id), isNull(jobs.deletedAt)));
+  return job ?? null;
+}
+
+export const findJob = ({ database }: Store, id: string): Promise<Job | null> =>
+  database.read((db) => selectJob(db, id));
+
+export function updateJob({ database, now }: Store, id: string, changes: JobChanges): Promise<void> {
+  return database.write(async (db) => {
+    const job = await selectJob(db, id);
+    if (!job || !alters(job, changes)) return;
+    const searchText = searchTextOf({ ...job, ...changes });
+    await db
+      .update(jobs)
+      .set({ ...changes, searchText, ...touched(jobs, now()) })
+      .where(eq(jobs.id, id));
+  });
+}
+
+/** Moves the job forward to `status`, unless it is already there or beyond. */
+export async function advanceStatus(db: Sql, id: string, status: JobStatus, now: number): Promise<void> {
+  const job = await selectJob(db, id);
+  if (!job || laterStatus(job.status, status) === job.status) return;
+  await db
+    .update(jobs)
+    .set({ status, ...touched(jobs, now) })
+    .where(eq(jobs.id, id));
+}
+
+export const markShared = ({ database, now }: Store, id: string): Promise<void> =>
+  database.write((db) => advanceStatus(db, id, 'shared', now()));
+
+/** Hides the job with its photos and reports. Their files stay until the purge. */
+export function deleteJob({ database, now }: Store, id: string): Promise<void> {
+  return database.write(async (db) => {
+    const deletedAt = now();
+    await db
+      .update(jobs)
+      .set({ deletedAt, ...touched(jobs, deletedAt) })
+      .where(eq(jobs.id, id));
+    for (const table of [photos, reports]) {
+      await db
+        .update(table)
+        .set({ deletedAt, ...touched(table, deletedAt) })
+        .where(and(eq(table.jobId, id), isNull(table.deletedAt)));
+    }
+  });
+}
+
+/** On returning to the list: a new job that was given nothing goes, and the others stop being new. */
+export async function settleNewJobs({ database }: Store, awaitingImport: string | null): Promise<void> {
+  const isNew = sql`${jobs.isNew} = 1 and ${jobs.id} is not ${awaitingImport}`;
+  const fresh = await database.read((db) => db.select({ id: jobs.id }).from(jobs).where(isNew).limit(1));
+  if (fresh.length === 0) return;
+
+  const typed = sql`${jobs.searchText} || ${jobs.clientPhone} || ${jobs.clientEmail} || ${jobs.notes}`;
+  const hasNoText = sql`trim(${typed}, char(32, 9, 10, 13)) = '' and ${jobs.amountDue} is null and ${jobs.amountDraft} is null`;
+  await database.write(async (db) => {
+    const hasNoPhoto = notExists(db.select({ id: photos.id }).from(photos).where(eq(photos.jobId, jobs.id)));
+    await db.delete(jobs).where(and(isNew, hasNoText, hasNoPhoto));
+    await db.update(jobs).set({ isNew: false }).where(isNew);
+  });
+}

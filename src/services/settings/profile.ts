@@ -1,0 +1,39 @@
+import type { BusinessProfile } from '../../types/rows';
+import { alters, touched } from '../database/changes';
+import type { Sql } from '../database/database';
+import { profiles } from '../database/schema';
+import type { Store } from '../store';
+
+export type ProfileChanges = Partial<Omit<BusinessProfile, 'id' | 'updatedAt'>>;
+
+/** There is one profile, so it has the same id on every device. */
+export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
+
+const BLANK_PROFILE: BusinessProfile = {
+  id: PROFILE_ID,
+  name: '',
+  logoUri: null,
+  phone: '',
+  email: '',
+  website: '',
+  licenceNo: '',
+  paymentInstructions: '',
+  updatedAt: 0,
+};
+
+export async function selectProfile(db: Sql): Promise<BusinessProfile> {
+  const [profile] = await db.select().from(profiles);
+  return profile ?? BLANK_PROFILE;
+}
+
+export const loadProfile = ({ database }: Store): Promise<BusinessProfile> => database.read(selectProfile);
+
+export function updateProfile({ database, now }: Store, changes: ProfileChanges): Promise<void> {
+  return database.write(async (db) => {
+    if (!alters(await selectProfile(db), changes)) return;
+    await db
+      .insert(profiles)
+      .values({ id: PROFILE_ID, ...changes, updatedAt: now() })
+      .onConflictDoUpdate({ target: profiles.id, set: { ...changes, ...touched(profiles, now()) } });
+  });
+}

@@ -1,0 +1,55 @@
+import { makeZip } from 'client-zip';
+import { format } from 'date-fns/format';
+
+import { safeFileName } from '../../core/fileNames';
+import { openShareSheet } from './device/share';
+import { scratchPath } from './paths';
+import type { Store } from './store';
+
+const MIME_TYPES = { pdf: 'application/pdf', jpg: 'image/jpeg', zip: 'application/zip' } as const;
+
+/** The parts of a name such as `Harbour Cafe 2027-01-06 photos.zip`. */
+export interface ShareName {
+  subject: string;
+  date: number;
+  suffix: string;
+  extension: keyof typeof MIME_TYPES;
+}
+
+export type ArchiveEntry = { name: string } & ({ path: string } | { text: string });
+
+/** The sheet shows a file under its name on disk. The copy stays until the next launch, as its receiver may read it late. */
+async function share(
+  { files }: Store,
+  parts: ShareName,
+  make: (path: string) => Promise<void>,
+): Promise<void> {
+  const name = `${safeFileName(parts.subject)} ${format(parts.date, 'yyyy-MM-dd')} ${parts.suffix}.${parts.extension}`;
+  const path = scratchPath(name);
+  await make(path);
+  const uri = await files.uriOf(path);
+  if (uri === null) throw new Error(`${name} could not be written.`);
+  await openShareSheet({ uri, name, mimeType: MIME_TYPES[parts.extension] });
+}
+
+export function shareFile(store: Store, path: string, name: ShareName): Promise<void> {
+  return share(store, name, (target) => store.files.copy(path, target));
+}
+
+/** Shares a ZIP, holding one entry in memory at a time. */
+export function shareArchive(
+  store: Store,
+  entries: ArchiveEntry[],
+  name: Omit<ShareName, 'extension'>,
+  onProgress?: (share: number) => void,
+): Promise<void> {
+  async function* contents() {
+    for (const [index, entry] of entries.entries()) {
+      onProgress?.(index / entries.length);
+      yield { name: entry.name, input: 'text' in entry ? entry.text : await store.files.read(entry.path) };
+    }
+  }
+  return share(store, { ...name, extension: 'zip' }, (target) =>
+    store.files.writeStream(target, makeZip(contents())),
+  );
+}

@@ -1,0 +1,40 @@
+import { Problem } from './problem';
+
+/** A function that runs the tasks given to it one at a time, in order. */
+export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
+
+/** Some native calls never settle, so each of those is given a time limit. */
+export function withTimeout<T>(work: Promise<T>, ms: number, message: string): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Problem(message)), ms);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export const nextFrame = (): Promise<void> =>
+  new Promise((resolve) => requestAnimationFrame(() => resolve()));
+
+/** A function that starts `task`, or, while it runs, has it run once more afterwards. `task` must not reject. */
+export function coalesce(task: () => Promise<void>): () => Promise<void> {
+  let running: Promise<void> | null = null;
+  let again = false;
+  const run = async () => {
+    while (again) {
+      again = false;
+      await task();
+    }
+    running = null;
+  };
+  return () => {
+    again = true;
+    running ??= Promise.resolve().then(run);
+    return running;
+  };
+}
