@@ -12,6 +12,8 @@ export interface PhotoMetadata {
   format: string;
   /** EXIF orientation, 1 to 8. */
   orientation: number;
+  /** Where in the file the EXIF lies. */
+  exifBlocks: { start: number; end: number }[];
   time: StampTime;
   place: StampPlace;
   kept: Directories;
@@ -21,6 +23,7 @@ function loadTags(bytes: Uint8Array): ExpandedTags | null {
   try {
     return loadView(new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength), {
       expanded: true,
+      includeOffsets: true,
       // Hermes has no XML parser of its own.
       domParser: new DOMParser({ onError: onErrorStopParsing }),
       excludeTags: { icc: true, iptc: true, makerNotes: true, mpf: true, photoshop: true, thumbnail: true },
@@ -41,6 +44,7 @@ export function readMetadata(bytes: Uint8Array): PhotoMetadata | null {
   return {
     format,
     orientation: rawNumbers(exif.Orientation?.value)[0] ?? 1,
+    exifBlocks: tags.metadataRange?.blocks.filter(({ type }) => type === 'exif') ?? [],
     time: captureTime({
       exifOriginal: rawText(exif.DateTimeOriginal?.value),
       exifOriginalOffset: rawText(exif.OffsetTimeOriginal?.value),

@@ -1,4 +1,4 @@
-import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 
 import { laterStatus, type JobStatus } from '../../../core/jobs';
 import type { JobDetails } from '../../../core/records';
@@ -7,6 +7,7 @@ import type { Job } from '../../types/rows';
 import { alters, touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { jobs, photos, reports } from '../database/schema';
+import { pendingImport } from '../photos/pendingImport';
 import type { Store } from '../store';
 
 export type JobChanges = Partial<JobDetails & Pick<Job, 'amountDraft'>>;
@@ -77,16 +78,21 @@ export function deleteJob({ database, now }: Store, id: string): Promise<void> {
 }
 
 /** On returning to the list: a new job that was given nothing goes, and the others stop being new. */
-export async function settleNewJobs({ database }: Store, awaitingImport: string | null): Promise<void> {
-  const isNew = sql`${jobs.isNew} = 1 and ${jobs.id} is not ${awaitingImport}`;
+export async function settleNewJobs({ database, now }: Store): Promise<void> {
+  const isNew = sql`${jobs.isNew} = 1`;
   const fresh = await database.read((db) => db.select({ id: jobs.id }).from(jobs).where(isNew).limit(1));
   if (fresh.length === 0) return;
 
   const typed = sql`${jobs.searchText} || ${jobs.clientPhone} || ${jobs.clientEmail} || ${jobs.notes}`;
   const hasNoText = sql`trim(${typed}, char(32, 9, 10, 13)) = '' and ${jobs.amountDue} is null and ${jobs.amountDraft} is null`;
   await database.write(async (db) => {
-    const hasNoPhoto = notExists(db.select({ id: photos.id }).from(photos).where(eq(photos.jobId, jobs.id)));
-    await db.delete(jobs).where(and(isNew, hasNoText, hasNoPhoto));
-    await db.update(jobs).set({ isNew: false }).where(isNew);
+    const settled = and(isNew, ne(jobs.id, (await pendingImport.get(db))?.jobId ?? ''));
+    const ownPhotos = and(eq(photos.jobId, jobs.id), isNull(photos.deletedAt));
+    const hasNoPhoto = notExists(db.select({ id: photos.id }).from(photos).where(ownPhotos));
+    await db
+      .update(jobs)
+      .set({ deletedAt: now() })
+      .where(and(settled, hasNoText, hasNoPhoto));
+    await db.update(jobs).set({ isNew: false }).where(settled);
   });
 }

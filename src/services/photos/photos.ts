@@ -4,6 +4,7 @@ import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 import { PHASE_NAMES, type Phase } from '../../../core/jobs';
 import type { PhotoCopy } from '../../../core/photoCopies';
 import type { Photo } from '../../types/rows';
+import { groupBy } from '../../utils/groupBy';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
@@ -12,14 +13,15 @@ import type { Store } from '../store';
 
 const isShown = and(isNull(photos.deletedAt), ne(photos.state, 'pending'));
 
+const inStripOrder = (db: Sql, where: SQL | undefined) =>
+  db.select().from(photos).where(where).orderBy(asc(photos.order), asc(photos.createdAt), asc(photos.id));
+
 /** A job's photos in strip order. */
-export function selectPhotos(db: Sql, jobId: string): PromiseLike<Photo[]> {
-  return db
-    .select()
-    .from(photos)
-    .where(and(eq(photos.jobId, jobId), isShown))
-    .orderBy(asc(photos.order), asc(photos.createdAt), asc(photos.id));
-}
+export const selectPhotos = (db: Sql, jobId: string): PromiseLike<Photo[]> =>
+  inStripOrder(db, and(eq(photos.jobId, jobId), isShown));
+
+export const selectPhotosByJob = async (db: Sql): Promise<Map<string, Photo[]>> =>
+  groupBy(await inStripOrder(db, isShown), ({ jobId }) => jobId);
 
 export const listPhotos = ({ database }: Store, jobId: string): Promise<Photo[]> =>
   database.read((db) => selectPhotos(db, jobId));

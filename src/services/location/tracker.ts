@@ -1,0 +1,136 @@
+import {
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+import {
+  MAX_FIX_AGE_MS,
+  MAX_FIX_LEAD_MS,
+  type Fix,
+  type LocationBlock,
+  type ReceiverState,
+} from '../../../core/stamp/fix';
+import { coalesce, withTimeout } from '../../utils/async';
+import { createSignal } from '../../utils/signal';
+import { isInForeground, onAppStateChange } from '../device/foreground';
+import { receiver } from '../device/receiver';
+
+/** Neither system announces a change of permission or of location services, so both are polled. */
+const CHECK_EVERY_MS = 1500;
+/** iOS promises no cadence, so a fix is asked for well before the last one stops counting. */
+const REFRESH_AFTER_MS = 30_000;
+const RECEIVER_TIMEOUT_MS = 15_000;
+
+export interface Tracker {
+  /** Keeps the receiver on, in the foreground, until the returned function is called. Never prompts. */
+  hold(): () => void;
+  askPermission(): Promise<void>;
+  state(): ReceiverState;
+  subscribe(listener: () => void): () => void;
+}
+
+async function readBlock(): Promise<LocationBlock | null> {
+  const [permission, servicesOn] = await Promise.all([
+    getForegroundPermissionsAsync(),
+    hasServicesEnabledAsync(),
+  ]);
+  // Asked first, because with services off iOS reports every app as denied.
+  if (!servicesOn) return 'servicesOff';
+  if (!permission.granted) return 'permissionDenied';
+  return permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse'
+    ? 'approximateOnly'
+    : null;
+}
+
+export function createTracker(): Tracker {
+  const changed = createSignal();
+  let holds = 0;
+  let stopPolling = () => {};
+  let block: LocationBlock | null = null;
+  let heard: { fix: Fix; at: number }[] = [];
+  let watch: { stop?: () => void; ended?: boolean; refreshing?: boolean } | null = null;
+
+  // Measured on the monotonic clock, so that setting the phone's clock back cannot revive an old fix.
+  const isRecent = ({ at }: { at: number }) => performance.now() - at <= MAX_FIX_AGE_MS + MAX_FIX_LEAD_MS;
+  const isWanted = () => holds > 0 && isInForeground();
+
+  function hear(from: typeof watch, fix: Fix): void {
+    if (from !== watch) return;
+    heard = [...heard.filter(isRecent), { fix, at: performance.now() }];
+    changed.emit();
+  }
+
+  /** The phone may be anywhere by the time the receiver is next on, so its fixes are forgotten. */
+  function switchOff(): void {
+    watch?.stop?.();
+    watch = null;
+    heard = [];
+  }
+
+  function startWatch(): void {
+    watch?.stop?.();
+    const own: NonNullable<typeof watch> = {};
+    const end = () => void (own.ended = true);
+    watch = own;
+    receiver
+      .watch((fix) => hear(own, fix), end)
+      .then((stop) => (own === watch ? (own.stop = stop) : stop()), end);
+  }
+
+  function refreshIfStale(): void {
+    const own = watch;
+    const last = heard.at(-1);
+    if (!own || own.refreshing || (last && Date.now() - last.fix.timestamp <= REFRESH_AFTER_MS)) return;
+    own.refreshing = true;
+    withTimeout(receiver.freshFix(), RECEIVER_TIMEOUT_MS, 'No fix came.')
+      .then(
+        (fix) => hear(own, fix),
+        () => undefined,
+      )
+      .finally(() => (own.refreshing = false));
+  }
+
+  const check = coalesce(async () => {
+    if (isWanted()) block = await readBlock().catch(() => block);
+    if (!isWanted() || block) switchOff();
+    else {
+      if (!watch || watch.ended) startWatch();
+      refreshIfStale();
+    }
+    changed.emit();
+  });
+
+  function recheck(): void {
+    if (!isWanted()) switchOff();
+    void check();
+  }
+
+  return {
+    hold() {
+      if (holds++ === 0) {
+        const timer = setInterval(() => isWanted() && void check(), CHECK_EVERY_MS);
+        const unsubscribe = onAppStateChange(recheck);
+        stopPolling = () => {
+          clearInterval(timer);
+          unsubscribe();
+        };
+      }
+      recheck();
+      return () => {
+        if (--holds === 0) stopPolling();
+        recheck();
+      };
+    },
+    async askPermission() {
+      // A refusal shows as a block on the next check.
+      await requestForegroundPermissionsAsync().catch(() => undefined);
+      await check();
+    },
+    state: () => ({
+      block,
+      fixes: heard.map((entry) => (isRecent(entry) ? entry.fix : { ...entry.fix, timestamp: 0 })),
+    }),
+    subscribe: changed.subscribe,
+  };
+}

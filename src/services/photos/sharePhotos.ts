@@ -1,0 +1,48 @@
+import { photoFileName } from '../../../core/fileNames';
+import type { Job, Photo } from '../../types/rows';
+import { markShared } from '../jobs/jobs';
+import { photoPath } from '../paths';
+import { shareArchive, shareFile, type ArchiveEntry } from '../sharing';
+import type { Store } from '../store';
+import { photoName, stripIndex } from './photos';
+import { requireCopies, whenStamped } from './stamped';
+
+type NamedJob = Pick<Job, 'id' | 'clientName' | 'createdAt'>;
+
+const namedFor = (job: NamedJob, suffix: string) => ({
+  subject: job.clientName,
+  date: job.createdAt,
+  suffix,
+});
+
+/** The stamped copies as `before-01.jpg`, …, and the originals under the same names in `originals/`. */
+export function photoEntries(all: Photo[]): (ArchiveEntry & { path: string; photoId: string })[] {
+  return all.flatMap((photo) => {
+    const name = photoFileName(photo.phase, stripIndex(photo, all));
+    const photoId = photo.id;
+    if (photo.state !== 'ready') return { photoId, name: `unstamped/${name}`, path: photo.localUri };
+    return [
+      { photoId, name, path: photoPath(photoId, 'stamped') },
+      { photoId, name: `originals/${name}`, path: photoPath(photoId, 'original') },
+    ];
+  });
+}
+
+export async function shareJobPhotos(
+  store: Store,
+  job: NamedJob,
+  onProgress: (share: number) => void,
+): Promise<void> {
+  const all = await whenStamped(store, job.id, (done, total) => onProgress(done / total));
+  await requireCopies(store, all, ['stamped', 'original']);
+  await shareArchive(store, photoEntries(all), namedFor(job, 'photos'), onProgress);
+  await markShared(store, job.id);
+}
+
+export async function shareOnePhoto(store: Store, job: NamedJob, photo: Photo, index: number): Promise<void> {
+  await shareFile(store, photoPath(photo.id, 'stamped'), {
+    ...namedFor(job, photoName(photo.phase, index)),
+    extension: 'jpg',
+  });
+  await markShared(store, job.id);
+}

@@ -1,0 +1,131 @@
+import { and, asc, eq, isNull, lt } from 'drizzle-orm';
+
+import type { Photo } from '../../types/rows';
+import { coalesce } from '../../utils/async';
+import { explain } from '../../utils/problem';
+import { touched } from '../database/changes';
+import { photos } from '../database/schema';
+import { isInForeground, onAppStateChange } from '../device/foreground';
+import { photoPath } from '../paths';
+import type { Store } from '../store';
+import { inBitmapTurn } from './bitmaps';
+import { developPhoto } from './develop';
+import type { CaptureScene } from './scene';
+
+const MAX_ATTEMPTS = 3;
+/** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
+const QUIET_MS = 700;
+const DATABASE_RETRY_MS = 5000;
+
+export interface StampQueue {
+  /** Works through queued photos, now and as they come, until the returned function is called. */
+  start(): () => void;
+  /** Starts no further photo until `work` is over. */
+  yieldTo<T>(work: Promise<T>): Promise<T>;
+}
+
+const update = ({ database }: Store, id: string, values: Partial<Photo>) =>
+  database.write((db) => db.update(photos).set(values).where(eq(photos.id, id)));
+
+export async function retryStamp({ database }: Store, id: string): Promise<void> {
+  const failed = and(eq(photos.id, id), eq(photos.state, 'failed'));
+  await database.write((db) =>
+    db.update(photos).set({ state: 'queued', attempts: 0, failure: null }).where(failed),
+  );
+}
+
+/** At launch: what failed gets another try, as its cause, such as a full disk, may be gone. */
+export async function requeueFailedStamps({ database }: Store): Promise<void> {
+  const worthTrying = and(eq(photos.state, 'failed'), lt(photos.attempts, MAX_ATTEMPTS));
+  await database.write((db) => db.update(photos).set({ state: 'queued', failure: null }).where(worthTrying));
+}
+
+async function oldestQueued({ database }: Store): Promise<Photo | undefined> {
+  const waiting = and(eq(photos.state, 'queued'), isNull(photos.deletedAt));
+  const [photo] = await database.read((db) =>
+    db.select().from(photos).where(waiting).orderBy(asc(photos.createdAt), asc(photos.order)).limit(1),
+  );
+  return photo;
+}
+
+/** The queue is the photos table itself, so it needs no restoring. `onStalled` hears when that table cannot be written. */
+export function createStampQueue(
+  store: Store,
+  capture: CaptureScene,
+  onStalled: (error: unknown) => void,
+): StampQueue {
+  let running = false;
+  let yielding = 0;
+  let interrupted = false;
+  let stalled = false;
+
+  async function stamp(photo: Photo): Promise<void> {
+    const { id, attempts } = photo;
+    if (attempts >= MAX_ATTEMPTS) {
+      await update(store, id, { state: 'failed', failure: 'The app closed each time that it tried.' });
+      return;
+    }
+    interrupted = false;
+    await update(store, id, { attempts: attempts + 1 });
+    try {
+      const size = await developPhoto({ files: store.files, capture }, photo);
+      const ready = {
+        ...size,
+        state: 'ready' as const,
+        localUri: photoPath(id, 'stamped'),
+        ...touched(photos, store.now()),
+      };
+      await store.database.write((db) => db.update(photos).set(ready).where(eq(photos.id, id)));
+    } catch (error) {
+      // A capture waits for frames, which stop in the background. That is no fault of the photo's.
+      await update(store, id, interrupted ? { attempts } : { state: 'failed', failure: explain(error) });
+      return;
+    }
+    // Only now is the incoming file spare. If it stays, the purge takes it.
+    await store.files.remove(photo.localUri).catch(() => undefined);
+  }
+
+  const wake: () => Promise<void> = coalesce(async () => {
+    try {
+      // Stamping writes to the database, which wakes the queue again for the next photo.
+      await inBitmapTurn(async () => {
+        const photo = running && yielding === 0 && isInForeground() ? await oldestQueued(store) : undefined;
+        if (photo) await stamp(photo);
+      });
+      stalled = false;
+    } catch (error) {
+      if (!stalled) onStalled(error);
+      stalled = true;
+      setTimeout(wake, DATABASE_RETRY_MS);
+    }
+  });
+
+  return {
+    start() {
+      running = true;
+      const stops = [
+        store.database.subscribe(wake),
+        onAppStateChange(() => {
+          if (isInForeground()) void wake();
+          else interrupted = true;
+        }),
+      ];
+      void wake();
+      return () => {
+        running = false;
+        stops.forEach((stop) => stop());
+      };
+    },
+    async yieldTo(work) {
+      yielding += 1;
+      try {
+        return await work;
+      } finally {
+        setTimeout(() => {
+          yielding -= 1;
+          void wake();
+        }, QUIET_MS);
+      }
+    },
+  };
+}

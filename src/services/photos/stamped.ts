@@ -1,0 +1,46 @@
+import type { PhotoCopy } from '../../../core/photoCopies';
+import type { Photo } from '../../types/rows';
+import { Problem } from '../../utils/problem';
+import { photoPath } from '../paths';
+import type { Store } from '../store';
+import { listPhotos, photoName, stripIndex } from './photos';
+
+const namesOf = (some: Photo[], all: Photo[]) =>
+  some.map((photo) => photoName(photo.phase, stripIndex(photo, all))).join(', ');
+
+/** A job's photos, once the queue has stamped them all. Names those that it could not. */
+export async function whenStamped(
+  store: Store,
+  jobId: string,
+  onProgress?: (done: number, total: number) => void,
+): Promise<Photo[]> {
+  let wake = () => {};
+  const unsubscribe = store.database.subscribe(() => wake());
+  try {
+    for (;;) {
+      const changed = new Promise<void>((resolve) => (wake = resolve));
+      const all = await listPhotos(store, jobId);
+      const failed = all.filter(({ state }) => state === 'failed');
+      if (failed.length > 0)
+        throw new Problem(`Not stamped: ${namesOf(failed, all)}. Tap Retry on the photo, or delete it.`);
+      const done = all.filter(({ state }) => state === 'ready').length;
+      if (done === all.length) return all;
+      onProgress?.(done, all.length);
+      await changed;
+    }
+  } finally {
+    unsubscribe();
+  }
+}
+
+/** Throws, naming the photos, unless each of them has all of `copies` on this device. */
+export async function requireCopies({ files }: Store, all: Photo[], copies: PhotoCopy[]): Promise<void> {
+  const present = await Promise.all(
+    all.map(({ id }) => Promise.all(copies.map((copy) => files.exists(photoPath(id, copy))))),
+  );
+  const missing = all.filter((_, index) => present[index]?.includes(false));
+  if (missing.length > 0)
+    throw new Problem(
+      `Missing from this device: ${namesOf(missing, all)}. Delete the photo, or add it again.`,
+    );
+}

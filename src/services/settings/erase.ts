@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+
+import { jobs, profiles, settings } from '../database/schema';
+import { FOLDERS } from '../paths';
+import { inBitmapTurn } from '../photos/bitmaps';
+import type { Store } from '../store';
+import { defineSetting } from './settings';
+
+/** Set while files remain whose records are gone. */
+const erasing = defineSetting<true>('erasing');
+
+/** Also run at launch, in case the app was closed halfway. */
+export async function finishErasing({ database, files }: Store): Promise<void> {
+  if (!(await database.read(erasing.get))) return;
+  for (const folder of Object.values(FOLDERS)) await files.removeFolder(folder);
+  await files.clearTemporary();
+  await database.write((db) => erasing.set(db, null));
+}
+
+/** Deletes everything on this device, at once and for good. Waits its turn, so that no stamp is written afterwards. */
+export function eraseDevice(store: Store): Promise<void> {
+  return inBitmapTurn(async () => {
+    await store.database.write(async (db) => {
+      await db.run(sql`PRAGMA secure_delete = ON`);
+      // Photos and reports go with their jobs.
+      for (const table of [jobs, profiles, settings]) await db.delete(table);
+      await erasing.set(db, true);
+    });
+    await finishErasing(store);
+  });
+}

@@ -1,0 +1,26 @@
+import { fitWithin } from '../../../core/geometry';
+import { LOGO_BUDGET } from '../../../core/photoCopies';
+import { logoPath } from '../paths';
+import { encodeWithin, mayBeTransparent, withPicture } from '../photos/bitmaps';
+import { pickFiles, withPickedFile } from '../photos/picking';
+import type { Store } from '../store';
+import { updateProfile } from './profile';
+
+/** Lets the user pick a logo, and stores it small and with its transparency. The purge removes the last one. */
+export async function chooseLogo(store: Store): Promise<void> {
+  const [file] = await pickFiles(1);
+  if (!file) return;
+  try {
+    await withPickedFile(store.files, file, async ({ format }, source) => {
+      const png = mayBeTransparent(format);
+      const bytes = await withPicture(source.scaled(fitWithin(source, LOGO_BUDGET.edge)), (logo) =>
+        encodeWithin(logo, png ? 'png' : 'jpeg', LOGO_BUDGET.bytes),
+      );
+      const logoUri = logoPath(`${store.newId()}.${png ? 'png' : 'jpg'}`);
+      await store.files.write(logoUri, bytes);
+      await updateProfile(store, { logoUri });
+    });
+  } finally {
+    store.files.discardTemporary(file.uri);
+  }
+}
