@@ -12,3 +12,6 @@ export const PHOTO_COPIES = ['original', 'stamped', 'medium', 'small', 'thumb'] 
 export type PhotoCopy = (typeof PHOTO_COPIES)[number];
 
 export const LOGO_BUDGET = { edge: 600, bytes: 120_000 } as const;
+
+/** JPEG quality of the original and the stamped copy. */
+export const FULL_SIZE_QUALITY = 0.9;

@@ -1,10 +1,8 @@
-import type { View } from 'react-native';
-
-import type { Size } from '../../../core/geometry';
 import { nextFrame } from '../../utils/async';
+import type { FrameOf } from './viewfinder.types';
 
-/** The shape of the live view. A browser calls its camera ready before it can shoot, so this waits until it can. */
-export async function frameOf(viewfinder: View): Promise<Size> {
+/** A browser calls its camera ready before it can shoot, and always reports 640 × 480. */
+export const frameOf: FrameOf = async (viewfinder) => {
   const video = (viewfinder as unknown as HTMLElement).querySelector('video');
   while (video?.isConnected) {
     if (video.readyState === video.HAVE_ENOUGH_DATA)
@@ -12,4 +10,4 @@ export async function frameOf(viewfinder: View): Promise<Size> {
     await nextFrame();
   }
   throw new Error('The camera closed before it was ready.');
-}
+};

@@ -2,7 +2,7 @@ import { readMetadata } from '../../../core/exif/read';
 import { withExif } from '../../../core/exif/write';
 import { fitWithin, sameSize, type Rect, type Size } from '../../../core/geometry';
 import { MAX_PHOTO_EDGE } from '../../../core/limits';
-import { SMALL_COPIES } from '../../../core/photoCopies';
+import { FULL_SIZE_QUALITY, SMALL_COPIES } from '../../../core/photoCopies';
 import { layOutBand, type BandLayout } from '../../../core/stamp/band';
 import { stampLines } from '../../../core/stamp/text';
 import type { Photo } from '../../types/rows';
@@ -14,8 +14,6 @@ import { photoPath, scratchPath } from '../paths';
 import { encodeWithin, mayBeTransparent, withPicture } from './bitmaps';
 import { checkBand, checkPhoto, checkSize, sampleOf } from './inspection';
 import type { CaptureScene, Scene } from './scene';
-
-export const FULL_SIZE_QUALITY = 0.9;
 
 export interface Darkroom {
   files: FileStore;

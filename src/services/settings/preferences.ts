@@ -8,11 +8,11 @@ export interface Preferences {
   dateFormat: DateFormat;
 }
 
-const DEFAULTS: Preferences = { units: 'metres', dateFormat: DATE_FORMATS[0] };
+export const DEFAULT_PREFERENCES: Preferences = { units: 'metres', dateFormat: DATE_FORMATS[0] };
 const chosen = defineSetting<Partial<Preferences>>('preferences');
 
 export async function loadPreferences({ database }: Store): Promise<Preferences> {
-  return { ...DEFAULTS, ...(await database.read(chosen.get)) };
+  return { ...DEFAULT_PREFERENCES, ...(await database.read(chosen.get)) };
 }
 
 export function updatePreferences({ database }: Store, changes: Partial<Preferences>): Promise<void> {

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { cardShadow, colors, radius, space } from '../config/theme';
+import { AppText } from './AppText';
+
+export function Card({ title, aside, children }: PropsWithChildren<{ title?: string; aside?: ReactNode }>) {
+  return (
+    <View style={cardStyle}>
+      {title !== undefined && (
+        <View style={styles.heading}>
+          <AppText kind="title" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          {aside}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    padding: space.lg,
+    gap: space.md,
+    boxShadow: cardShadow,
+  },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});
+
+export const cardStyle = styles.card;

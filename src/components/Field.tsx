@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { colors, radius, space, typeScale } from '../config/theme';
+import { AppText } from './AppText';
+
+/** The keyboard for each kind of text. Autofill is off, as it would offer the user's own details for a client's. */
+const KEYBOARDS = {
+  prose: { autoCapitalize: 'sentences' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  amount: { inputMode: 'decimal' },
+} satisfies Record<string, TextInputProps>;
+
+const COUNTER_FROM_SHARE = 0.8;
+
+interface Props {
+  label: string;
+  value: string;
+  onChange(text: string): void;
+  kind?: keyof typeof KEYBOARDS;
+  limit?: number;
+  lines?: number;
+  hint?: string | undefined;
+  error?: string | null;
+  locked?: boolean;
+}
+
+export function Field({
+  label,
+  value,
+  onChange,
+  kind = 'prose',
+  limit,
+  lines = 1,
+  hint,
+  error,
+  locked,
+}: Props) {
+  const [focused, setFocused] = useState(false);
+  const malformed = kind === 'email' && !focused && !/^\s*(\S+@\S+\.\S+)?\s*$/.test(value);
+  const message = error ?? (malformed ? 'This does not look like an email address.' : null);
+  return (
+    <View style={styles.field}>
+      <View style={styles.heading}>
+        <AppText kind="label">{label}</AppText>
+        {limit !== undefined && (focused || value.length >= limit * COUNTER_FROM_SHARE) && (
+          <AppText kind="fine" color={value.length >= limit ? colors.dangerText : colors.secondary}>
+            {`${value.length} / ${limit}`}
+          </AppText>
+        )}
+      </View>
+      <TextInput
+        {...KEYBOARDS[kind]}
+        aria-label={label}
+        autoComplete="off"
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        maxLength={limit}
+        multiline={lines > 1}
+        readOnly={locked}
+        style={[
+          inputStyle,
+          lines > 1 && { minHeight: 26 + lines * 20, verticalAlign: 'top' },
+          locked && styles.locked,
+          message !== null && styles.invalid,
+        ]}
+      />
+      {message !== null ? (
+        <AppText kind="hint" color={colors.dangerText} role="alert">
+          {message}
+        </AppText>
+      ) : (
+        hint !== undefined && <AppText kind="hint">{hint}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  input: {
+    ...typeScale.body,
+    minHeight: 48,
+    padding: space.md,
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.control,
+  },
+  locked: { backgroundColor: colors.neutralTint },
+  invalid: { borderColor: colors.danger },
+});
+
+export const inputStyle = styles.input;

@@ -1,0 +1,44 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, space, upgradeGradient } from '../config/theme';
+import { AppText } from './AppText';
+import { cardStyle } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Page } from './Page';
+
+/** A white card over the blue gradient, for Upgrade and Sign-in. */
+export function GradientPage({
+  icon,
+  title,
+  children,
+}: PropsWithChildren<{ icon: IconName; title: string }>) {
+  return (
+    <LinearGradient colors={upgradeGradient} style={styles.ground}>
+      <Page>
+        <View style={styles.emblem}>
+          <Icon name={icon} color={colors.deep} size={36} />
+        </View>
+        <View style={[cardStyle, styles.card]}>
+          <AppText kind="display" centred role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          {children}
+        </View>
+      </Page>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1 },
+  emblem: {
+    alignSelf: 'center',
+    marginVertical: space.sm,
+    padding: space.lg,
+    borderRadius: 40,
+    backgroundColor: colors.card,
+  },
+  card: { borderRadius: radius.sheet, padding: space.xl, gap: space.lg },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { BAND_EMS, type BandLayout } from '../../core/stamp/band';
+import type { StampLines } from '../../core/stamp/text';
+import { colors, fonts } from '../config/theme';
+
+/** Keeps white text above a contrast of 12 over a white scene. */
+const GROUND_OPACITY = 0.8;
+
+interface Props {
+  layout: BandLayout;
+  lines: StampLines;
+  /** Points to each pixel of the layout. */
+  scale: number;
+}
+
+/** The band, at the foot of its parent. The live view and the burned copy both draw this. */
+export function StampBand({ layout: { band, fontSize }, lines, scale }: Props) {
+  const em = fontSize * scale;
+  const size = { width: band.width * scale, height: band.height * scale };
+  const type = { fontSize: em, lineHeight: em * BAND_EMS.line };
+  return (
+    <View style={[styles.band, size, { paddingTop: em * BAND_EMS.above, paddingLeft: em * BAND_EMS.side }]}>
+      <View style={styles.ground}>
+        <Svg {...size}>
+          <Rect {...size} fill={colors.black} fillOpacity={GROUND_OPACITY} />
+        </Svg>
+      </View>
+      {lines.map((line, index) => (
+        <Text key={index} allowFontScaling={false} style={[styles.line, type]}>
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The stamp reads left to right in every locale.
+  band: { position: 'absolute', left: 0, bottom: 0, direction: 'ltr', alignItems: 'flex-start' },
+  ground: { position: 'absolute', left: 0, top: 0 },
+  line: { color: colors.white, fontFamily: fonts.stamp, writingDirection: 'ltr', includeFontPadding: false },
+});

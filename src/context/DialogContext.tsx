@@ -1,0 +1,37 @@
+import { useMemo, useState, type PropsWithChildren } from 'react';
+
+import { Dialog, type DialogText } from '../components/Dialog';
+import { requiredContext } from './requiredContext';
+
+interface Dialogs {
+  /** Resolves to whether the user confirmed. */
+  ask(question: DialogText): Promise<boolean>;
+  tell(title: string, message: string): Promise<unknown>;
+}
+
+const [Context, useDialogs] = requiredContext<Dialogs>('DialogProvider');
+export { useDialogs };
+
+/** Shows dialogs one at a time, in the order in which they were asked for. */
+export function DialogProvider({ children }: PropsWithChildren) {
+  const [waiting, setWaiting] = useState<{ text: DialogText; resolve(confirmed: boolean): void }[]>([]);
+  const [shown] = waiting;
+
+  const dialogs = useMemo<Dialogs>(() => {
+    const ask = (text: DialogText) =>
+      new Promise<boolean>((resolve) => setWaiting((all) => [...all, { text, resolve }]));
+    return { ask, tell: (title, message) => ask({ title, message, confirm: 'OK', cancel: null }) };
+  }, []);
+
+  const answer = (confirmed: boolean) => {
+    setWaiting((all) => all.filter((entry) => entry !== shown));
+    shown?.resolve(confirmed);
+  };
+
+  return (
+    <Context value={dialogs}>
+      {children}
+      {shown && <Dialog {...shown.text} onAnswer={answer} />}
+    </Context>
+  );
+}

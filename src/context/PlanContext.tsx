@@ -1,0 +1,56 @@
+import { useMemo, useState, type PropsWithChildren } from 'react';
+
+import type { PlanId } from '../../core/plans';
+import type { Billing, Entitlement } from '../services/billing/billing';
+import { createLocalBilling } from '../services/billing/localBilling';
+import { Problem } from '../utils/problem';
+import { useDialogs } from './DialogContext';
+import { requiredContext } from './requiredContext';
+import { useStore } from './StoreContext';
+
+interface PlanState extends Pick<Billing, 'isTest' | 'getPlans'> {
+  entitlement: Entitlement | null;
+  /** Resolves to whether the plan was bought. */
+  purchase(planId: PlanId): Promise<boolean>;
+  restore(): Promise<void>;
+}
+
+const [Context, usePlan] = requiredContext<PlanState>('PlanProvider');
+export { usePlan };
+
+export function PlanProvider({ children }: PropsWithChildren) {
+  const store = useStore();
+  const { ask } = useDialogs();
+  const [entitlement, setEntitlement] = useState<Entitlement | null>(null);
+  const [billing] = useState(() =>
+    createLocalBilling(store, ({ title }) =>
+      ask({
+        title: 'Test purchase',
+        message: `Get Pro (${title}) as a test? No money moves.`,
+        confirm: 'Confirm purchase',
+      }),
+    ),
+  );
+
+  const plan = useMemo<PlanState>(
+    () => ({
+      entitlement,
+      isTest: billing.isTest,
+      getPlans: billing.getPlans,
+      async purchase(planId) {
+        const result = await billing.purchase(planId);
+        if (result.outcome === 'failed') throw new Problem(result.message);
+        setEntitlement(await billing.getEntitlement());
+        return result.outcome === 'purchased';
+      },
+      async restore() {
+        const restored = await billing.restore();
+        if (!restored) throw new Problem('No purchase was found.');
+        setEntitlement(restored);
+      },
+    }),
+    [billing, entitlement],
+  );
+
+  return <Context value={plan}>{children}</Context>;
+}

@@ -1,0 +1,46 @@
+import { useFonts } from 'expo-font';
+import { hide } from 'expo-splash-screen';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+
+import { FailureView } from '../components/FailureView';
+import { iconFont } from '../components/Icon';
+import { fontFiles } from '../config/fontFiles';
+import { openStore } from '../services/launch';
+import type { Store } from '../services/store';
+import { explain } from '../utils/problem';
+import { requiredContext } from './requiredContext';
+
+const [Context, useStore] = requiredContext<Store>('StoreProvider');
+export { useStore };
+
+const FONTS = { ...fontFiles, ...iconFont };
+
+/** Shows nothing, behind the splash screen, until the data is open and the fonts are loaded. */
+export function StoreProvider({ children }: PropsWithChildren) {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [opened, setOpened] = useState<{ store: Store } | { error: unknown } | null>(null);
+  const settled = opened !== null && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (opened === null)
+      openStore().then(
+        (store) => setOpened({ store }),
+        (error: unknown) => setOpened({ error }),
+      );
+  }, [opened]);
+
+  useEffect(() => {
+    if (settled) hide();
+  }, [settled]);
+
+  if (!settled) return null;
+  if ('store' in opened) return <Context value={opened.store}>{children}</Context>;
+  return (
+    <FailureView
+      title="Your jobs could not be opened"
+      message={`${explain(opened.error)} Nothing has been deleted.`}
+      action="Try again"
+      onAction={() => setOpened(null)}
+    />
+  );
+}

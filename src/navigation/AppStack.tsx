@@ -1,0 +1,76 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+
+import { CrashBoundary } from '../components/CrashBoundary';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { colors, typeScale } from '../config/theme';
+import { Upgrade } from '../screens/account/Upgrade';
+import { JobEditor } from '../screens/jobs/JobEditor';
+import { JobList } from '../screens/jobs/JobList';
+import { JobCamera } from '../screens/photos/JobCamera';
+import { PhotoViewer } from '../screens/photos/PhotoViewer';
+import { BusinessProfileEditor } from '../screens/settings/BusinessProfileEditor';
+import { SettingsMenu } from '../screens/settings/SettingsMenu';
+import { StampStyle } from '../screens/settings/StampStyle';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+const HEADER: NativeStackNavigationOptions = {
+  headerStyle: { backgroundColor: colors.primary },
+  headerTintColor: colors.white,
+  headerTitleStyle: { ...typeScale.header, fontWeight: undefined },
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+};
+
+export function AppStack() {
+  return (
+    <NavigationContainer theme={THEME}>
+      <Stack.Navigator
+        screenOptions={HEADER}
+        screenLayout={({ children, navigation, route }) => (
+          <CrashBoundary goBack={route.name === 'Jobs' ? undefined : navigation.goBack}>
+            {children}
+          </CrashBoundary>
+        )}
+      >
+        <Stack.Screen
+          name="Jobs"
+          component={JobList}
+          options={({ navigation }) => ({
+            headerRight: () => (
+              <Touchable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
+                <Icon name="settings-outline" color={colors.white} size={24} />
+              </Touchable>
+            ),
+          })}
+        />
+        <Stack.Screen name="Job" component={JobEditor} />
+        <Stack.Screen
+          name="Camera"
+          component={JobCamera}
+          options={{ headerShown: false, gestureEnabled: false }}
+        />
+        <Stack.Screen name="Photo" component={PhotoViewer} />
+        <Stack.Screen name="Settings" component={SettingsMenu} />
+        <Stack.Screen
+          name="BusinessProfile"
+          component={BusinessProfileEditor}
+          options={{ title: 'Business profile' }}
+        />
+        <Stack.Screen name="StampStyle" component={StampStyle} options={{ title: 'Stamp style' }} />
+        <Stack.Screen name="Upgrade" component={Upgrade} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

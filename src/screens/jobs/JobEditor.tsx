@@ -1,0 +1,130 @@
+import { useCallback } from 'react';
+
+import { missingForReport, PHASES } from '../../../core/jobs';
+import { TEXT_LIMITS } from '../../../core/limits';
+import { AppText } from '../../components/AppText';
+import { StatusBadge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Field } from '../../components/Field';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { SaveFailure } from '../../components/SaveFailure';
+import { useDialogs } from '../../context/DialogContext';
+import { useWarmTracker } from '../../context/LocationContext';
+import { useStore } from '../../context/StoreContext';
+import { useAutosave } from '../../context/useAutosave';
+import { useLive } from '../../context/useLive';
+import { useTask } from '../../context/useTask';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteJob, updateJob } from '../../services/jobs/jobs';
+import { loadJobView, type JobView } from '../../services/jobs/jobView';
+import { shareJobPhotos } from '../../services/photos/sharePhotos';
+import type { Store } from '../../services/store';
+import { AmountFields } from './AmountFields';
+import { PhaseCard } from './PhaseCard';
+
+function JobForm({
+  navigation,
+  job: stored,
+  photos,
+  hasReport,
+}: JobView & Pick<ScreenProps<'Job'>, 'navigation'>) {
+  const store = useStore();
+  const { ask } = useDialogs();
+  const sharing = useTask('The photos could not be shared');
+  const deleting = useTask('The job could not be deleted');
+  const jobId = stored.id;
+  const form = useAutosave(stored, (changes) => updateJob(store, jobId, changes));
+  const job = form.values;
+  const missing = missingForReport({
+    clientName: job.clientName,
+    amountIsValid: job.amountDraft === null,
+    photoCount: photos.length,
+  });
+
+  const textOf = (key: 'clientName' | 'clientPhone' | 'clientEmail' | 'address' | 'notes') => ({
+    value: job[key],
+    onChange: (text: string) => form.change({ [key]: text }),
+  });
+
+  const openReport = async (generate: boolean) => {
+    if (await form.flush()) navigation.navigate('Report', { jobId, generate });
+  };
+
+  const confirmDelete = () =>
+    deleting.run(async () => {
+      const question = { title: 'Delete this job?', message: 'Its photos and reports are deleted with it.' };
+      if (!(await ask({ ...question, confirm: 'Delete', destructive: true }))) return;
+      await deleteJob(store, jobId);
+      navigation.goBack();
+    });
+
+  const footer = (
+    <>
+      <SaveFailure form={form} />
+      {missing !== null && (
+        <AppText kind="fine" centred>
+          {missing}
+        </AppText>
+      )}
+      <Button
+        label="Generate report"
+        icon="document-text-outline"
+        disabled={missing !== null}
+        onPress={() => openReport(true)}
+      />
+    </>
+  );
+
+  return (
+    <Page footer={footer}>
+      <Card title="Client" aside={<StatusBadge status={job.status} />}>
+        <Field label="Client name" kind="name" limit={TEXT_LIMITS.name} {...textOf('clientName')} />
+        <Field label="Job address" kind="name" lines={2} limit={TEXT_LIMITS.address} {...textOf('address')} />
+      </Card>
+      {PHASES.map((phase) => (
+        <PhaseCard key={phase} navigation={navigation} jobId={jobId} phase={phase} photos={photos} />
+      ))}
+      <Card title="Details">
+        <Field
+          label="Notes"
+          lines={5}
+          hint="Shown to your client"
+          limit={TEXT_LIMITS.notes}
+          {...textOf('notes')}
+        />
+        <AmountFields job={job} onChange={form.change} />
+        <Field label="Phone" kind="phone" limit={TEXT_LIMITS.phone} {...textOf('clientPhone')} />
+        <Field label="Email" kind="email" limit={TEXT_LIMITS.email} {...textOf('clientEmail')} />
+      </Card>
+      <ButtonRow>
+        {hasReport && (
+          <Button label="View report" icon="eye-outline" look="secondary" onPress={() => openReport(false)} />
+        )}
+        <Button
+          label="Share photos"
+          icon="share-outline"
+          look="secondary"
+          disabled={photos.length === 0}
+          busy={sharing.busy}
+          progress={sharing.progress}
+          onPress={() => sharing.run((onProgress) => shareJobPhotos(store, job, onProgress))}
+        />
+      </ButtonRow>
+      <Button label="Delete job" icon="trash-outline" look="quietDanger" onPress={confirmDelete} />
+    </Page>
+  );
+}
+
+export function JobEditor({ navigation, route }: ScreenProps<'Job'>) {
+  const { jobId } = route.params;
+  const live = useLive(useCallback((store: Store) => loadJobView(store, jobId), [jobId]));
+  useWarmTracker();
+  return (
+    <Loaded live={live} subject="job">
+      {(view) => <JobForm navigation={navigation} {...view} />}
+    </Loaded>
+  );
+}

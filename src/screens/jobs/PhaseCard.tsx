@@ -1,0 +1,76 @@
+import { PHASE_NAMES, type Phase } from '../../../core/jobs';
+import { MAX_PHOTOS_PER_JOB } from '../../../core/limits';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { PhotoStrip } from '../../components/PhotoStrip';
+import { useStamping } from '../../context/StampContext';
+import { useStore } from '../../context/StoreContext';
+import { useTask } from '../../context/useTask';
+import type { ScreenProps } from '../../navigation/routes';
+import { importFromLibrary } from '../../services/photos/importing';
+import { JOB_IS_FULL } from '../../services/photos/intake';
+import { inPhase } from '../../services/photos/photos';
+import type { Photo } from '../../types/rows';
+import { counted } from '../../utils/words';
+import { usePhotoActions } from '../photos/usePhotoActions';
+
+const THUMB_SIZE = 96;
+
+interface Props extends Pick<ScreenProps<'Job'>, 'navigation'> {
+  jobId: string;
+  phase: Phase;
+  /** All of the job's photos, of both phases. */
+  photos: Photo[];
+}
+
+export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
+  const store = useStore();
+  const { yieldTo, reportImport } = useStamping();
+  const { retry, confirmDelete } = usePhotoActions();
+  const importing = useTask('The photos were not imported');
+  const own = inPhase(photos, phase);
+  const name = PHASE_NAMES[phase];
+  const isFull = photos.length >= MAX_PHOTOS_PER_JOB;
+
+  const importPhotos = () =>
+    importing.run(async (onProgress) =>
+      reportImport(await yieldTo(importFromLibrary(store, { jobId, phase }, onProgress))),
+    );
+
+  return (
+    <Card title={name} aside={<AppText kind="hint">{counted(own.length, 'photo')}</AppText>}>
+      {own.length > 0 && (
+        <PhotoStrip
+          photos={own}
+          size={THUMB_SIZE}
+          onOpen={({ id }) => navigation.navigate('Photo', { jobId, photoId: id })}
+          onRetry={retry}
+          onDelete={confirmDelete}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          label="Camera"
+          aria-label={`Take ${name} photo`}
+          icon="camera-outline"
+          look="secondary"
+          disabled={isFull}
+          onPress={() => navigation.navigate('Camera', { jobId, phase })}
+        />
+        <Button
+          label="Library"
+          aria-label={`Import ${name} photos`}
+          icon="images-outline"
+          look="secondary"
+          disabled={isFull}
+          busy={importing.busy}
+          progress={importing.progress}
+          onPress={importPhotos}
+        />
+      </ButtonRow>
+      {isFull && <AppText kind="hint">{JOB_IS_FULL}</AppText>}
+    </Card>
+  );
+}

@@ -1,0 +1,148 @@
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { PHASE_NAMES } from '../../../core/jobs';
+import { MAX_PHOTOS_PER_JOB } from '../../../core/limits';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PhasePills } from '../../components/PhasePills';
+import { PhotoStrip } from '../../components/PhotoStrip';
+import { colors, space } from '../../config/theme';
+import { useWarmTracker } from '../../context/LocationContext';
+import { useLive } from '../../context/useLive';
+import type { ScreenProps } from '../../navigation/routes';
+import { JOB_IS_FULL } from '../../services/photos/intake';
+import { inPhase, listPhotos, photoName } from '../../services/photos/photos';
+import type { Store } from '../../services/store';
+import { ShutterBar, type Flash } from './ShutterBar';
+import { TrayPreview } from './TrayPreview';
+import { useCameraAccess } from './useCameraAccess';
+import { usePhotoActions } from './usePhotoActions';
+import { useShutter } from './useShutter';
+import { useSystemSettings } from './useSystemSettings';
+import { Viewfinder } from './Viewfinder';
+
+const TRAY_SIZE = 60;
+
+function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
+  const { jobId } = route.params;
+  const tracker = useWarmTracker();
+  const { retry } = usePhotoActions();
+  const [phase, setPhase] = useState(route.params.phase);
+  const [flash, setFlash] = useState<Flash>('off');
+  const [ready, setReady] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [previewId, setPreviewId] = useState<string | null>(null);
+  const { camera, blink, shoot, busy } = useShutter(tracker, { jobId, phase });
+  const { data: photos = [] } = useLive(useCallback((store: Store) => listPhotos(store, jobId), [jobId]));
+
+  useEffect(() => {
+    void tracker.askPermission();
+  }, [tracker]);
+
+  const tray = inPhase(photos, phase);
+  const preview = tray.find(({ id }) => id === previewId);
+  const isFull = photos.length >= MAX_PHOTOS_PER_JOB;
+  const fail = (message: string) => {
+    setReady(false);
+    setFailure(`The camera could not start. ${message}`);
+  };
+
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.top, preview && styles.covered]}>
+        <PhasePills look="camera" value={phase} onChange={setPhase} />
+      </View>
+      {failure === null ? (
+        <Viewfinder
+          camera={camera}
+          tracker={tracker}
+          flash={flash}
+          blink={blink}
+          onReady={() => setReady(true)}
+          onFailed={fail}
+        />
+      ) : (
+        <View style={styles.failure}>
+          <Banner
+            tone="danger"
+            message={failure}
+            action={{ label: 'Try again', onPress: () => setFailure(null) }}
+          />
+        </View>
+      )}
+      <View style={[styles.bottom, preview && styles.covered]}>
+        {isFull && <Banner tone="warning" message={JOB_IS_FULL} />}
+        {tray.length > 0 ? (
+          <PhotoStrip
+            key={phase}
+            photos={tray}
+            size={TRAY_SIZE}
+            startAtEnd
+            onOpen={({ id }) => setPreviewId(id)}
+            onRetry={retry}
+          />
+        ) : (
+          <View style={styles.emptyTray}>
+            <AppText
+              kind="hint"
+              color={colors.hairline}
+              centred
+            >{`No ${PHASE_NAMES[phase]} photos yet`}</AppText>
+          </View>
+        )}
+        <ShutterBar
+          flash={flash}
+          canShoot={ready && !busy && !isFull}
+          onFlash={setFlash}
+          onShoot={shoot}
+          onDone={navigation.goBack}
+        />
+      </View>
+      {preview && (
+        <TrayPreview
+          photo={preview}
+          name={photoName(phase, tray.indexOf(preview))}
+          onClose={() => setPreviewId(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function JobCamera(props: ScreenProps<'Camera'>) {
+  const access = useCameraAccess();
+  const openSettings = useSystemSettings();
+  return (
+    <SafeAreaView style={styles.screen}>
+      {access === 'granted' ? (
+        <LiveCamera {...props} />
+      ) : (
+        access === 'denied' && (
+          <EmptyState
+            icon="camera-outline"
+            title="The camera is not allowed"
+            hint="Allow the camera to take stamped photos of this job. You can still import photos from your library."
+          >
+            <Button label="Open settings" onPress={openSettings} />
+            <Button label="Done" look="quiet" onPress={props.navigation.goBack} />
+          </EmptyState>
+        )
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.black },
+  fill: { flex: 1 },
+  // Out of the way of screen readers and the Tab key while the preview is in front.
+  covered: { display: 'none' },
+  top: { alignItems: 'center', paddingVertical: space.sm },
+  failure: { flex: 1, justifyContent: 'center', padding: space.lg },
+  bottom: { gap: space.md, padding: space.md, backgroundColor: colors.cameraBar },
+  emptyTray: { minHeight: TRAY_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,143 @@
+import { useCallback } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TEXT_LIMITS } from '../../../core/limits';
+import { stampDetails } from '../../../core/stamp/details';
+import { stampLines } from '../../../core/stamp/text';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Field } from '../../components/Field';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { PhasePills } from '../../components/PhasePills';
+import { SaveFailure } from '../../components/SaveFailure';
+import { StoredImage } from '../../components/StoredImage';
+import { colors, radius, space } from '../../config/theme';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useStore } from '../../context/StoreContext';
+import { useAutosave } from '../../context/useAutosave';
+import { useLive } from '../../context/useLive';
+import { useTask } from '../../context/useTask';
+import type { ScreenProps } from '../../navigation/routes';
+import { loadJobView } from '../../services/jobs/jobView';
+import { photoName, setCaption, setPhase, shownPath, stripIndex } from '../../services/photos/photos';
+import { shareOnePhoto } from '../../services/photos/sharePhotos';
+import type { Store } from '../../services/store';
+import type { Job, Photo } from '../../types/rows';
+import { usePhotoActions } from './usePhotoActions';
+
+const MAX_SHARE_OF_SCREEN = 0.6;
+
+interface Props {
+  job: Job;
+  photo: Photo;
+  index: number;
+  onDeleted(): void;
+}
+
+function PhotoDetails({ job, photo, index, onDeleted }: Props) {
+  const store = useStore();
+  const { units } = usePreferences();
+  const { height } = useWindowDimensions();
+  const { retry, confirmDelete } = usePhotoActions();
+  const sharing = useTask('The photo could not be shared');
+  const moving = useTask('The photo could not be moved');
+  const form = useAutosave(photo, ({ caption = '' }) => setCaption(store, photo.id, caption));
+  const name = photoName(photo.phase, index);
+  const isReady = photo.state === 'ready';
+  const shape = {
+    aspectRatio: isReady ? photo.width / photo.height : 1,
+    maxHeight: height * MAX_SHARE_OF_SCREEN,
+  };
+
+  return (
+    <Page>
+      <StoredImage
+        path={shownPath(photo, 'stamped')}
+        fit="contain"
+        label={name}
+        style={[styles.photo, shape]}
+      />
+      {photo.state === 'queued' && <Banner tone="info" message="The stamp is being burned in." />}
+      {photo.state === 'failed' && (
+        <Banner
+          tone="danger"
+          message={`The photo is kept, but not yet stamped. ${photo.failure ?? ''}`}
+          action={{ label: 'Retry', onPress: () => retry(photo) }}
+        />
+      )}
+      <SaveFailure form={form} />
+      <Card
+        title={name}
+        aside={
+          <PhasePills
+            value={photo.phase}
+            onChange={(phase) => moving.run(() => setPhase(store, photo, phase))}
+          />
+        }
+      >
+        <Field
+          label="Caption"
+          lines={2}
+          limit={TEXT_LIMITS.caption}
+          value={form.values.caption}
+          onChange={(caption) => form.change({ caption })}
+        />
+      </Card>
+      <Card title="Stamp">
+        <AppText kind="strong" selectable>
+          {stampLines(photo).join('\n')}
+        </AppText>
+        {stampDetails(photo, units).map(([label, value]) => (
+          <View key={label} style={styles.detail}>
+            <AppText kind="hint">{label}</AppText>
+            <AppText kind="label">{value}</AppText>
+          </View>
+        ))}
+      </Card>
+      <ButtonRow>
+        <Button
+          label="Share photo"
+          icon="share-outline"
+          look="secondary"
+          disabled={!isReady}
+          busy={sharing.busy}
+          onPress={() => sharing.run(() => shareOnePhoto(store, job, photo, index))}
+        />
+        <Button
+          label="Delete photo"
+          icon="trash-outline"
+          look="quietDanger"
+          onPress={() => confirmDelete(photo, name, onDeleted)}
+        />
+      </ButtonRow>
+    </Page>
+  );
+}
+
+export function PhotoViewer({ navigation, route }: ScreenProps<'Photo'>) {
+  const { jobId, photoId } = route.params;
+  const live = useLive(
+    useCallback(
+      async (store: Store) => {
+        const view = await loadJobView(store, jobId);
+        const photo = view?.photos.find(({ id }) => id === photoId);
+        return view && photo ? { job: view.job, photo, index: stripIndex(photo, view.photos) } : null;
+      },
+      [jobId, photoId],
+    ),
+  );
+  return (
+    <Loaded live={live} subject="photo">
+      {(found) => <PhotoDetails {...found} onDeleted={navigation.goBack} />}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', borderRadius: radius.control, backgroundColor: colors.cameraBar },
+  detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+});

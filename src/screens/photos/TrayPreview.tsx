@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { stampLines } from '../../../core/stamp/text';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { StoredImage } from '../../components/StoredImage';
+import { colors, COLUMN, space } from '../../config/theme';
+import { shownPath } from '../../services/photos/photos';
+import type { Photo } from '../../types/rows';
+import { usePhotoActions } from './usePhotoActions';
+
+/** Lies over the camera, which stays open beneath it. */
+export function TrayPreview({ photo, name, onClose }: { photo: Photo; name: string; onClose(): void }) {
+  const { confirmDelete } = usePhotoActions();
+  return (
+    <View style={styles.cover}>
+      <AppText kind="title" color={colors.white} centred role="heading" aria-level={2}>
+        {name}
+      </AppText>
+      <StoredImage
+        path={shownPath(photo, 'stamped')}
+        fit="contain"
+        label={stampLines(photo).join(', ')}
+        style={styles.photo}
+      />
+      <View style={styles.actions}>
+        <ButtonRow>
+          <Button
+            label="Delete"
+            icon="trash-outline"
+            look="danger"
+            onPress={() => confirmDelete(photo, name, onClose)}
+          />
+          <Button label="Close" look="camera" onPress={onClose} />
+        </ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    ...StyleSheet.absoluteFill,
+    gap: space.lg,
+    paddingVertical: space.lg,
+    backgroundColor: colors.black,
+  },
+  photo: { flex: 1 },
+  actions: { ...COLUMN, paddingHorizontal: space.lg },
+});

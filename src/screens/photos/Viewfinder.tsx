@@ -1,0 +1,78 @@
+import { CameraView, type FlashMode } from 'expo-camera';
+import { useRef, useState, type Ref } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { fitWithin, type Size } from '../../../core/geometry';
+import { MAX_PHOTO_EDGE } from '../../../core/limits';
+import { layOutBand } from '../../../core/stamp/band';
+import { stampLines } from '../../../core/stamp/text';
+import { StampBand } from '../../components/StampBand';
+import { colors } from '../../config/theme';
+import { frameOf } from '../../services/device/viewfinder';
+import { PHONE_FRAME } from '../../services/device/viewfinder.types';
+import type { Tracker } from '../../services/location/tracker';
+import { explain } from '../../utils/problem';
+import { GpsStatus } from './GpsStatus';
+import { useLiveFacts } from './useLiveFacts';
+
+interface Props {
+  camera: Ref<CameraView>;
+  tracker: Tracker;
+  flash: FlashMode;
+  /** How far the view is blacked out, as the sign of a shot. */
+  blink: Animated.Value;
+  onReady(): void;
+  onFailed(message: string): void;
+}
+
+/** The live view in the shape of the photo, under the band as it will be burned. */
+export function Viewfinder({ camera, tracker, flash, blink, onReady, onFailed }: Props) {
+  const view = useRef<View>(null);
+  const facts = useLiveFacts(tracker);
+  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
+  const [frame, setFrame] = useState(PHONE_FRAME);
+  const layout = layOutBand(fitWithin(frame, MAX_PHOTO_EDGE));
+  const { canvas, photo } = layout;
+  const scale = Math.min(room.width / canvas.width, room.height / canvas.height);
+
+  const measure = async () => {
+    if (!view.current) return;
+    setFrame(await frameOf(view.current));
+    onReady();
+  };
+
+  return (
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      {scale > 0 && (
+        <View
+          ref={view}
+          style={[styles.canvas, { width: canvas.width * scale, height: canvas.height * scale }]}
+        >
+          <CameraView
+            ref={camera}
+            facing="back"
+            flash={flash}
+            animateShutter={false}
+            responsiveOrientationWhenOrientationLocked
+            onCameraReady={() => measure().catch((error: unknown) => onFailed(explain(error)))}
+            onMountError={({ message }) => onFailed(message)}
+            style={[
+              styles.live,
+              { left: photo.x * scale, width: photo.width * scale, height: photo.height * scale },
+            ]}
+          />
+          <Animated.View style={[styles.blink, { opacity: blink }]} />
+          <StampBand layout={layout} lines={stampLines(facts)} scale={scale} />
+        </View>
+      )}
+      <GpsStatus place={facts} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  canvas: { position: 'absolute' },
+  live: { position: 'absolute', top: 0 },
+  blink: { ...StyleSheet.absoluteFill, backgroundColor: colors.black, pointerEvents: 'none' },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CameraView } from 'expo-camera';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, useRef, useState } from 'react';
+import { Animated, Platform } from 'react-native';
+
+import { freezeFacts } from '../../../core/stamp/freeze';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useStamping } from '../../context/StampContext';
+import { useStore } from '../../context/StoreContext';
+import { useTask } from '../../context/useTask';
+import type { Tracker } from '../../services/location/tracker';
+import { expose } from '../../services/photos/exposure';
+import { admitPhoto } from '../../services/photos/intake';
+import type { Strip } from '../../services/photos/pendingImport';
+
+const BLINK_MS = 180;
+
+export function useShutter(tracker: Tracker, strip: Strip) {
+  const store = useStore();
+  const navigation = useNavigation();
+  const { dateFormat } = usePreferences();
+  const { yieldTo } = useStamping();
+  const { run, busy } = useTask('The photo was not saved');
+  const camera = useRef<CameraView>(null);
+  const saving = useRef<Promise<unknown> | null>(null);
+  const [blink] = useState(() => new Animated.Value(0));
+
+  // A camera that is unmounted mid-shot may never deliver it, so leaving waits for the shot.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!saving.current) return;
+        event.preventDefault();
+        void saving.current.then(() => navigation.dispatch(event.data.action));
+      }),
+    [navigation],
+  );
+
+  const shoot = () =>
+    run(async () => {
+      if (!camera.current) return;
+      const facts = freezeFacts(store.now(), tracker.state(), dateFormat);
+      const shot = yieldTo(admitPhoto(store, strip, facts, expose(camera.current)));
+      saving.current = shot.catch(() => undefined).then(() => (saving.current = null));
+      // Not every device can vibrate.
+      impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
+      blink.setValue(0.8);
+      Animated.timing(blink, {
+        toValue: 0,
+        duration: BLINK_MS,
+        useNativeDriver: Platform.OS !== 'web',
+      }).start();
+      await shot;
+    });
+
+  return { camera, blink, shoot, busy };
+}

@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native';
+
+import { TEXT_LIMITS } from '../../../core/limits';
+import type { BusinessDetails } from '../../../core/records';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Field } from '../../components/Field';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { SaveFailure } from '../../components/SaveFailure';
+import { StoredImage } from '../../components/StoredImage';
+import { useStore } from '../../context/StoreContext';
+import { useAutosave } from '../../context/useAutosave';
+import { useLive } from '../../context/useLive';
+import { useTask } from '../../context/useTask';
+import { chooseLogo } from '../../services/settings/logo';
+import { loadProfile, updateProfile } from '../../services/settings/profile';
+import type { BusinessProfile } from '../../types/rows';
+
+function ProfileForm({ stored }: { stored: BusinessProfile }) {
+  const store = useStore();
+  const logo = useTask('The logo was not changed');
+  const form = useAutosave(stored, (changes) => updateProfile(store, changes));
+  const textOf = (key: keyof BusinessDetails) => ({
+    limit: TEXT_LIMITS[key],
+    value: form.values[key],
+    onChange: (text: string) => form.change({ [key]: text }),
+  });
+
+  return (
+    <Page footer={form.error !== null && <SaveFailure form={form} />}>
+      <AppText kind="hint">These details are shown on every report, and saved as you type.</AppText>
+      <Card title="Logo">
+        {stored.logoUri !== null && (
+          <StoredImage path={stored.logoUri} fit="contain" label="Your logo" style={styles.logo} />
+        )}
+        <ButtonRow>
+          <Button
+            label="Choose logo"
+            icon="image-outline"
+            look="secondary"
+            busy={logo.busy}
+            onPress={() => logo.run(() => chooseLogo(store))}
+          />
+          {stored.logoUri !== null && (
+            <Button
+              label="Remove logo"
+              look="quietDanger"
+              onPress={() => logo.run(() => updateProfile(store, { logoUri: null }))}
+            />
+          )}
+        </ButtonRow>
+      </Card>
+      <Card>
+        <Field label="Business name" kind="name" {...textOf('name')} />
+        <Field label="Phone" kind="phone" {...textOf('phone')} />
+        <Field label="Email" kind="email" {...textOf('email')} />
+        <Field label="Website" kind="url" {...textOf('website')} />
+        <Field label="Licence number" kind="code" {...textOf('licenceNo')} />
+        <Field label="Payment instructions" lines={5} {...textOf('paymentInstructions')} />
+      </Card>
+    </Page>
+  );
+}
+
+export function BusinessProfileEditor() {
+  return (
+    <Loaded live={useLive(loadProfile)} subject="profile">
+      {(profile) => <ProfileForm stored={profile} />}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { height: 96 },
+});

@@ -1,0 +1,9 @@
+import type { View } from 'react-native';
+
+import type { Size } from '../../../core/geometry';
+
+/** iOS crops each shot to the live view, so on a phone that has the sensor's own 3:4. */
+export const PHONE_FRAME: Size = { width: 1920, height: 2560 };
+
+/** The shape of the photos that the camera inside `viewfinder` takes, once it can take one. */
+export type FrameOf = (viewfinder: View) => Promise<Size>;

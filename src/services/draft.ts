@@ -1,0 +1,66 @@
+import { AUTOSAVE_MS } from '../config/limits';
+import { explain } from '../utils/problem';
+import { createSignal } from '../utils/signal';
+
+interface DraftState<T> {
+  /** What was typed and is not yet seen in the stored record. */
+  edits: Partial<T>;
+  error: string | null;
+}
+
+export interface Draft<T> {
+  change(changes: Partial<T>): void;
+  /** Resolves to whether everything typed is now saved. */
+  flush(): Promise<boolean>;
+  /** Drops the edits that the stored record now shows, so that its later changes show through. */
+  catchUp(stored: T): void;
+  state(): DraftState<T>;
+  subscribe(listener: () => void): () => void;
+}
+
+/** Typed changes on their way to `save`. Only the fields that were touched are written. */
+export function createDraft<T extends object>(save: (changes: Partial<T>) => Promise<void>): Draft<T> {
+  const changed = createSignal();
+  let state: DraftState<T> = { edits: {}, error: null };
+  let unsaved: Partial<T> = {};
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function update(changes: Partial<DraftState<T>>): void {
+    state = { ...state, ...changes };
+    changed.emit();
+  }
+
+  const keeping = (values: Partial<T>, keep: (key: keyof T) => boolean) =>
+    Object.fromEntries(Object.entries(values).filter(([key]) => keep(key as keyof T))) as Partial<T>;
+
+  async function flush(): Promise<boolean> {
+    clearTimeout(timer);
+    timer = undefined;
+    const saving = unsaved;
+    if (Object.keys(saving).length === 0) return true;
+    try {
+      await save(saving);
+      if (unsaved === saving) unsaved = {};
+      update({ error: null });
+      return true;
+    } catch (error) {
+      update({ error: explain(error) });
+      return false;
+    }
+  }
+
+  return {
+    change(changes) {
+      unsaved = { ...unsaved, ...changes };
+      timer ??= setTimeout(flush, AUTOSAVE_MS);
+      update({ edits: { ...state.edits, ...changes } });
+    },
+    flush,
+    catchUp(stored) {
+      const edits = keeping(state.edits, (key) => key in unsaved || state.edits[key] !== stored[key]);
+      if (Object.keys(edits).length < Object.keys(state.edits).length) update({ edits });
+    },
+    state: () => state,
+    subscribe: changed.subscribe,
+  };
+}

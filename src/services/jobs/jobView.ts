@@ -1,0 +1,26 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { Job, Photo } from '../../types/rows';
+import { reports } from '../database/schema';
+import { selectPhotos } from '../photos/photos';
+import type { Store } from '../store';
+import { selectJob } from './jobs';
+
+export interface JobView {
+  job: Job;
+  photos: Photo[];
+  hasReport: boolean;
+}
+
+/** A job with its photos, read at one moment. Null once the job is deleted. */
+export function loadJobView({ database }: Store, jobId: string): Promise<JobView | null> {
+  return database.read(async (db) => {
+    const job = await selectJob(db, jobId);
+    if (!job) return null;
+    const current = await db
+      .select({ id: reports.id })
+      .from(reports)
+      .where(and(eq(reports.jobId, jobId), isNull(reports.deletedAt)));
+    return { job, photos: await selectPhotos(db, jobId), hasReport: current.length > 0 };
+  });
+}
