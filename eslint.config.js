@@ -42,4 +42,6 @@ module.exports = defineConfig([
     files: ['*.js', '**/*.mjs', 'tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  // Playwright reads a fixture's needs from its first parameter, so one that has none takes `{}`.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 ]);

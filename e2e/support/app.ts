@@ -1,0 +1,132 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+import { strFromU8, unzipSync } from 'fflate';
+
+export const SYDNEY = { latitude: -33.86882, longitude: 151.2093, accuracy: 8 };
+
+/** Runs in the page: one request on the store that holds the app's files. */
+async function onFiles([method, argument]) {
+  const done = (request) =>
+    new Promise((resolve, reject) =>
+      Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }),
+    );
+  const database = await done(indexedDB.open('job-documentation-files'));
+  const result = await done(
+    database.transaction('files', 'readwrite').objectStore('files')[method](argument),
+  );
+  database.close();
+  if (!(result instanceof Blob)) return result;
+  const reader = new FileReader();
+  await new Promise((resolve) => Object.assign(reader, { onload: resolve }).readAsDataURL(result));
+  return reader.result.split(',')[1];
+}
+
+/** The app in one browser page, driven by the labels that its users see. */
+export class App {
+  constructor(page, url) {
+    this.page = page;
+    this.url = url;
+  }
+
+  button = (name) => this.page.getByRole('button', { name, exact: typeof name === 'string' });
+  field = (name) => this.page.getByRole('textbox', { name, exact: true });
+  choice = (name) => this.page.getByRole('radio', { name, exact: true });
+  text = (text) => this.page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+  dialog = () => this.page.getByRole('dialog');
+  thumbnails = (phase) => this.button(new RegExp(`^${phase} photo \\d`));
+  card = (clientName) => this.page.getByRole('button').filter({ hasText: clientName });
+
+  tap = (name) => this.button(name).click();
+  answer = (name) => this.dialog().getByRole('button', { name, exact: true }).click();
+  back = () => this.page.getByLabel(/back$/i).filter({ visible: true }).click();
+
+  async open() {
+    await this.page.goto(this.url);
+    await expect(this.button('New job')).toBeVisible();
+  }
+
+  async fill(values) {
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+  }
+
+  async newJob(clientName, values = {}) {
+    await this.tap('New job');
+    await this.fill({ 'Client name': clientName, ...values });
+  }
+
+  async openCamera(phase) {
+    await this.tap(`Take ${phase} photo`);
+    await expect(this.button('Shutter')).toBeEnabled();
+  }
+
+  async shoot(count = 1) {
+    for (let shot = 0; shot < count; shot++) {
+      await this.tap('Shutter');
+      await expect(this.button('Shutter')).toBeEnabled();
+    }
+  }
+
+  /** From the job editor and back to it. */
+  async takePhotos(phase, count = 1) {
+    await this.openCamera(phase);
+    await this.shoot(count);
+    await this.tap('Done');
+  }
+
+  async choose(buttonName, files) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(buttonName);
+    await (await chooser).setFiles(files);
+  }
+
+  async importPhotos(phase, files) {
+    await this.choose(`Import ${phase} photos`, files);
+    await expect(this.page.getByLabel(`Import ${phase} photos`)).not.toHaveAttribute('aria-busy', 'true', {
+      timeout: 120_000,
+    });
+  }
+
+  /** Waits until every photo on the device is stamped. */
+  async stamped() {
+    await expect.poll(() => this.storedPaths('incoming'), { timeout: 600_000, intervals: [100] }).toEqual([]);
+  }
+
+  /** From the jobs list and back to it. */
+  async fillProfile(values, logo) {
+    await this.tap('Settings');
+    await this.tap(/Business profile/);
+    await this.fill(values);
+    if (logo) {
+      await this.choose('Choose logo', logo);
+      await expect(this.button('Remove logo')).toBeVisible();
+    }
+    await this.back();
+    await this.back();
+  }
+
+  /** Taps a button that shares a file, which a browser without a share sheet downloads. */
+  async download(buttonName) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: 120_000 }),
+      this.tap(buttonName),
+    ]);
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
+  /** From the jobs list and back to it: the export's `data.json`, and its files by name. */
+  async exportAll() {
+    await this.tap('Settings');
+    const files = unzipSync((await this.download(/Export all data/)).bytes);
+    await this.back();
+    return { ...JSON.parse(strFromU8(files['data.json'])), files };
+  }
+
+  async storedPaths(folder) {
+    const paths = await this.page.evaluate(onFiles, ['getAllKeys']);
+    return paths.filter((path) => path.startsWith(`${folder}/`));
+  }
+
+  storedFile = async (path) => Buffer.from(await this.page.evaluate(onFiles, ['get', path]), 'base64');
+  loseFile = (path) => this.page.evaluate(onFiles, ['delete', path]);
+}

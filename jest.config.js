@@ -1,0 +1,24 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** Published only as ES modules. */
+const ES_MODULES = 'client-zip';
+
+const phone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/server'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+  ),
+});
+
+const PHONE_TESTS = '<rootDir>/tests/phone/**/*.test.ts?(x)';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    phone('ios', ['<rootDir>/{core,src}/**/*.test.ts?(x)', PHONE_TESTS]),
+    phone('android', [PHONE_TESTS]),
+  ],
+};
