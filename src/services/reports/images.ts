@@ -1,0 +1,37 @@
+import type { PhotoCopy } from '../../../core/photoCopies';
+import { Problem } from '../../utils/problem';
+import { photoPath } from '../paths';
+import { requireCopies } from '../photos/stamped';
+import type { Store } from '../store';
+import type { ReportSubject } from './snapshot';
+import type { ReportImages } from './template/template';
+
+const MOST_MEDIUM_PHOTOS = 20;
+
+export const copyForReport = (photoCount: number): PhotoCopy =>
+  photoCount <= MOST_MEDIUM_PHOTOS ? 'medium' : 'small';
+
+const dataUriOf = async ({ files }: Store, path: string) =>
+  `data:image/${path.endsWith('.png') ? 'png' : 'jpeg'};base64,${await files.readBase64(path)}`;
+
+/** Reads the logo and the photos. A report is never made with a picture left out. */
+export async function loadImages(
+  store: Store,
+  { photos, profile: { logoUri } }: ReportSubject,
+  onProgress: (done: number, total: number) => void,
+): Promise<ReportImages> {
+  const copy = copyForReport(photos.length);
+  await requireCopies(store, photos, [copy]);
+  if (logoUri && !(await store.files.exists(logoUri))) {
+    throw new Problem('Your logo is missing from this device. Choose it again in Business profile.');
+  }
+
+  const sources = new Map<string, string>();
+  await Promise.all(
+    photos.map(async ({ id }) => {
+      sources.set(id, await dataUriOf(store, photoPath(id, copy)));
+      onProgress(sources.size, photos.length);
+    }),
+  );
+  return { logo: logoUri && (await dataUriOf(store, logoUri)), photos: sources };
+}

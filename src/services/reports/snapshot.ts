@@ -1,0 +1,41 @@
+import { PHASES } from '../../../core/jobs';
+import { reportSnapshotSchema, type ReportSnapshot } from '../../../core/records';
+import type { BusinessProfile, Job, Photo } from '../../types/rows';
+import type { Sql } from '../database/database';
+import { selectJob } from '../jobs/jobs';
+import { nameOf } from '../paths';
+import { inPhase, selectPhotos } from '../photos/photos';
+import { selectProfile } from '../settings/profile';
+
+/** The rows that a report is made from. */
+export interface ReportSubject {
+  job: Job;
+  photos: Photo[];
+  profile: BusinessProfile;
+}
+
+/** Null once the job is deleted. */
+export async function selectSubject(db: Sql, jobId: string): Promise<ReportSubject | null> {
+  const job = await selectJob(db, jobId);
+  return job && { job, photos: await selectPhotos(db, jobId), profile: await selectProfile(db) };
+}
+
+export const isStamped = ({ photos }: ReportSubject): boolean =>
+  photos.every(({ state }) => state === 'ready');
+
+/** Every photo must be stamped. The schema drops whatever a report does not print. */
+export function takeSnapshot({ job, photos, profile }: ReportSubject): ReportSnapshot {
+  return reportSnapshotSchema.parse({
+    job,
+    profile: { ...profile, logoName: profile.logoUri && nameOf(profile.logoUri) },
+    photos: PHASES.flatMap((phase) => inPhase(photos, phase)),
+  });
+}
+
+/** Parsing puts the keys in the schema's order, so equal values give equal text. */
+const canonical = (snapshot: ReportSnapshot) => JSON.stringify(reportSnapshotSchema.parse(snapshot));
+
+export function isStale(snapshot: ReportSnapshot, subject: ReportSubject): boolean {
+  const settled = subject.job.amountDraft === null && isStamped(subject);
+  return !settled || canonical(snapshot) !== canonical(takeSnapshot(subject));
+}

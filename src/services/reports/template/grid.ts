@@ -1,0 +1,48 @@
+import type { Size } from '../../../../core/geometry';
+import { PHASE_NAMES, type Phase } from '../../../../core/jobs';
+import type { ShownPhoto } from '../../../../core/records';
+import { stampLines } from '../../../../core/stamp/text';
+import { counted } from '../../../utils/words';
+import { markup, tidy, type Markup } from './markup';
+
+// Lengths here are shares of a column's width.
+
+/** Two rows of this height fit a page with their heading and captions. */
+const TALLEST_ROW = 1.1;
+
+const heightOf = ({ width, height }: Size) => height / width;
+const percent = (share: number) => `${(share * 100).toFixed(2)}%`;
+
+/** The photo is centred, whole, on a mount as high as its row, so that a row's captions line up. */
+function figure(photo: ShownPhoto, source: string, rowHeight: number): Markup {
+  const height = Math.min(heightOf(photo), rowHeight);
+  const padding = `${percent((rowHeight - height) / 2)} ${percent((1 - height / heightOf(photo)) / 2)}`;
+  const caption = tidy(photo.caption);
+  const [time, place] = stampLines(photo);
+  return markup`<figure>
+<div class="mount" style="padding: ${padding}"><img alt="" width="${photo.width}" height="${photo.height}" src="${source}"></div>
+<figcaption>${caption && markup`<p>${caption}</p>`}<p class="stamp quiet"><span>${time}</span> <span>${place}</span></p></figcaption>
+</figure>`;
+}
+
+/** A phase's photos, two to a row. The heading shares the first row's box, so that no page ends with it. */
+export function photoGrid(
+  phase: Phase,
+  photos: ShownPhoto[],
+  sources: ReadonlyMap<string, string>,
+): Markup[] {
+  const heading = markup`<h2>${PHASE_NAMES[phase]} <span class="quiet">${counted(photos.length, 'photo')}</span></h2>`;
+  return Array.from({ length: Math.ceil(photos.length / 2) }, (_, row) => {
+    const pair = photos.slice(row * 2, row * 2 + 2);
+    const rowHeight = Math.min(TALLEST_ROW, Math.max(...pair.map(heightOf)));
+    const figures = pair.map((photo) => {
+      const source = sources.get(photo.id);
+      if (source === undefined) throw new Error(`No picture was given for photo ${photo.id}.`);
+      return figure(photo, source, rowHeight);
+    });
+    const content = markup`<div class="pair">${figures}</div>`;
+    return row === 0
+      ? markup`<section class="whole">${heading}${content}</section>`
+      : markup`<div class="whole">${content}</div>`;
+  });
+}
