@@ -3,6 +3,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
 import { CrashBoundary } from '../components/CrashBoundary';
 import { Icon } from '../components/Icon';
@@ -13,6 +14,8 @@ import { JobEditor } from '../screens/jobs/JobEditor';
 import { JobList } from '../screens/jobs/JobList';
 import { JobCamera } from '../screens/photos/JobCamera';
 import { PhotoViewer } from '../screens/photos/PhotoViewer';
+import { preloadReports } from '../screens/reports/preload';
+import { ReportPreview } from '../screens/reports/ReportPreview';
 import { BusinessProfileEditor } from '../screens/settings/BusinessProfileEditor';
 import { SettingsMenu } from '../screens/settings/SettingsMenu';
 import { StampStyle } from '../screens/settings/StampStyle';
@@ -34,6 +37,7 @@ const HEADER: NativeStackNavigationOptions = {
 };
 
 export function AppStack() {
+  useEffect(preloadReports, []);
   return (
     <NavigationContainer theme={THEME}>
       <Stack.Navigator
@@ -62,6 +66,7 @@ export function AppStack() {
           options={{ headerShown: false, gestureEnabled: false }}
         />
         <Stack.Screen name="Photo" component={PhotoViewer} />
+        <Stack.Screen name="Report" component={ReportPreview} />
         <Stack.Screen name="Settings" component={SettingsMenu} />
         <Stack.Screen
           name="BusinessProfile"

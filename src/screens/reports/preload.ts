@@ -1,0 +1,9 @@
+import { prepareToPrint } from '../../services/reports/generate';
+
+export const loadPdfPages = async () => (await import('./PdfPages')).default;
+
+/** Fetches what reports need and the start-up bundle leaves out, while a browser still has its network. */
+export function preloadReports(): void {
+  // Whatever fails here is tried again, and reported, when a report needs it.
+  void Promise.allSettled([prepareToPrint(), loadPdfPages()]);
+}
