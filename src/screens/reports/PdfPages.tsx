@@ -63,7 +63,7 @@ export default function PdfPages({ readPiece, zoomed, onOpen, onError }: Props) 
               key={at}
               {...opened}
               number={at + 1}
-              zoomed={zoomed}
+
               scroller={scroller}
               onError={fail}
             />

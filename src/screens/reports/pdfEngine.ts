@@ -36,10 +36,15 @@ export async function openPdf(readPiece: ReadPiece, closed: AbortSignal): Promis
 }
 
 /** Draws a page on a new canvas in `holder`. Aborting removes it, and frees its pixels and the page's pictures. */
-export async function showPage(page: PDFPageProxy, holder: HTMLElement, signal: AbortSignal): Promise<void> {
+export async function showPage(
+  page: PDFPageProxy,
+  holder: HTMLElement,
+  width: number,
+  signal: AbortSignal,
+): Promise<void> {
   if (signal.aborted) return;
-  const width = Math.min(MAX_CANVAS_WIDTH, holder.clientWidth * window.devicePixelRatio);
-  const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
+  const pixels = Math.min(MAX_CANVAS_WIDTH, width * window.devicePixelRatio);
+  const viewport = page.getViewport({ scale: pixels / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;

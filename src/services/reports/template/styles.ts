@@ -31,6 +31,7 @@ header { display: flex; align-items: center; gap: 14pt; padding-bottom: 14pt; bo
 .business { flex: 1; min-width: 0; font-size: 9pt; }
 .business b { display: block; font-size: 14pt; line-height: 1.25; padding-bottom: 2pt; }
 .title { flex: none; margin-left: auto; text-align: right; }
+.title:first-child { margin-left: 0; text-align: left; }
 h1 { font-size: 20pt; line-height: 1.2; color: ${palette.deep}; }
 
 .summary { display: flex; align-items: flex-start; gap: 18pt; padding-top: 16pt; }
