@@ -37,16 +37,16 @@ export interface FileDates {
 
 /** When the file says that it was taken. An offset is borrowed only from a date with the same clock time. */
 export function captureTime(dates: FileDates): StampTime {
-  const clock = [dates.exifOriginal, dates.xmpOriginal, dates.exifCreated, dates.xmpCreated]
-    .map(parseClock)
-    .find((candidate) => candidate !== null);
+  const exifOriginal = parseClock(dates.exifOriginal);
+  const xmpOriginal = parseClock(dates.xmpOriginal);
+  const xmpCreated = parseClock(dates.xmpCreated);
+  const clock = exifOriginal ?? xmpOriginal ?? parseClock(dates.exifCreated) ?? xmpCreated;
   if (!clock) return NO_TIME;
 
-  const fromXmp = [dates.xmpOriginal, dates.xmpMirrored, dates.xmpCreated]
-    .map(parseClock)
-    .find((other) => other?.localTime === clock.localTime && other.offsetMinutes !== null);
-  return timeFromClock(
-    clock.localTime,
-    parseOffset(dates.exifOriginalOffset) ?? fromXmp?.offsetMinutes ?? null,
+  const fromExif =
+    clock === xmpOriginal || clock === xmpCreated ? null : parseOffset(dates.exifOriginalOffset);
+  const fromXmp = [xmpOriginal, parseClock(dates.xmpMirrored), xmpCreated].find(
+    (other) => other?.localTime === clock.localTime && other.offsetMinutes !== null,
   );
+  return timeFromClock(clock.localTime, fromExif ?? fromXmp?.offsetMinutes ?? null);
 }

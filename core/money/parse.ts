@@ -13,6 +13,8 @@ export interface AmountContext {
 /** The zero of each script that phone keypads type: Arabic, Persian, Devanagari, Bengali, Thai. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
+/** Only these are normalised: doing so to all would turn `80²` into 802. */
+const FULL_WIDTH = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c\ufeff]/g;
 /** Signs that several currencies share, and so say nothing against the job's own. */
 const COMMON_SIGN = /^([A-Z]{0,3}\$|[¥元₱₺₪₦₴₽฿]|KR\.?|FR\.?|ZŁ|KČ|LEI|RS\.?|RM|RP|R|KSH)$/;
@@ -20,12 +22,14 @@ const SIGN_OWNERS: Record<string, string> = { '€': 'EUR', '£': 'GBP', '₹': 
 /** Western thousands, or Indian lakhs, with one separator throughout. */
 const GROUPED = /^[1-9]\d{0,2}([., '])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
+const MAX_TYPED_LENGTH = 40;
+
 const refuse = (message: string): ParsedAmount => ({ ok: false, message });
 const NOT_AN_AMOUNT = refuse('Enter an amount such as 80 or 1,250.00.');
 
 function tidy(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
     .replace(INVISIBLE, '')
     .replace(OTHER_DIGITS, (digit) => {
       const code = digit.charCodeAt(0);
@@ -57,6 +61,7 @@ function toMinorUnits(whole: string, cents: string): ParsedAmount {
 
 /** Reads an amount as people type or paste it, from digits straight to whole minor units. */
 export function parseAmount(typed: string, { currency, groupingMark }: AmountContext): ParsedAmount {
+  if (typed.length > MAX_TYPED_LENGTH) return NOT_AN_AMOUNT;
   const text = tidy(typed);
   if (text === '') return { ok: true, minorUnits: null };
 

@@ -1,0 +1,88 @@
+import { unzipSync } from 'fflate';
+
+import { sceneFile } from '../tests/support/scenes';
+import { expect, test } from './support/fixtures';
+
+test('the viewer shows the stamp’s details, and captions, moves, shares and deletes the photo', async ({ app, readers }) => {
+  await app.tap('Settings');
+  await app.choice('Feet').click();
+  await app.choice('DD/MM/YYYY').click();
+  await app.back();
+  await app.newJob('Harbour Cafe');
+  await app.openCamera('Before');
+  await expect(app.text('GPS ±27 ft')).toBeVisible();
+  await app.shoot();
+  await app.tap('Done');
+
+  await app.thumbnails('Before').click();
+  for (const text of [/^\d\d\/\d\d\/\d{4} .* UTC\+05:45/, '+05:45', '±27 ft', 'Age of the fix', 'Taken in the app']) await expect(app.text(text)).toBeVisible();
+  await app.fill({ Caption: 'Leaking trap' });
+  await app.choice('After').click();
+  await expect(app.text('After photo 1')).toBeVisible();
+  const { name, bytes } = await app.download('Share photo');
+  expect(name).toMatch(/^Harbour Cafe \d{4}-\d\d-\d\d After photo 1\.jpg$/);
+  expect((await readers.band(bytes))[1]).toBe('-33.86882,151.20930');
+
+  await app.back();
+  await app.thumbnails('After').click();
+  await expect(app.field('Caption')).toHaveValue('Leaking trap');
+  await app.tap('Delete photo');
+  await app.answer('Delete');
+  await expect(app.text('0 photos')).toHaveCount(2);
+});
+
+test('a later date format leaves a stamp as it was', async ({ app }) => {
+  await app.newJob('Harbour Cafe');
+  await app.takePhotos('Before');
+  await app.back();
+  await app.tap('Settings');
+  await app.choice('MM/DD/YYYY').click();
+  await app.back();
+  await expect(app.card('Harbour Cafe')).toContainText(/\d\d\/\d\d\/\d{4}/);
+  expect((await app.exportAll()).jobs[0].photos[0].stamp[0]).toMatch(/^\d{4}-\d\d-\d\d /);
+});
+
+test('Share photos waits for the stamps and sends one ZIP in strip order', async ({ app }) => {
+  await app.newJob('Café: "Quay"/2');
+  await app.importPhotos('After', await Promise.all([900, 800, 700].map((width, seed) => sceneFile({ width, seed }))));
+  await app.tap('Delete After photo 1');
+  await app.answer('Delete');
+  await app.takePhotos('Before');
+  const { name, bytes } = await app.download('Share photos');
+
+  expect(name).toMatch(/^Café Quay 2 \d{4}-\d\d-\d\d photos\.zip$/);
+  const files = unzipSync(bytes);
+  const names = ['after-01.jpg', 'after-02.jpg', 'before-01.jpg'];
+  expect(Object.keys(files).sort()).toEqual([...names, ...names.map((each) => `originals/${each}`)]);
+  await expect(app.text('Shared')).toBeVisible();
+  const [first] = await app.savedPhotos();
+  expect(first.width).toBe(800);
+  expect(first.stamped.equals(files['after-01.jpg']) && first.original.equals(files['originals/after-01.jpg'])).toBe(true);
+});
+
+test('a capture that comes out blank keeps the photo and offers Retry', async ({ app, page, readers }) => {
+  await app.newJob('Harbour Cafe');
+  const hider = await page.addStyleTag({ content: '[aria-hidden] > img { visibility: hidden }' });
+  await app.importPhotos('Before', [await sceneFile()]);
+  await expect(app.button('Retry Before photo 1')).toBeVisible();
+  await app.tap('Share photos');
+  await expect(app.dialog()).toContainText('Not stamped: Before photo 1');
+  await app.answer('OK');
+
+  await hider.evaluate((style) => style.remove());
+  await app.tap('Retry Before photo 1');
+  const [photo] = await app.savedPhotos();
+  expect((await readers.band(photo.stamped))[1]).toBe('NoGPSImported');
+});
+
+test('a missing file shows a placeholder and is named', async ({ app }) => {
+  await app.newJob('Harbour Cafe');
+  await app.importPhotos('Before', [await sceneFile()]);
+  await app.stamped();
+  for (const path of await app.storedPaths('photos')) await app.loseFile(path);
+  await app.open();
+  await app.card('Harbour Cafe').click();
+  await expect(app.thumbnails('Before')).toContainText('Missing');
+  await app.tap('Share photos');
+  await expect(app.dialog()).toContainText('Missing from this device: Before photo 1');
+});

@@ -1,0 +1,40 @@
+import { createDraft } from './draft';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('typing is saved within half a second, and only the touched fields', async () => {
+  const save = jest.fn(async () => {});
+  const draft = createDraft(save);
+  draft.change({ notes: 'a' });
+  draft.change({ notes: 'ab' });
+  await jest.advanceTimersByTimeAsync(500);
+  await draft.flush();
+  expect(save.mock.calls).toEqual([[{ notes: 'ab' }]]);
+});
+
+test('what is typed during a save is kept and saved next', async () => {
+  const save = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  const draft = createDraft(save);
+  draft.change({ notes: 'a' });
+  await jest.advanceTimersByTimeAsync(550);
+  draft.change({ notes: '' });
+  draft.catchUp({ notes: '' });
+  await jest.advanceTimersByTimeAsync(60);
+  draft.catchUp({ notes: 'a' });
+  expect(draft.state().edits).toEqual({ notes: '' });
+  await jest.advanceTimersByTimeAsync(600);
+  expect(save).toHaveBeenLastCalledWith({ notes: '' });
+  draft.catchUp({ notes: '' });
+  expect(draft.state().edits).toEqual({});
+});
+
+test('a failed save says why and keeps the text for the next try', async () => {
+  const save = jest.fn().mockRejectedValueOnce(new Error('database or disk is full'));
+  const draft = createDraft(save);
+  draft.change({ notes: 'a' });
+  expect(await draft.flush()).toBe(false);
+  expect(draft.state()).toEqual({ edits: { notes: 'a' }, error: expect.stringMatching(/storage is full/) });
+  expect(await draft.flush()).toBe(true);
+  expect(save).toHaveBeenLastCalledWith({ notes: 'a' });
+});
