@@ -36,8 +36,11 @@ const styles = StyleSheet.create({
   emblem: {
     alignSelf: 'center',
     marginVertical: space.sm,
-    padding: space.lg,
-    borderRadius: 40,
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 36,
     backgroundColor: colors.card,
   },
   card: { borderRadius: radius.sheet, padding: space.xl, gap: space.lg },

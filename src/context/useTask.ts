@@ -11,9 +11,24 @@ export interface Task {
   progress: number | null;
 }
 
-/** What a button sets off. */
-export function useTask(failureTitle: string): Task {
+/** Runs quick work of which no tap may be dropped. A failure is shown under `failureTitle`. */
+export function useAttempt(failureTitle: string): (work: () => Promise<unknown>) => Promise<void> {
   const { tell } = useDialogs();
+  return useCallback(
+    async (work) => {
+      try {
+        await work();
+      } catch (error) {
+        void tell(failureTitle, explain(error));
+      }
+    },
+    [failureTitle, tell],
+  );
+}
+
+/** Work that a button sets off, and that a double tap must not start twice. */
+export function useTask(failureTitle: string): Task {
+  const attempt = useAttempt(failureTitle);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
@@ -23,17 +38,12 @@ export function useTask(failureTitle: string): Task {
       if (running.current) return;
       running.current = true;
       setBusy(true);
-      try {
-        await work(setProgress);
-      } catch (error) {
-        void tell(failureTitle, explain(error));
-      } finally {
-        running.current = false;
-        setBusy(false);
-        setProgress(null);
-      }
+      await attempt(() => work(setProgress));
+      running.current = false;
+      setBusy(false);
+      setProgress(null);
     },
-    [failureTitle, tell],
+    [attempt],
   );
 
   return { run, busy, progress };

@@ -20,7 +20,7 @@ import { usePreferences } from '../../context/PreferencesContext';
 import { useStore } from '../../context/StoreContext';
 import { useAutosave } from '../../context/useAutosave';
 import { useLive } from '../../context/useLive';
-import { useTask } from '../../context/useTask';
+import { useAttempt, useTask } from '../../context/useTask';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadJobView } from '../../services/jobs/jobView';
 import { photoName, setCaption, setPhase, shownPath, stripIndex } from '../../services/photos/photos';
@@ -44,7 +44,7 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
   const { height } = useWindowDimensions();
   const { retry, confirmDelete } = usePhotoActions();
   const sharing = useTask('The photo could not be shared');
-  const moving = useTask('The photo could not be moved');
+  const attemptMove = useAttempt('The photo could not be moved');
   const form = useAutosave(photo, ({ caption = '' }) => setCaption(store, photo.id, caption));
   const name = photoName(photo.phase, index);
   const isReady = photo.state === 'ready';
@@ -75,7 +75,7 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
         aside={
           <PhasePills
             value={photo.phase}
-            onChange={(phase) => moving.run(() => setPhase(store, photo, phase))}
+            onChange={(phase) => attemptMove(() => setPhase(store, photo, phase))}
           />
         }
       >

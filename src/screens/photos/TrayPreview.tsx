@@ -18,12 +18,10 @@ export function TrayPreview({ photo, name, onClose }: { photo: Photo; name: stri
       <AppText kind="title" color={colors.white} centred role="heading" aria-level={2}>
         {name}
       </AppText>
-      <StoredImage
-        path={shownPath(photo, 'stamped')}
-        fit="contain"
-        label={stampLines(photo).join(', ')}
-        style={styles.photo}
-      />
+      <StoredImage path={shownPath(photo, 'stamped')} fit="contain" label={name} style={styles.photo} />
+      <AppText kind="label" color={colors.white} centred>
+        {stampLines(photo).join('\n')}
+      </AppText>
       <View style={styles.actions}>
         <ButtonRow>
           <Button

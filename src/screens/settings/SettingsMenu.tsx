@@ -6,7 +6,7 @@ import { Pills } from '../../components/Pills';
 import { SettingsRow } from '../../components/SettingsRow';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useStore } from '../../context/StoreContext';
-import { useTask } from '../../context/useTask';
+import { useAttempt } from '../../context/useTask';
 import type { ScreenProps } from '../../navigation/routes';
 import { updatePreferences, type Preferences } from '../../services/settings/preferences';
 import { DataCard } from './DataCard';
@@ -21,8 +21,8 @@ const DATE_OPTIONS = DATE_FORMATS.map((value) => ({ value, label: value.toUpperC
 export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
   const store = useStore();
   const preferences = usePreferences();
-  const { run } = useTask('The setting was not saved');
-  const choose = (changes: Partial<Preferences>) => run(() => updatePreferences(store, changes));
+  const attempt = useAttempt('The setting was not saved');
+  const choose = (changes: Partial<Preferences>) => attempt(() => updatePreferences(store, changes));
 
   return (
     <Page>

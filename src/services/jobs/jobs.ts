@@ -77,12 +77,12 @@ export function deleteJob({ database, now }: Store, id: string): Promise<void> {
   });
 }
 
-/** On returning to the list: a new job that was given nothing goes, and the others stop being new. */
+/**
+ * On returning to the list: a new job that was given nothing goes, and the others stop being new.
+ * It is one write, queued at once, so that it cannot take a job that is created just after it.
+ */
 export async function settleNewJobs({ database, now }: Store): Promise<void> {
   const isNew = sql`${jobs.isNew} = 1`;
-  const fresh = await database.read((db) => db.select({ id: jobs.id }).from(jobs).where(isNew).limit(1));
-  if (fresh.length === 0) return;
-
   const typed = sql`${jobs.searchText} || ${jobs.clientPhone} || ${jobs.clientEmail} || ${jobs.notes}`;
   const hasNoText = sql`trim(${typed}, char(32, 9, 10, 13)) = '' and ${jobs.amountDue} is null and ${jobs.amountDraft} is null`;
   await database.write(async (db) => {
