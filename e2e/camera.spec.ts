@@ -6,7 +6,9 @@ import { squeeze } from './support/readers';
 
 const BANNER = 'Location off — photos will not carry GPS';
 
-test('check 1: a new job with one Before photo is listed as a draft, and survives a reload', async ({ app }) => {
+test('check 1: a new job with one Before photo is listed as a draft, and survives a reload', async ({
+  app,
+}) => {
   await expect(app.text('No jobs yet')).toBeVisible();
   await app.newJob('Harbour Cafe');
   await app.takePhotos('Before');
@@ -17,7 +19,11 @@ test('check 1: a new job with one Before photo is listed as a draft, and survive
   await expect(app.thumbnails('Before')).toHaveCount(1);
 });
 
-test('check 2: a shot carries its time and position in its pixels, its EXIF and its record', async ({ app, context, readers }) => {
+test('check 2: a shot carries its time and position in its pixels, its EXIF and its record', async ({
+  app,
+  context,
+  readers,
+}) => {
   await context.setOffline(true);
   await app.newJob('Harbour Cafe');
   await app.openCamera('Before');
@@ -32,10 +38,18 @@ test('check 2: a shot carries its time and position in its pixels, its EXIF and 
   const takenAt = Date.parse(photo.takenAt);
   expect(takenAt).toBeGreaterThanOrEqual(before);
   expect(takenAt).toBeLessThanOrEqual(after);
-  expect(photo).toMatchObject({ lat: SYDNEY.latitude, lng: SYDNEY.longitude, accuracyM: 8, offsetMinutes: 345, source: 'camera' });
+  expect(photo).toMatchObject({
+    lat: SYDNEY.latitude,
+    lng: SYDNEY.longitude,
+    accuracyM: 8,
+    offsetMinutes: 345,
+    source: 'camera',
+  });
 
   const clock = new Date(takenAt).toLocaleString('sv-SE', { timeZone: 'Asia/Kathmandu' });
-  expect(await readers.band(photo.stamped)).toEqual([`${clock} UTC+05:45`, '-33.86882, 151.20930'].map(squeeze));
+  expect(await readers.band(photo.stamped)).toEqual(
+    [`${clock} UTC+05:45`, '-33.86882, 151.20930'].map(squeeze),
+  );
   for (const file of [photo.stamped, photo.original]) {
     expect(await readers.tags(file)).toMatchObject({
       Validate: 'OK',
@@ -52,7 +66,11 @@ test('check 2: a shot carries its time and position in its pixels, its EXIF and 
 test.describe('with location denied', () => {
   test.use({ permissions: ['camera'] });
 
-  test('check 3: the banner shows and the stamp reads No GPS, until location is allowed', async ({ app, context, readers }) => {
+  test('check 3: the banner shows and the stamp reads No GPS, until location is allowed', async ({
+    app,
+    context,
+    readers,
+  }) => {
     await app.newJob('Harbour Cafe');
     await app.openCamera('Before');
     await expect(app.text(BANNER)).toBeVisible();
@@ -66,7 +84,9 @@ test.describe('with location denied', () => {
     const [without, placed] = await app.savedPhotos();
     expect(without).toMatchObject({ lat: null, lng: null, noGpsReason: 'permissionDenied' });
     expect((await readers.band(without.stamped))[1]).toBe('NoGPS');
-    expect(Object.keys(await readers.tags(without.original)).filter((tag) => tag.startsWith('GPS'))).toEqual([]);
+    expect(Object.keys(await readers.tags(without.original)).filter((tag) => tag.startsWith('GPS'))).toEqual(
+      [],
+    );
     expect(placed.lat).toBe(SYDNEY.latitude);
   });
 });
@@ -114,10 +134,18 @@ test('a weak or stale fix is named on the pill and never stamped', async ({ app,
   await expect(app.text(/^GPS signal lost/)).toBeVisible();
   await app.shoot();
   await app.tap('Done');
-  expect((await app.savedPhotos()).map(({ noGpsReason }) => noGpsReason)).toEqual(['tooWeak', null, 'tooOld']);
+  expect((await app.savedPhotos()).map(({ noGpsReason }) => noGpsReason)).toEqual([
+    'tooWeak',
+    null,
+    'tooOld',
+  ]);
 });
 
-test('30 rapid shots on the move, with a reload midway, each keep their own time and fix', async ({ app, context, readers }) => {
+test('30 rapid shots on the move, with a reload midway, each keep their own time and fix', async ({
+  app,
+  context,
+  readers,
+}) => {
   const shots = [];
   await app.newJob('Harbour Cafe');
   for (let shot = 0; shot < 30; shot++) {
@@ -151,7 +179,8 @@ test.describe('on a dense screen', () => {
     await app.newJob('Harbour Cafe');
     await app.takePhotos('Before');
     const [{ stamped, original }] = await app.savedPhotos();
-    const above = (jpeg) => sharp(jpeg).extract({ left: 0, top: 0, width: 1200, height: 1400 }).greyscale().raw().toBuffer();
+    const above = (jpeg) =>
+      sharp(jpeg).extract({ left: 0, top: 0, width: 1200, height: 1400 }).greyscale().raw().toBuffer();
     const [a, b] = await Promise.all([above(stamped), above(original)]);
     expect(a.reduce((sum, value, at) => sum + Math.abs(value - b[at]), 0) / a.length).toBeLessThan(1);
   });

@@ -14,14 +14,29 @@ import { App } from './support/app';
 import { launchWithCamera, serveFolder } from './support/launch';
 import { openReaders, squeeze } from './support/readers';
 
-const near = (value, digits) => (value === null || value === undefined ? null : expect.closeTo(value, digits));
+const near = (value, digits) =>
+  value === null || value === undefined ? null : expect.closeTo(value, digits);
 
-const factsOf = ({ localTime, offsetMinutes, lat, lng, accuracyM }) => ({ localTime, offsetMinutes, lat: near(lat, 6), lng: near(lng, 6), accuracyM: near(accuracyM, 2) });
+const factsOf = ({ localTime, offsetMinutes, lat, lng, accuracyM }) => ({
+  localTime,
+  offsetMinutes,
+  lat: near(lat, 6),
+  lng: near(lng, 6),
+  accuracyM: near(accuracyM, 2),
+});
 
-function factsInTags({ DateTimeOriginal, OffsetTimeOriginal, GPSLatitude, GPSLongitude, GPSHPositioningError }) {
+function factsInTags({
+  DateTimeOriginal,
+  OffsetTimeOriginal,
+  GPSLatitude,
+  GPSLongitude,
+  GPSHPositioningError,
+}) {
   return {
     localTime: DateTimeOriginal?.replace(/:(\d\d):(\d\d) /, '-$1-$2T') ?? null,
-    offsetMinutes: OffsetTimeOriginal ? (0 - Date.parse(`1970-01-01T00:00${OffsetTimeOriginal}`)) / 60_000 : null,
+    offsetMinutes: OffsetTimeOriginal
+      ? (0 - Date.parse(`1970-01-01T00:00${OffsetTimeOriginal}`)) / 60_000
+      : null,
     lat: GPSLatitude ?? null,
     lng: GPSLongitude ?? null,
     accuracyM: GPSHPositioningError ?? null,
@@ -30,7 +45,14 @@ function factsInTags({ DateTimeOriginal, OffsetTimeOriginal, GPSLatitude, GPSLon
 
 /** The mean difference in brightness between two images, each turned upright and made small. */
 async function difference(a, b) {
-  const small = (image) => sharp(image, { failOn: 'none' }).autoOrient().flatten({ background: 'white' }).resize(24, 24, { fit: 'fill' }).greyscale().raw().toBuffer();
+  const small = (image) =>
+    sharp(image, { failOn: 'none' })
+      .autoOrient()
+      .flatten({ background: 'white' })
+      .resize(24, 24, { fit: 'fill' })
+      .greyscale()
+      .raw()
+      .toBuffer();
   const [first, second] = await Promise.all([small(a), small(b)]);
   return first.reduce((sum, value, at) => sum + Math.abs(value - second[at]), 0) / first.length;
 }
@@ -51,13 +73,21 @@ async function checkFile(app, readers, path, expected) {
   expect(photo).toMatchObject({ source: 'library', ...factsOf(expected) });
   for (const file of [photo.original, photo.stamped]) {
     const tags = await readers.tags(file);
-    expect({ ...tags, ...factsInTags(tags) }).toMatchObject({ Validate: 'OK', Orientation: 1, ...factsOf(expected) });
+    expect({ ...tags, ...factsInTags(tags) }).toMatchObject({
+      Validate: 'OK',
+      Orientation: 1,
+      ...factsOf(expected),
+    });
   }
 
   const scale = Math.min(1, 2560 / Math.max(expected.width, expected.height));
   const { Make, Model } = await readers.tags(source);
   const kept = Object.entries({ Make, Model }).filter(([, value]) => value && metadata.kept.image.length > 0);
-  expect(await readers.tags(photo.original)).toMatchObject({ ImageWidth: Math.round(expected.width * scale), ImageHeight: Math.round(expected.height * scale), ...Object.fromEntries(kept) });
+  expect(await readers.tags(photo.original)).toMatchObject({
+    ImageWidth: Math.round(expected.width * scale),
+    ImageHeight: Math.round(expected.height * scale),
+    ...Object.fromEntries(kept),
+  });
   expect(await difference(source, photo.original)).toBeLessThan(20);
   expect(await readers.band(photo.stamped)).toEqual(photo.stamp.map(squeeze));
   return photo.stamp.join(' | ');
@@ -75,7 +105,11 @@ async function main(folder) {
   const names = [...new Set([...images, ...listed.map(({ file }) => file)])].sort();
   for (const name of names) {
     // The device's own zone and place must never reach an import.
-    const context = await browser.newContext({ timezoneId: 'Pacific/Chatham', permissions: ['geolocation'], geolocation: { latitude: 1, longitude: 2, accuracy: 5 } });
+    const context = await browser.newContext({
+      timezoneId: 'Pacific/Chatham',
+      permissions: ['geolocation'],
+      geolocation: { latitude: 1, longitude: 2, accuracy: 5 },
+    });
     try {
       const expected = listed.find(({ file }) => file === name);
       if (!expected) throw new Error('It is not in expected.json.');

@@ -4,7 +4,8 @@ import { scene, sceneFile } from '../tests/support/scenes';
 import { expect, test } from './support/fixtures';
 import { colourAt, squeeze } from './support/readers';
 
-const tinyFiles = (count) => Promise.all(Array.from({ length: count }, (_, seed) => sceneFile({ seed, width: 64, height: 48 })));
+const tinyFiles = (count) =>
+  Promise.all(Array.from({ length: count }, (_, seed) => sceneFile({ seed, width: 64, height: 48 })));
 const fileOf = (name, buffer, mimeType = 'image/jpeg') => ({ name, mimeType, buffer });
 
 test.beforeEach(({ app }) => app.newJob('Harbour Cafe'));
@@ -15,34 +16,70 @@ test('check 4: three imports appear in the After strip, marked Imported', async 
   await expect(app.thumbnails('Before')).toHaveCount(0);
 });
 
-test('an import is stamped from its own file, is scaled to 2,560 px and keeps its camera’s tags', async ({ app, readers }) => {
+test('an import is stamped from its own file, is scaled to 2,560 px and keeps its camera’s tags', async ({
+  app,
+  readers,
+}) => {
   const exif = {
     IFD0: { Make: 'Lens & Co', Model: 'Mark 2' },
     IFD2: { DateTimeOriginal: '2024:04:14 02:20:31', ExposureTime: '1/250', ExposureBiasValue: '-1/3' },
-    IFD3: { GPSLatitude: '34/1 30/1 0/1', GPSLatitudeRef: 'S', GPSLongitude: '0/1 45/1 0/1', GPSLongitudeRef: 'W' },
+    IFD3: {
+      GPSLatitude: '34/1 30/1 0/1',
+      GPSLatitudeRef: 'S',
+      GPSLongitude: '0/1 45/1 0/1',
+      GPSLongitudeRef: 'W',
+    },
   };
   const tagged = await scene({ width: 4000, height: 3000 }).withExif(exif).jpeg().toBuffer();
   await app.importPhotos('Before', [fileOf('tagged.jpg', tagged), await sceneFile()]);
 
   const [dated, bare] = await app.savedPhotos();
-  expect(await readers.band(dated.stamped)).toEqual(['2024-04-14 02:20:31', '-34.50000, -0.75000 · Imported'].map(squeeze));
+  expect(await readers.band(dated.stamped)).toEqual(
+    ['2024-04-14 02:20:31', '-34.50000, -0.75000 · Imported'].map(squeeze),
+  );
   const tags = await readers.tags(dated.original);
-  expect(tags).toMatchObject({ Validate: 'OK', Make: 'Lens & Co', ExposureTime: 0.004, ExposureCompensation: expect.closeTo(-1 / 3), ImageWidth: 2560, ImageHeight: 1920, GPSLatitude: -34.5 });
+  expect(tags).toMatchObject({
+    Validate: 'OK',
+    Make: 'Lens & Co',
+    ExposureTime: 0.004,
+    ExposureCompensation: expect.closeTo(-1 / 3),
+    ImageWidth: 2560,
+    ImageHeight: 1920,
+    GPSLatitude: -34.5,
+  });
   expect(tags.OffsetTimeOriginal).toBeUndefined();
-  expect(bare).toMatchObject({ takenAt: null, localTime: null, lat: null, stamp: ['No time', 'No GPS · Imported'], width: 1200 });
+  expect(bare).toMatchObject({
+    takenAt: null,
+    localTime: null,
+    lat: null,
+    stamp: ['No time', 'No GPS · Imported'],
+    width: 1200,
+  });
 });
 
 for (const format of ['jpeg', 'png', 'webp']) {
   test(`all eight orientations of a ${format} come out upright`, async ({ app }) => {
     const stored = await scene({ kind: 'quarters', width: 600, height: 500 }).png().toBuffer();
     const files = await Promise.all(
-      [1, 2, 3, 4, 5, 6, 7, 8].map(async (orientation) => fileOf(`${orientation}.${format}`, await sharp(stored).withMetadata({ orientation }).toFormat(format).toBuffer(), `image/${format}`)),
+      [1, 2, 3, 4, 5, 6, 7, 8].map(async (orientation) =>
+        fileOf(
+          `${orientation}.${format}`,
+          await sharp(stored).withMetadata({ orientation }).toFormat(format).toBuffer(),
+          `image/${format}`,
+        ),
+      ),
     );
     await app.importPhotos('Before', files);
 
     const look = async (jpeg) => {
       const { width, height } = await sharp(jpeg).metadata();
-      return [width, height, await colourAt(jpeg, 0.25, 0.25), await colourAt(jpeg, 0.75, 0.25), await colourAt(jpeg, 0.25, 0.7)];
+      return [
+        width,
+        height,
+        await colourAt(jpeg, 0.25, 0.25),
+        await colourAt(jpeg, 0.75, 0.25),
+        await colourAt(jpeg, 0.25, 0.7),
+      ];
     };
     const photos = await app.savedPhotos();
     expect(photos).toHaveLength(8);
@@ -54,10 +91,15 @@ for (const format of ['jpeg', 'png', 'webp']) {
 }
 
 test('transparency turns white', async ({ app }) => {
-  const png = await scene({ kind: 'black', width: 300, height: 600 }).ensureAlpha().extend({ right: 300, background: '#0000' }).png().toBuffer();
+  const png = await scene({ kind: 'black', width: 300, height: 600 })
+    .ensureAlpha()
+    .extend({ right: 300, background: '#0000' })
+    .png()
+    .toBuffer();
   await app.importPhotos('Before', [fileOf('cutout.png', png, 'image/png')]);
   const [{ original, stamped }] = await app.savedPhotos();
-  for (const jpeg of [original, stamped]) expect([await colourAt(jpeg, 0.25, 0.5), await colourAt(jpeg, 0.75, 0.5)]).toEqual(['black', 'white']);
+  for (const jpeg of [original, stamped])
+    expect([await colourAt(jpeg, 0.25, 0.5), await colourAt(jpeg, 0.75, 0.5)]).toEqual(['black', 'white']);
 });
 
 test('bad files are named and skipped while the rest import', async ({ app }) => {
@@ -69,7 +111,11 @@ test('bad files are named and skipped while the rest import', async ({ app }) =>
     good,
     fileOf('cut-short.jpg', good.buffer.subarray(0, good.buffer.length / 2)),
     fileOf('heavy.jpg', Buffer.concat([good.buffer, Buffer.alloc(40e6)])),
-    fileOf('vast.png', await scene({ kind: 'white', width: 9000, height: 7300 }).png({ compressionLevel: 1 }).toBuffer(), 'image/png'),
+    fileOf(
+      'vast.png',
+      await scene({ kind: 'white', width: 9000, height: 7300 }).png({ compressionLevel: 1 }).toBuffer(),
+      'image/png',
+    ),
     fileOf('phone.heic', Buffer.concat([heicHeader, Buffer.alloc(64)]), 'image/heic'),
   ]);
   for (const line of [
@@ -88,7 +134,10 @@ test('bad files are named and skipped while the rest import', async ({ app }) =>
 });
 
 test('a batch that the picker rejects is explained', async ({ app }) => {
-  await app.importPhotos('Before', [await sceneFile(), fileOf('quote.pdf', Buffer.from('%PDF-'), 'application/pdf')]);
+  await app.importPhotos('Before', [
+    await sceneFile(),
+    fileOf('quote.pdf', Buffer.from('%PDF-'), 'application/pdf'),
+  ]);
   await expect(app.dialog()).toContainText('none was added');
 });
 

@@ -50,7 +50,12 @@ test('a new job is discarded only if it was given nothing', async ({ app }) => {
 });
 
 test('no keystroke is lost on leaving or on going to the background', async ({ app, page }) => {
-  const typed = { 'Job address': '12 Quay Street\nSydney', Phone: '+61 2 5550 0100', Email: 'office@example.com', Notes: 'Gate code <4> & "7"' };
+  const typed = {
+    'Job address': '12 Quay Street\nSydney',
+    Phone: '+61 2 5550 0100',
+    Email: 'office@example.com',
+    Notes: 'Gate code <4> & "7"',
+  };
   await app.newJob('Harbour Cafe', typed);
   await app.back();
   await app.card('Harbour Cafe').click();
@@ -105,7 +110,8 @@ test('each field has its limit, its counter and its keyboard', async ({ app }) =
     await app.field(name).press('y');
     await expect(app.text(`${limit} / ${limit}`)).toBeVisible();
   }
-  for (const [name, mode] of Object.entries({ Phone: 'tel', Email: 'email', 'Amount due': 'decimal' })) await expect(app.field(name)).toHaveAttribute('inputmode', mode);
+  for (const [name, mode] of Object.entries({ Phone: 'tel', Email: 'email', 'Amount due': 'decimal' }))
+    await expect(app.field(name)).toHaveAttribute('inputmode', mode);
   await expect(app.text('Shown to your client')).toBeVisible();
 });
 
@@ -116,7 +122,13 @@ test('search ignores case, accents and spaces, and takes % and _ as text', async
     await app.back();
   }
   const cards = app.card(/\d before/);
-  for (const [search, name] of [['  cafe   MULLER ', 'Café Müller'], ["l'eglise", 'Café Müller'], ['%', '100% Clean'], ['_', 'Unit_B'], ['dock unit', 'Unit_B']]) {
+  for (const [search, name] of [
+    ['  cafe   MULLER ', 'Café Müller'],
+    ["l'eglise", 'Café Müller'],
+    ['%', '100% Clean'],
+    ['_', 'Unit_B'],
+    ['dock unit', 'Unit_B'],
+  ]) {
     await app.fill({ 'Search jobs': search });
     await expect(cards).toHaveText([new RegExp(name)]);
   }
@@ -130,7 +142,10 @@ test('search ignores case, accents and spaces, and takes % and _ as text', async
   await expect(cards).toHaveCount(3);
 });
 
-test('a second tab says that the app is open, and opens once the first is closed', async ({ app, context }) => {
+test('a second tab says that the app is open, and opens once the first is closed', async ({
+  app,
+  context,
+}) => {
   await app.newJob('Harbour Cafe');
   await app.back();
   await expect(app.card('Harbour Cafe')).toBeVisible();

@@ -3,7 +3,10 @@ import { unzipSync } from 'fflate';
 import { sceneFile } from '../tests/support/scenes';
 import { expect, test } from './support/fixtures';
 
-test('the viewer shows the stamp’s details, and captions, moves, shares and deletes the photo', async ({ app, readers }) => {
+test('the viewer shows the stamp’s details, and captions, moves, shares and deletes the photo', async ({
+  app,
+  readers,
+}) => {
   await app.tap('Settings');
   await app.choice('Feet').click();
   await app.choice('DD/MM/YYYY').click();
@@ -15,7 +18,14 @@ test('the viewer shows the stamp’s details, and captions, moves, shares and de
   await app.tap('Done');
 
   await app.thumbnails('Before').click();
-  for (const text of [/^\d\d\/\d\d\/\d{4} .* UTC\+05:45/, '+05:45', '±27 ft', 'Age of the fix', 'Taken in the app']) await expect(app.text(text)).toBeVisible();
+  for (const text of [
+    /^\d\d\/\d\d\/\d{4} .* UTC\+05:45/,
+    '+05:45',
+    '±27 ft',
+    'Age of the fix',
+    'Taken in the app',
+  ])
+    await expect(app.text(text)).toBeVisible();
   await app.fill({ Caption: 'Leaking trap' });
   await app.choice('After').click();
   await expect(app.text('After photo 1')).toBeVisible();
@@ -44,7 +54,11 @@ test('a later date format leaves a stamp as it was', async ({ app }) => {
 
 test('Share photos waits for the stamps and sends one ZIP in strip order', async ({ app }) => {
   await app.newJob('Café: "Quay"/2');
-  await app.importPhotos('After', await Promise.all([900, 800, 700].map((width, seed) => sceneFile({ width, seed }))));
+  await app.importPhotos(
+    'After',
+    await Promise.all([900, 800, 700].map((width, seed) => sceneFile({ width, seed }))),
+  );
+  await app.stamped();
   await app.tap('Delete After photo 1');
   await app.answer('Delete');
   await app.takePhotos('Before');
@@ -57,7 +71,9 @@ test('Share photos waits for the stamps and sends one ZIP in strip order', async
   await expect(app.text('Shared')).toBeVisible();
   const [first] = await app.savedPhotos();
   expect(first.width).toBe(800);
-  expect(first.stamped.equals(files['after-01.jpg']) && first.original.equals(files['originals/after-01.jpg'])).toBe(true);
+  expect(
+    first.stamped.equals(files['after-01.jpg']) && first.original.equals(files['originals/after-01.jpg']),
+  ).toBe(true);
 });
 
 test('a capture that comes out blank keeps the photo and offers Retry', async ({ app, page, readers }) => {

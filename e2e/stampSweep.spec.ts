@@ -14,11 +14,34 @@ const CASES = 30;
 const SHOTS_PER_CASE = 8;
 const SAMPLE = 3;
 
-const SIZES = [[1920, 2560], [2560, 640], [320, 240], [2560, 1920], [640, 480], [3000, 4000], [1280, 720], [600, 2000], [96, 64], [1500, 1500]];
+const SIZES = [
+  [1920, 2560],
+  [2560, 640],
+  [320, 240],
+  [2560, 1920],
+  [640, 480],
+  [3000, 4000],
+  [1280, 720],
+  [600, 2000],
+  [96, 64],
+  [1500, 1500],
+];
 const KINDS = ['noise', 'white', 'black', 'shapes'];
 const LOCALES = ['ar-EG', 'de-DE', 'en-US', 'fa-IR', 'he-IL', 'th-TH', 'fr-FR'];
 const DENSITIES = [1, 3, 2.625, 2];
-const ZONES = ['Asia/Kathmandu', 'America/St_Johns', 'Pacific/Chatham', 'Australia/Lord_Howe', 'America/New_York', 'Europe/London', 'Pacific/Kiritimati', 'Pacific/Marquesas', 'Asia/Kolkata', 'America/Sao_Paulo', 'Pacific/Pago_Pago'];
+const ZONES = [
+  'Asia/Kathmandu',
+  'America/St_Johns',
+  'Pacific/Chatham',
+  'Australia/Lord_Howe',
+  'America/New_York',
+  'Europe/London',
+  'Pacific/Kiritimati',
+  'Pacific/Marquesas',
+  'Asia/Kolkata',
+  'America/Sao_Paulo',
+  'Pacific/Pago_Pago',
+];
 const EDGE_PLACES = [
   [0, 180, '0.00000, 180.00000'],
   [-0.000004, -180, '0.00000, -180.00000'],
@@ -33,7 +56,9 @@ function placeFor(index, shot, random) {
 }
 
 function clockIn(timeZone, instant) {
-  const [clock, offset] = new Date(instant).toLocaleString('sv-SE', { timeZone, timeZoneName: 'longOffset' }).split(' GMT');
+  const [clock, offset] = new Date(instant)
+    .toLocaleString('sv-SE', { timeZone, timeZoneName: 'longOffset' })
+    .split(' GMT');
   return { clock, offset: offset.replace('−', '-') || '+00:00' };
 }
 
@@ -42,7 +67,10 @@ function installReceiver() {
   const listeners = new Set();
   navigator.geolocation.watchPosition = (listener) => listeners.add(listener).size;
   navigator.geolocation.getCurrentPosition = () => {};
-  window.reportFix = (latitude, longitude) => listeners.forEach((listener) => listener({ coords: { latitude, longitude, accuracy: 5 }, timestamp: Date.now() }));
+  window.reportFix = (latitude, longitude) =>
+    listeners.forEach((listener) =>
+      listener({ coords: { latitude, longitude, accuracy: 5 }, timestamp: Date.now() }),
+    );
 }
 
 for (let index = 0; index < (process.env.npm_lifecycle_event === 'check:stamps' ? CASES : SAMPLE); index++) {
@@ -51,9 +79,14 @@ for (let index = 0; index < (process.env.npm_lifecycle_event === 'check:stamps' 
   const locale = LOCALES[index % LOCALES.length];
   const deviceScaleFactor = DENSITIES[index % DENSITIES.length];
 
-  test(`stamps read back exactly: ${width} × ${height}, ${kind}, ${locale}, density ${deviceScaleFactor}`, async ({ site, readers }) => {
+  test(`stamps read back exactly: ${width} × ${height}, ${kind}, ${locale}, density ${deviceScaleFactor}`, async ({
+    site,
+    readers,
+  }) => {
     const random = seededRandom(index + 1);
-    const browser = await launchWithCamera(await scene({ kind, width, height, seed: index }).jpeg().toBuffer());
+    const browser = await launchWithCamera(
+      await scene({ kind, width, height, seed: index }).jpeg().toBuffer(),
+    );
     try {
       const context = await browser.newContext({ locale, deviceScaleFactor, timezoneId: '' });
       await context.addInitScript(installReceiver);

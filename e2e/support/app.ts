@@ -92,6 +92,12 @@ export class App {
     await expect.poll(() => this.storedPaths('incoming'), { timeout: 600_000, intervals: [100] }).toEqual([]);
   }
 
+  /** From the job editor to the finished preview. */
+  async generateReport() {
+    await this.tap('Generate report');
+    await expect(this.button('Share PDF')).toBeEnabled({ timeout: 120_000 });
+  }
+
   /** From the jobs list and back to it. */
   async fillProfile(values, logo) {
     await this.tap('Settings');
@@ -120,6 +126,20 @@ export class App {
     const files = unzipSync((await this.download(/Export all data/)).bytes);
     await this.back();
     return { ...JSON.parse(strFromU8(files['data.json'])), files };
+  }
+
+  /** From the job editor, once all is stamped, to the list: the job's photos with both full-size files. */
+  async savedPhotos() {
+    await this.stamped();
+    await this.back();
+    const { jobs, files } = await this.exportAll();
+    return jobs
+      .at(-1)
+      .photos.map((photo) => ({
+        ...photo,
+        stamped: Buffer.from(files[photo.files[0]]),
+        original: Buffer.from(files[photo.files[1]]),
+      }));
   }
 
   async storedPaths(folder) {

@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { scene } from '../../tests/support/scenes';
 import { App, SYDNEY } from './app';
 import { launchWithCamera, serveFolder } from './launch';
+import { openReaders } from './readers';
 
 export { expect };
 
@@ -27,6 +28,14 @@ export const test = base.extend({
       const site = await serveFolder('dist');
       await provide(site.url);
       site.close();
+    },
+    { scope: 'worker' },
+  ],
+  readers: [
+    async ({}, provide) => {
+      const readers = await openReaders();
+      await provide(readers);
+      await readers.close();
     },
     { scope: 'worker' },
   ],

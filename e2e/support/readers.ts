@@ -12,7 +12,8 @@ const LINE_HEIGHT_PX = 48;
 /** The rows of a picture that hold the band's two lines: the last two runs of bright ink on a dark ground. */
 async function linesOfBand(jpeg) {
   const { data, info } = await sharp(jpeg).greyscale().raw().toBuffer({ resolveWithObject: true });
-  const hasInk = (y) => data.subarray(y * info.width + 4, (y + 1) * info.width - 4).some((value) => value > 150);
+  const hasInk = (y) =>
+    data.subarray(y * info.width + 4, (y + 1) * info.width - 4).some((value) => value > 150);
   const runs = [];
   for (let y = info.height - 3; runs.length < 2 && y >= 0; y--) {
     if (!hasInk(y)) continue;
@@ -22,7 +23,13 @@ async function linesOfBand(jpeg) {
   }
   return Promise.all(
     runs.map(async (run) => {
-      const line = await sharp(jpeg).extract(run).greyscale().resize({ height: LINE_HEIGHT_PX }).linear(-1.5, 380).png().toBuffer();
+      const line = await sharp(jpeg)
+        .extract(run)
+        .greyscale()
+        .resize({ height: LINE_HEIGHT_PX })
+        .linear(-1.5, 380)
+        .png()
+        .toBuffer();
       return sharp(line).extend({ top: 16, bottom: 16, left: 16, right: 16, background: 'white' }).toBuffer();
     }),
   );
@@ -31,7 +38,7 @@ async function linesOfBand(jpeg) {
 /** Independent readers of a saved photo: text recognition for its pixels, exiftool for its metadata. */
 export async function openReaders() {
   const folder = await mkdtemp(join(tmpdir(), 'readers-'));
-  const exiftool = new ExifTool({ maxProcs: 1 });
+  const exiftool = new ExifTool({ maxProcs: 1, useMWG: false });
   const recogniser = await createWorker('eng', 1, { langPath: english.langPath, cacheMethod: 'none' });
   await recogniser.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE });
 
@@ -39,7 +46,8 @@ export async function openReaders() {
     /** The band's two lines, without spaces or the dot before "Imported". */
     async band(jpeg) {
       const lines = [];
-      for (const line of await linesOfBand(jpeg)) lines.push(squeeze((await recogniser.recognize(line)).data.text));
+      for (const line of await linesOfBand(jpeg))
+        lines.push(squeeze((await recogniser.recognize(line)).data.text));
       return lines;
     },
     /** exiftool's tags, with `Validate` as `OK` or as its complaints. */

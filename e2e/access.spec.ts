@@ -1,0 +1,51 @@
+import { sceneFile } from '../tests/support/scenes';
+import { expectAccessible } from './support/access';
+import { expect, test } from './support/fixtures';
+
+test.use({ viewport: { width: 320, height: 568 }, permissions: ['camera'] });
+
+test('every free screen passes axe and is usable at 320 px with doubled text', async ({ app, page }) => {
+  const check = (name) => expectAccessible(page, name);
+  await check('empty list');
+
+  await app.newJob('Harbourside Short-Stay Apartments', {
+    'Job address': '12 Quay Street, Sydney',
+    'Amount due': '1.250',
+  });
+  await app.importPhotos('After', [await sceneFile()]);
+  await app.openCamera('Before');
+  await app.shoot();
+  await app.stamped();
+  await check('camera');
+  await app.thumbnails('Before').click();
+  await check('tray preview');
+  await app.tap('Delete');
+  await check('dialog');
+  await app.answer('Cancel');
+  await app.tap('Close');
+  await app.tap('Done');
+  await check('editor');
+  await app.tap(/^Currency/);
+  await app.fill({ 'Search currencies': 'austral' });
+  await check('currencies');
+  await app.answer('Cancel');
+  await app.thumbnails('After').click();
+  await expect(app.field('Caption')).toBeVisible();
+  await check('viewer');
+  await app.back();
+
+  await app.fill({ 'Amount due': '80' });
+  await app.generateReport();
+  await check('report');
+  await app.back();
+  await app.back();
+  await check('list');
+
+  await app.tap('Settings');
+  await check('settings');
+  for (const row of ['Business profile', 'Stamp style', 'Upgrade']) {
+    await app.tap(new RegExp(`^${row}`));
+    await check(row);
+    await app.back();
+  }
+});

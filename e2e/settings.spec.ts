@@ -1,0 +1,69 @@
+import { sceneFile } from '../tests/support/scenes';
+import { expect, test } from './support/fixtures';
+
+async function reportedJob(app, clientName) {
+  await app.newJob(clientName);
+  await app.importPhotos('Before', [await sceneFile()]);
+  await app.generateReport();
+}
+
+test('check 8: Publish portal link opens Upgrade for a free user', async ({ app }) => {
+  await reportedJob(app, 'Harbour Cafe');
+  await app.tap('Publish portal link');
+  await expect(app.button('Buy Yearly')).toBeVisible();
+});
+
+test('Pro rows lead to Upgrade, where a cancelled purchase changes nothing', async ({ app }) => {
+  await app.tap('Settings');
+  await app.tap(/Payments setup/);
+  await expect(app.text(/These are test purchases/)).toBeVisible();
+  await app.tap('Buy Monthly');
+  await app.answer('Cancel');
+  await app.tap('Restore purchase');
+  await expect(app.dialog()).toContainText('No purchase was found.');
+  await app.answer('OK');
+  await app.back();
+  await expect(app.button(/^Upgrade/)).toBeVisible();
+});
+
+test('Stamp style shows a sample and says where the stamp is kept', async ({ app }) => {
+  await app.tap('Settings');
+  await app.tap(/Stamp style/);
+  await expect(app.text('-33.86882, 151.20930')).toBeVisible();
+  await expect(app.text(/burned into each photo and kept in its metadata/)).toBeVisible();
+});
+
+test('an export holds every job, photo and report, and deleting all data leaves nothing', async ({ app }) => {
+  await app.fillProfile({ 'Business name': 'Quay Plumbing' }, await sceneFile({ seed: 9 }));
+  for (const clientName of ['Café 東京', 'Café 東京']) {
+    await reportedJob(app, clientName);
+    await app.back();
+    await app.back();
+  }
+
+  const { businessProfile, jobs, files, missingFiles } = await app.exportAll();
+  expect(businessProfile.name).toBe('Quay Plumbing');
+  expect(jobs).toMatchObject([{ clientName: 'Café 東京', status: 'reported' }, { clientName: 'Café 東京' }]);
+  const named = jobs.flatMap(({ photos, reports }) => [...photos[0].files, reports[0].file]);
+  expect(Object.keys(files).sort()).toEqual(['data.json', businessProfile.logo, ...named].sort());
+  expect(named.map((name) => Buffer.from(files[name]).toString('hex', 0, 2))).toEqual([
+    'ffd8',
+    'ffd8',
+    '2550',
+    'ffd8',
+    'ffd8',
+    '2550',
+  ]);
+  expect(missingFiles).toEqual([]);
+
+  await app.tap('Settings');
+  await app.tap(/Delete all data/);
+  await app.answer('Cancel');
+  expect(await app.storedPaths('photos')).toHaveLength(10);
+  await app.tap(/Delete all data/);
+  await app.answer('Delete everything');
+  await expect(app.text('No jobs yet')).toBeVisible();
+  for (const folder of ['photos', 'reports', 'logos', 'scratch'])
+    expect(await app.storedPaths(folder)).toEqual([]);
+  expect(await app.exportAll()).toMatchObject({ jobs: [], businessProfile: { name: '' } });
+});
