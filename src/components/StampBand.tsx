@@ -19,12 +19,14 @@ interface Props {
 export function StampBand({ layout: { band, fontSize }, lines, scale }: Props) {
   const em = fontSize * scale;
   const size = { width: band.width * scale, height: band.height * scale };
+  // On a phone an Svg drops the fraction of its size, which would leave a bright line at the band's edge.
+  const ground = { width: Math.ceil(size.width), height: Math.ceil(size.height) };
   const type = { fontSize: em, lineHeight: em * BAND_EMS.line };
   return (
     <View style={[styles.band, size, { paddingTop: em * BAND_EMS.above, paddingLeft: em * BAND_EMS.side }]}>
       <View style={styles.ground}>
-        <Svg {...size}>
-          <Rect {...size} fill={colors.black} fillOpacity={GROUND_OPACITY} />
+        <Svg {...ground}>
+          <Rect {...ground} fill={colors.black} fillOpacity={GROUND_OPACITY} />
         </Svg>
       </View>
       {lines.map((line, index) => (
@@ -38,7 +40,14 @@ export function StampBand({ layout: { band, fontSize }, lines, scale }: Props) {
 
 const styles = StyleSheet.create({
   // The stamp reads left to right in every locale.
-  band: { position: 'absolute', left: 0, bottom: 0, direction: 'ltr', alignItems: 'flex-start' },
+  band: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    direction: 'ltr',
+    alignItems: 'flex-start',
+    overflow: 'hidden',
+  },
   ground: { position: 'absolute', left: 0, top: 0 },
   line: { color: colors.white, fontFamily: fonts.stamp, writingDirection: 'ltr', includeFontPadding: false },
 });

@@ -3,7 +3,6 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { openDatabase } from './database/database';
 import { deviceFiles } from './device/files';
-import { inBitmapTurn } from './photos/bitmaps';
 import { resumeImport, type ImportOutcome } from './photos/importing';
 import { settlePendingPhotos } from './photos/intake';
 import { requeueFailedStamps } from './photos/stampQueue';
@@ -29,8 +28,6 @@ export async function openStore(): Promise<Store> {
 /** The launch work that the first screen need not wait for. Gives the outcome of an import that it resumed. */
 export async function tidyAfterLaunch(store: Store): Promise<ImportOutcome | null> {
   const outcome = await resumeImport(store);
-  await inBitmapTurn(store.files.clearTemporary)
-    .then(() => purge(store))
-    .catch(() => undefined);
+  await purge(store).catch(() => undefined);
   return outcome;
 }

@@ -65,6 +65,7 @@ async function spareLogos({ database, files }: Store): Promise<string[]> {
 /** At launch, before anything writes files: removes those that an earlier run no longer needed. */
 export async function sweepFiles(store: Store): Promise<void> {
   await store.files.removeFolder(FOLDERS.scratch);
+  await store.files.clearTemporary();
   for (const path of [...(await spareIncoming(store)), ...(await spareLogos(store))])
     await store.files.remove(path);
 }

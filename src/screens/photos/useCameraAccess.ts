@@ -3,21 +3,27 @@ import { useEffect, useState } from 'react';
 
 import { isInForeground, onAppStateChange } from '../../services/device/foreground';
 
+// A browser that cannot say counts as not having granted it.
+const isGranted = () =>
+  Camera.getCameraPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
+/** Android may pause the app for any request, which drops the warm GPS fix, so what is granted is not asked for. */
+const obtain = async () => (await isGranted()) || (await Camera.requestCameraPermissionsAsync()).granted;
+
 /** Asks for the camera once, and looks again whenever the user comes back, as from the system's settings. */
 export function useCameraAccess(): 'asking' | 'granted' | 'denied' {
   const [access, setAccess] = useState<'asking' | 'granted' | 'denied'>('asking');
 
   useEffect(() => {
-    Camera.requestCameraPermissionsAsync().then(
-      ({ granted }) => setAccess(granted ? 'granted' : 'denied'),
+    obtain().then(
+      (granted) => setAccess(granted ? 'granted' : 'denied'),
       () => setAccess('denied'),
     );
     return onAppStateChange(() => {
-      if (!isInForeground()) return;
-      Camera.getCameraPermissionsAsync().then(
-        ({ granted }) => granted && setAccess('granted'),
-        () => undefined,
-      );
+      if (isInForeground()) void isGranted().then((granted) => granted && setAccess('granted'));
     });
   }, []);
 

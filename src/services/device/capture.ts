@@ -19,5 +19,5 @@ export async function captureView(view: View, { width, height }: Size): Promise<
     default: { result: 'data-uri' },
   });
   const uri = await captureRef(view, { format: 'jpg', quality: FULL_SIZE_QUALITY, ...options });
-  return uri.startsWith('/') ? `file://${uri}` : uri;
+  return uri.startsWith('/') ? `file://${encodeURI(uri)}` : uri;
 }

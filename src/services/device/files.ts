@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 import type { FileStore } from './files.types';
 
@@ -6,6 +6,7 @@ import type { FileStore } from './files.types';
 const LIBRARY_CACHES = ['ImageManipulator', 'ImagePicker', 'Print'];
 
 const fileAt = (path: string) => new File(Paths.document, path);
+const draftOf = (path: string) => fileAt(`${path}.part`);
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -13,7 +14,8 @@ function deleteIfPresent(entry: File | Directory): void {
 
 /** Neither a write nor a move between folders is atomic, so a file is filled under another name first. */
 async function place(path: string, fill: (draft: File) => void | Promise<void>): Promise<void> {
-  const draft = () => fileAt(`${path}.part`);
+  // Moving a `File` changes its address, so each use makes a new one.
+  const draft = () => draftOf(path);
   draft().parentDirectory.create({ intermediates: true, idempotent: true });
   deleteIfPresent(draft());
   try {
@@ -24,24 +26,31 @@ async function place(path: string, fill: (draft: File) => void | Promise<void>):
   }
 }
 
-async function pour(stream: ReadableStream<Uint8Array>, file: File): Promise<void> {
-  file.create();
-  const handle = file.open(FileMode.WriteOnly);
-  try {
-    const reader = stream.getReader();
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read())
-      handle.writeBytes(chunk.value);
-  } finally {
-    handle.close();
-  }
+/** On Android `File.write` passes over a short write, as on a full disk. A handle writes everything or throws. */
+function placeByHandle(path: string, fill: (handle: FileHandle) => void | Promise<void>): Promise<void> {
+  return place(path, async (draft) => {
+    draft.create();
+    const handle = draft.open(FileMode.WriteOnly);
+    try {
+      await fill(handle);
+    } finally {
+      handle.close();
+    }
+  });
+}
+
+async function pour(stream: ReadableStream<Uint8Array>, handle: FileHandle): Promise<void> {
+  const reader = stream.getReader();
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read())
+    handle.writeBytes(chunk.value);
 }
 
 export const deviceFiles: FileStore = {
   // A phone runs one copy of an app.
   claim: async () => undefined,
   adopt: (uri, path) => place(path, (draft) => new File(uri).move(draft)),
-  write: (path, bytes) => place(path, (draft) => draft.write(bytes)),
-  writeStream: (path, stream) => place(path, (draft) => pour(stream, draft)),
+  write: (path, bytes) => placeByHandle(path, (handle) => handle.writeBytes(bytes)),
+  writeStream: (path, stream) => placeByHandle(path, (handle) => pour(stream, handle)),
   copy: (from, to) => place(to, (draft) => fileAt(from).copy(draft)),
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
@@ -54,7 +63,7 @@ export const deviceFiles: FileStore = {
     const directory = new Directory(Paths.document, folder);
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
   },
-  remove: async (path) => deleteIfPresent(fileAt(path)),
+  remove: async (path) => [draftOf(path), fileAt(path)].forEach(deleteIfPresent),
   removeFolder: async (folder) => deleteIfPresent(new Directory(Paths.document, folder)),
 
   sizeOfTemporary: async (uri) => new File(uri).size,

@@ -19,7 +19,7 @@ export interface FileStore {
   uriOf(path: string): Promise<string | null>;
   /** The paths of the files in a folder. */
   list(folder: string): Promise<string[]>;
-  /** Does nothing if there is no such file. */
+  /** Also removes what a crash left of a write to `path`. Does nothing if there is no such file. */
   remove(path: string): Promise<void>;
   removeFolder(folder: string): Promise<void>;
 

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import type { Rect, Size } from '../../../core/geometry';
+import { requireWhole } from './encoded';
 import { deviceFiles } from './files';
 import type { OpenPicture, Picture } from './pictures.types';
 
@@ -25,7 +26,7 @@ function pictureOf(image: ImageRef): Picture {
     async encode(format, quality) {
       const { uri } = await image.saveAsync({ format: FORMATS[format], compress: quality });
       try {
-        return await deviceFiles.readTemporary(uri);
+        return requireWhole(await deviceFiles.readTemporary(uri), format);
       } finally {
         deviceFiles.discardTemporary(uri);
       }

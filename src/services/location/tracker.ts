@@ -123,8 +123,10 @@ export function createTracker(): Tracker {
       };
     },
     async askPermission() {
+      // Android may pause the app for any request, even of what is granted, and a pause drops the warm fixes.
+      const isBlocked = await readBlock().then(Boolean, () => true);
       // A refusal shows as a block on the next check.
-      await requestForegroundPermissionsAsync().catch(() => undefined);
+      if (isBlocked) await requestForegroundPermissionsAsync().catch(() => undefined);
       await check();
     },
     state: () => ({

@@ -7,6 +7,7 @@ import { layOutBand, type BandLayout } from '../../../core/stamp/band';
 import { stampLines } from '../../../core/stamp/text';
 import type { Photo } from '../../types/rows';
 import { Problem } from '../../utils/problem';
+import { requireWhole } from '../device/encoded';
 import type { Bytes, FileStore } from '../device/files.types';
 import { openPicture } from '../device/pictures';
 import type { Picture } from '../device/pictures.types';
@@ -46,7 +47,8 @@ async function withCapture<T>(
   const uri = await capture(scene);
   try {
     return await withPicture(openPicture(uri), async (captured) => {
-      if (sameSize(captured, canvas)) return work(captured, await files.readTemporary(uri));
+      if (sameSize(captured, canvas))
+        return work(captured, requireWhole(await files.readTemporary(uri), 'jpeg'));
       checkSize(captured, canvas);
       const drawn = wholeOf({
         width: Math.min(captured.width, canvas.width),

@@ -86,5 +86,9 @@ export async function settlePendingPhotos(store: Store): Promise<void> {
   const pending = await store.database.read((db) =>
     db.select({ id: photos.id, localUri: photos.localUri }).from(photos).where(eq(photos.state, 'pending')),
   );
-  for (const { id, localUri } of pending) await settle(store, id, await store.files.exists(localUri));
+  for (const { id, localUri } of pending) {
+    const hasFile = await store.files.exists(localUri);
+    if (!hasFile) await store.files.remove(localUri);
+    await settle(store, id, hasFile);
+  }
 }

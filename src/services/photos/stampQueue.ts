@@ -65,7 +65,7 @@ export function createStampQueue(
       await update(store, id, { state: 'failed', failure: 'The app closed each time that it tried.' });
       return;
     }
-    interrupted = false;
+    interrupted = !isInForeground();
     await update(store, id, { attempts: attempts + 1 });
     try {
       const size = await developPhoto({ files: store.files, capture }, photo);
