@@ -3,8 +3,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 /** Published only as ES modules. */
 const ES_MODULES = 'client-zip';
 
-const phone = (platform, testMatch) => ({
-  displayName: platform,
+const project = (displayName, platform, testMatch) => ({
+  displayName,
   preset: `jest-expo/${platform}`,
   testMatch,
   // The platform presets name no Babel preset, and this project has no Babel file.
@@ -23,12 +23,17 @@ const phone = (platform, testMatch) => ({
   ),
 });
 
-const PHONE_TESTS = '<rootDir>/tests/phone/**/*.test.ts?(x)';
+/** The phone's code paths, against fakes of its native modules. */
+const phone = (platform) => ({
+  ...project(platform, platform, ['<rootDir>/tests/phone/**/*.test.ts?(x)']),
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
+});
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    phone('ios', ['<rootDir>/{core,src}/**/*.test.ts?(x)', PHONE_TESTS]),
-    phone('android', [PHONE_TESTS]),
+    project('unit', 'ios', ['<rootDir>/{core,src}/**/*.test.ts?(x)', '<rootDir>/tests/*.test.ts']),
+    phone('ios'),
+    phone('android'),
   ],
 };

@@ -1,0 +1,57 @@
+import { Component } from 'react';
+import sharp from 'sharp';
+
+import { scene } from '../../support/scenes';
+import { showPermissionPrompt } from './appState';
+import { container, uriOf } from './container';
+import { run } from './imaging';
+import { phone } from './phone';
+
+export const lens = phone.state(() => ({
+  /** `granted`, `denied` or `undecided`. */
+  permission: 'granted',
+  /** What the next shot shows, upright. */
+  view: { kind: 'quarters', width: 480, height: 640 },
+  /** What goes wrong with the next shots: `hang` or `no uri`. */
+  flaws: [],
+}));
+
+export const Camera = {
+  getCameraPermissionsAsync: async () => ({ granted: lens.permission === 'granted' }),
+  async requestCameraPermissionsAsync() {
+    await showPermissionPrompt(lens.permission === 'undecided');
+    if (lens.permission === 'undecided') lens.permission = 'granted';
+    return Camera.getCameraPermissionsAsync();
+  },
+};
+
+/** The sensor lies on its side: a portrait shot is stored turned, with a tag that says so. */
+async function shotOf(view) {
+  const upright = await run(scene(view).png({ compressionLevel: 1 }));
+  const turned = sharp(upright.data).rotate(270).withMetadata({ orientation: 6 });
+  return (await run(turned.withExifMerge({ IFD0: { Make: 'Example Optics' } }).jpeg({ quality: 92 }))).data;
+}
+
+export class CameraView extends Component {
+  taking = false;
+
+  componentDidMount() {
+    setImmediate(() => this.props.onCameraReady?.());
+  }
+
+  async takePictureAsync() {
+    if (this.taking) throw new Error('Camera is not ready yet.');
+    const flaw = lens.flaws.shift();
+    if (flaw === 'hang') return new Promise(() => {});
+    if (flaw === 'no uri') return {};
+    this.taking = true;
+    const jpeg = await shotOf(lens.view);
+    this.taking = false;
+    phone.step('shoot');
+    return { uri: uriOf(container.temporary('Camera', 'jpg', jpeg)) };
+  }
+
+  render() {
+    return null;
+  }
+}

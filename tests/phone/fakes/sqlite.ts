@@ -1,0 +1,41 @@
+import fs from 'node:fs';
+import { Database } from 'node-sqlite3-wasm';
+
+import { container } from './container';
+import { phone } from './phone';
+
+/** The library gives one connection to all who open the same name. */
+const open = new Map();
+
+// Closing rolls back an open transaction, as the next launch would after a crash.
+phone.onExit(() => {
+  for (const database of open.values()) database.close();
+  open.clear();
+});
+
+export const databasePath = (name = 'jobs.db') => container.document(`SQLite/${name}`);
+
+const begin = (text) => phone.step(`sql ${text.trim().replace(/\s+/g, ' ').slice(0, 24)}`);
+
+export async function openDatabaseAsync(name) {
+  begin('open');
+  fs.mkdirSync(databasePath(''), { recursive: true });
+  if (!open.has(name)) open.set(name, new Database(databasePath(name)));
+  const database = open.get(name);
+  return {
+    async execAsync(text) {
+      begin(text);
+      // No test cuts the power, and waiting for the disk would take most of their time.
+      database.exec(text.replace('synchronous = FULL', 'synchronous = OFF'));
+    },
+    prepareAsync: async (text) => ({
+      async executeForRawResultAsync(params) {
+        begin(text);
+        // This driver gives rows only as objects, whose columns are in the order of the query.
+        const rows = database.all(text, params).map(Object.values);
+        return { getAllAsync: async () => rows };
+      },
+      async finalizeAsync() {},
+    }),
+  };
+}

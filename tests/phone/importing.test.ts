@@ -1,0 +1,109 @@
+import { withExif } from '../../core/exif/write';
+import { tidyAfterLaunch } from '../../src/services/launch';
+import { importFromLibrary } from '../../src/services/photos/importing';
+import { scene } from '../support/scenes';
+import { container } from './fakes/container';
+import { isIos, phone } from './fakes/phone';
+import { library } from './fakes/picker';
+import { captures } from './fakes/viewShot';
+import { factsOf, launch, namedJob, quit, whenIdle } from './support/pipeline';
+import { copyOf, decode, expectWhole, quartersOf, UPRIGHT } from './support/pixels';
+
+const SIZE = { width: 640, height: 480 };
+const picture = () => scene({ kind: 'quarters', ...SIZE });
+
+async function takenAt(place) {
+  const bytes = withExif(await picture().jpeg().toBuffer(), { ...factsOf(), ...place }, SIZE);
+  return { name: 'site.jpg', bytes, place };
+}
+
+async function importing(selection) {
+  library.selection = selection;
+  const store = await launch();
+  const outcome = await importFromLibrary(store, { jobId: await namedJob(store), phase: 'after' });
+  return { ...outcome, rows: await whenIdle(store) };
+}
+
+test('the position comes from the file in every hemisphere, however the picker signs it', async () => {
+  const places = [1, -1].flatMap((north) =>
+    [1, -1].map((east) => ({ lat: north * 33.5, lng: east * 70.25 })),
+  );
+  const { rows } = await importing(await Promise.all(places.map(takenAt)));
+  for (const [index, place] of places.entries())
+    await expectWhole(rows[index], {
+      ...place,
+      source: 'library',
+      localTime: '2027-01-06T14:03:27',
+      offsetMinutes: 345,
+    });
+  expect(captures.texts[3][1]).toBe('-33.50000, -70.25000 · Imported');
+});
+
+test('a position that the picker blanked is no position', async () => {
+  const { rows } = await importing([await takenAt({ lat: 0, lng: 0 })]);
+  expect(rows).toMatchObject([{ state: 'ready', lat: null, lng: null }]);
+});
+
+test('a transparent PNG under a JPEG’s name turns white', async () => {
+  const bytes = await picture().ensureAlpha(0).png().toBuffer();
+  const { rows } = await importing([{ name: 'plan.jpeg', bytes }]);
+  expect(quartersOf(await decode(copyOf(rows[0], 'original')))).toEqual(Array(4).fill('white'));
+});
+
+test('metadata in encodings that the phone’s TextDecoder lacks does not stop an import', async () => {
+  expect(() => new TextDecoder('utf-16')).toThrow();
+  const exif = { IFD0: { XPTitle: 'Küche' }, IFD2: { DateTimeOriginal: '2026:05:04 03:02:01' } };
+  const selection = await Promise.all(
+    ['jpeg', 'png', 'webp'].map(async (format) => ({
+      name: format,
+      bytes: await picture().withExif(exif).toFormat(format).toBuffer(),
+    })),
+  );
+  const { rows } = await importing(selection);
+  expect(rows).toMatchObject(
+    Array(3).fill({ state: 'ready', localTime: '2026-05-04T03:02:01', offsetMinutes: null }),
+  );
+  for (const photo of rows) expect(quartersOf(await decode(copyOf(photo, 'stamped')))).toEqual(UPRIGHT);
+});
+
+test('unreadable files are named and skipped, and no temporary file stays', async () => {
+  const { added, skipped } = await importing([
+    { name: 'empty.jpg', bytes: '' },
+    await takenAt({ lat: 1, lng: 2 }),
+    { name: 'notes.jpg', bytes: 'Not a picture at all' },
+  ]);
+  expect(added).toBe(1);
+  expect(skipped).toEqual([
+    'empty.jpg: The file is empty.',
+    expect.stringMatching(/^notes.jpg: The file is not a/),
+  ]);
+  expect(container.filesIn(container.cache())).toEqual([]);
+});
+
+test('a batch that the picker rejects says so', async () => {
+  await expect(importing(new Error('Cannot load representation'))).rejects.toThrow(/none was added/);
+});
+
+test('a selection that outlived the app on Android joins its strip, once', async () => {
+  library.selection = new Promise(() => {});
+  const first = await launch();
+  const jobId = await namedJob(first);
+  void importFromLibrary(first, { jobId, phase: 'after' });
+  await phone.rest();
+  await quit();
+
+  library.pending = [await takenAt({ lat: 1, lng: 2 })];
+  const store = await launch();
+  await tidyAfterLaunch(store);
+  expect(await tidyAfterLaunch(store)).toBeNull();
+  expect(await whenIdle(store)).toMatchObject(
+    isIos ? [] : [{ jobId, phase: 'after', state: 'ready', lat: 1 }],
+  );
+});
+
+test('the tidying after launch leaves alone what a picker has just handed over', async () => {
+  const store = await launch();
+  container.temporary('ImagePicker', 'jpeg', 'picked');
+  await tidyAfterLaunch(store);
+  expect(container.filesIn(container.cache())).toHaveLength(1);
+});

@@ -1,0 +1,59 @@
+// Puts the fakes in the place of the native modules, and gives each test a new phone.
+import { cleanupAsync } from '@testing-library/react-native/pure';
+
+import { phone } from './fakes/phone';
+
+// The library's own JavaScript stays, so its handling of paths and addresses is the real one.
+jest.mock(
+  '../../node_modules/expo-file-system/src/ExpoFileSystem',
+  () => jest.requireActual('./fakes/fileSystem').native,
+);
+jest.mock('expo-sqlite', () => jest.requireActual('./fakes/sqlite'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakes/manipulator'));
+jest.mock('react-native-view-shot', () => jest.requireActual('./fakes/viewShot'));
+jest.mock('expo-camera', () => jest.requireActual('./fakes/camera'));
+jest.mock('expo-location', () => jest.requireActual('./fakes/location'));
+jest.mock('expo-image-picker', () => jest.requireActual('./fakes/picker'));
+jest.mock('expo-sharing', () => jest.requireActual('./fakes/sharing'));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: jest.requireActual('./fakes/appState').AppState,
+}));
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: jest.requireActual('./fakes/views').View,
+}));
+jest.mock('react-native/Libraries/Image/Image', () => ({
+  __esModule: true,
+  default: jest.requireActual('./fakes/views').Image,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn(async () => {}) }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: jest.fn() }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'AUD', regionCode: 'AU' }] }));
+// The PDF viewer is a web view, and is tested in a browser.
+jest.mock('../../src/screens/reports/preload', () => ({ preloadReports() {} }));
+
+jest.requireActual('./fakes/hermes');
+jest.requireActual('./fakes/appState');
+jest.requireActual('./fakes/screen');
+
+// The app updates itself from native events, and tests wait for the result as a user would.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  phone.reset();
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  await phone.shutDown();
+  jest.useRealTimers();
+});

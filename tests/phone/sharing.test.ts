@@ -1,0 +1,69 @@
+import { unzipSync } from 'fflate';
+
+import { findJob } from '../../src/services/jobs/jobs';
+import { shareJobPhotos, shareOnePhoto } from '../../src/services/photos/sharePhotos';
+import { explain } from '../../src/utils/problem';
+import { container } from './fakes/container';
+import { disk } from './fakes/fileSystem';
+import { phone } from './fakes/phone';
+import { sheet } from './fakes/sharing';
+import { factsOf, launchWithPhoto, shoot, whenIdle } from './support/pipeline';
+import { copyOf } from './support/pixels';
+
+const shareAll = async (store, jobId) => shareJobPhotos(store, await findJob(store, jobId), () => {});
+
+test('the photos go out as one ZIP, each entry written before the one after next is read', async () => {
+  const { store, jobId } = await launchWithPhoto();
+  await shoot(store, jobId, factsOf(1), 'after');
+  await shoot(store, jobId, factsOf(2), 'before');
+  const rows = await whenIdle(store);
+  phone.steps = [];
+  await shareAll(store, jobId);
+
+  const [{ name, mimeType, bytes }] = sheet.shared;
+  expect([name, mimeType]).toEqual([
+    expect.stringMatching(/^Harbour Cafe [\d-]{10} photos\.zip$/),
+    'application/zip',
+  ]);
+  const entries = Object.entries(unzipSync(bytes)).map(([entry, data]) => [
+    entry,
+    Buffer.from(data).toString('base64'),
+  ]);
+  expect(entries).toEqual(
+    ['before-01.jpg', 'after-01.jpg', 'before-02.jpg'].flatMap((entry, index) => [
+      [entry, copyOf(rows[index], 'stamped').toString('base64')],
+      [`originals/${entry}`, copyOf(rows[index], 'original').toString('base64')],
+    ]),
+  );
+  const traffic = phone.steps
+    .map((step) => step.split(' ')[0])
+    .filter((verb) => verb === 'read' || verb === 'write');
+  expect(traffic.join(' ')).toMatch(/^(read( write){2,} ?){6}$/);
+  expect(await findJob(store, jobId)).toMatchObject({ status: 'shared' });
+});
+
+test.each([
+  ['Café Zoë & Söhne', 'Café Zoë & Söhne'],
+  ['مقهى الميناء 港 🔧', 'مقهى الميناء 港 🔧'],
+  ['../Unit [4] #2: 100% "done"?', 'Unit 4 2 100 done'],
+])('a photo for %s is shared under a name that survives as an address', async (clientName, start) => {
+  const { store, jobId, photo } = await launchWithPhoto();
+  const job = { id: jobId, clientName, createdAt: new Date(2027, 0, 6, 12).getTime() };
+  // The second share replaces the first one's copy.
+  for (let time = 0; time < 2; time += 1) await shareOnePhoto(store, job, photo, 0);
+  expect(sheet.shared[1].name).toBe(`${start} 2027-01-06 Before photo 1.jpg`);
+  expect(sheet.shared[1].bytes.equals(copyOf(photo, 'stamped'))).toBe(true);
+});
+
+test('a disk that fills up mid-archive says so, and leaves no part behind', async () => {
+  const { store, jobId } = await launchWithPhoto();
+  let writes = 0;
+  phone.fault = (name) => name.startsWith('write') && ++writes > 3 && 'full';
+  expect(await shareAll(store, jobId).catch(explain)).toMatch(/storage is full/);
+  expect([sheet.shared, container.filesIn(container.document('scratch')), disk.openHandles]).toEqual([
+    [],
+    [],
+    0,
+  ]);
+  expect(await findJob(store, jobId)).toMatchObject({ status: 'draft' });
+});

@@ -1,0 +1,74 @@
+// The photo pipeline without the screens: the real store, stage and queue.
+import { cleanupAsync, render } from '@testing-library/react-native/pure';
+import { CameraView } from 'expo-camera';
+
+import { freezeFacts } from '../../../core/stamp/freeze';
+import { StampStage } from '../../../src/components/StampStage';
+import { photos } from '../../../src/services/database/schema';
+import { createJob, updateJob } from '../../../src/services/jobs/jobs';
+import { openStore } from '../../../src/services/launch';
+import { expose } from '../../../src/services/photos/exposure';
+import { admitPhoto } from '../../../src/services/photos/intake';
+import { createStage } from '../../../src/services/photos/stage';
+import { createStampQueue } from '../../../src/services/photos/stampQueue';
+import { phone } from '../fakes/phone';
+import { until } from './waiting';
+
+let stopQueue = () => {};
+afterEach(() => stopQueue());
+
+export function startStamping(store) {
+  const stage = createStage();
+  render(<StampStage stage={stage} />);
+  stopQueue = createStampQueue(store, stage.capture, () => {}).start();
+  return store;
+}
+
+export const launch = async () => startStamping(await openStore());
+
+/** Ends the app without warning, leaving the phone ready for the next launch. */
+export async function quit() {
+  await phone.shutDown();
+  stopQueue();
+  await cleanupAsync();
+  phone.boot();
+}
+
+export async function namedJob(store, clientName = 'Harbour Cafe') {
+  const jobId = await createJob(store, 'AUD');
+  await updateJob(store, jobId, { clientName });
+  return jobId;
+}
+
+/** The facts of the `index`th shot. No two have the same time or place. */
+export function factsOf(index = 0) {
+  const timestamp = Date.UTC(2027, 0, 6, 8, 18, 27 + index);
+  const fix = { lat: -33.86882 + index, lng: 151.2093, accuracyM: 8, timestamp, mocked: false };
+  return freezeFacts(timestamp, { block: null, fixes: [fix] }, 'yyyy-MM-dd');
+}
+
+export const shoot = (store, jobId, facts = factsOf(), phase = 'before') =>
+  admitPhoto(store, { jobId, phase }, facts, expose(new CameraView({})));
+
+/** Every row, hidden ones included. */
+export const photoRows = (store) =>
+  store.database.read((db) => db.select().from(photos).orderBy(photos.order));
+
+/** The rows. Throws while the queue has work left. */
+export async function idleRows(store) {
+  await phone.rest();
+  const rows = await photoRows(store);
+  expect(rows.filter(({ state, deletedAt }) => state === 'queued' && !deletedAt)).toEqual([]);
+  return rows;
+}
+
+export const whenIdle = (store) => until(() => idleRows(store));
+
+/** Launches the app on a job with one stamped photo. */
+export async function launchWithPhoto() {
+  const store = await launch();
+  const jobId = await namedJob(store);
+  await shoot(store, jobId);
+  const [photo] = await whenIdle(store);
+  return { store, jobId, photo };
+}
