@@ -42,6 +42,8 @@ module.exports = defineConfig([
     files: ['*.js', '**/*.mjs', 'tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  // A stand-in passes on a module's exports and replaces one of them.
+  { files: ['bench/baseline/**'], rules: { 'import/export': 'off' } },
   // Playwright reads a fixture's needs from its first parameter, so one that has none takes `{}`.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 ]);

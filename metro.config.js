@@ -5,4 +5,6 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
+if (process.env.BENCH_BASELINE) config.resolver.resolveRequest = require('./bench/support/resolveBaseline');
+
 module.exports = config;

@@ -133,13 +133,11 @@ export class App {
     await this.stamped();
     await this.back();
     const { jobs, files } = await this.exportAll();
-    return jobs
-      .at(-1)
-      .photos.map((photo) => ({
-        ...photo,
-        stamped: Buffer.from(files[photo.files[0]]),
-        original: Buffer.from(files[photo.files[1]]),
-      }));
+    return jobs.at(-1).photos.map((photo) => ({
+      ...photo,
+      stamped: Buffer.from(files[photo.files[0]]),
+      original: Buffer.from(files[photo.files[1]]),
+    }));
   }
 
   async storedPaths(folder) {
