@@ -7,15 +7,12 @@ export const SYDNEY = { latitude: -33.86882, longitude: 151.2093, accuracy: 8 };
 
 /** Runs in the page: one request on the store that holds the app's files. */
 async function onFiles([method, argument]) {
-  const done = (request) =>
-    new Promise((resolve, reject) =>
-      Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }),
-    );
-  const database = await done(indexedDB.open('job-documentation-files'));
-  const result = await done(
-    database.transaction('files', 'readwrite').objectStore('files')[method](argument),
-  );
-  database.close();
+  const opening = indexedDB.open('job-documentation-files');
+  await new Promise((resolve) => opening.addEventListener('success', resolve));
+  const request = opening.result.transaction('files', 'readwrite').objectStore('files')[method](argument);
+  await new Promise((resolve) => request.addEventListener('success', resolve));
+  const { result } = request;
+  opening.result.close();
   if (!(result instanceof Blob)) return result;
   const reader = new FileReader();
   await new Promise((resolve) => Object.assign(reader, { onload: resolve }).readAsDataURL(result));
@@ -39,7 +36,7 @@ export class App {
 
   tap = (name) => this.button(name).click();
   answer = (name) => this.dialog().getByRole('button', { name, exact: true }).click();
-  back = () => this.page.getByLabel(/back$/i).filter({ visible: true }).click();
+  back = () => this.tap('Back');
 
   async open() {
     await this.page.goto(this.url);

@@ -6,9 +6,11 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import sirv from 'sirv';
 
-/** Serves a folder on a free loopback port, as any static file server would. */
+/** Serves a folder on a free loopback port, as any static file server would. Nothing is cached, so going offline hides nothing. */
 export async function serveFolder(folder) {
-  const server = createServer(sirv(folder));
+  const server = createServer(
+    sirv(folder, { setHeaders: (response) => response.setHeader('cache-control', 'no-store') }),
+  );
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
   return {
     url: `http://localhost:${server.address().port}`,

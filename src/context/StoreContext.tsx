@@ -1,10 +1,12 @@
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { FailureView } from '../components/FailureView';
 import { iconFont } from '../components/Icon';
 import { fontFiles } from '../config/fontFiles';
+import { fonts } from '../config/theme';
+import { offlineFontSource } from '../services/device/fontSource';
 import { openStore } from '../services/launch';
 import type { Store } from '../services/store';
 import { explain } from '../utils/problem';
@@ -13,13 +15,22 @@ import { requiredContext } from './requiredContext';
 const [Context, useStore] = requiredContext<Store>('StoreProvider');
 export { useStore };
 
-const FONTS = { ...fontFiles, ...iconFont };
+async function loadFonts(): Promise<void> {
+  const { [fonts.stamp]: stampFont, ...others } = fontFiles;
+  const loadStampFont = async () => loadAsync(fonts.stamp, await offlineFontSource(stampFont));
+  // The app is usable in the system's font.
+  await Promise.allSettled([loadAsync({ ...others, ...iconFont }), loadStampFont()]);
+}
 
 /** Shows nothing, behind the splash screen, until the data is open and the fonts are loaded. */
 export function StoreProvider({ children }: PropsWithChildren) {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsSettled, setFontsSettled] = useState(false);
   const [opened, setOpened] = useState<{ store: Store } | { error: unknown } | null>(null);
-  const settled = opened !== null && (fontsLoaded || fontError !== null);
+  const settled = opened !== null && fontsSettled;
+
+  useEffect(() => {
+    void loadFonts().then(() => setFontsSettled(true));
+  }, []);
 
   useEffect(() => {
     if (opened === null)

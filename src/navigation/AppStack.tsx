@@ -1,14 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
 import { CrashBoundary } from '../components/CrashBoundary';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
-import { colors, typeScale } from '../config/theme';
+import { colors } from '../config/theme';
 import { Upgrade } from '../screens/account/Upgrade';
 import { JobEditor } from '../screens/jobs/JobEditor';
 import { JobList } from '../screens/jobs/JobList';
@@ -19,6 +14,7 @@ import { ReportPreview } from '../screens/reports/ReportPreview';
 import { BusinessProfileEditor } from '../screens/settings/BusinessProfileEditor';
 import { SettingsMenu } from '../screens/settings/SettingsMenu';
 import { StampStyle } from '../screens/settings/StampStyle';
+import { HeaderButton, headerOptions } from './header';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -28,20 +24,12 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
-const HEADER: NativeStackNavigationOptions = {
-  headerStyle: { backgroundColor: colors.primary },
-  headerTintColor: colors.white,
-  headerTitleStyle: { ...typeScale.header, fontWeight: undefined },
-  headerBackButtonDisplayMode: 'minimal',
-  headerShadowVisible: false,
-};
-
 export function AppStack() {
   useEffect(preloadReports, []);
   return (
     <NavigationContainer theme={THEME}>
       <Stack.Navigator
-        screenOptions={HEADER}
+        screenOptions={headerOptions}
         screenLayout={({ children, navigation, route }) => (
           <CrashBoundary goBack={route.name === 'Jobs' ? undefined : navigation.goBack}>
             {children}
@@ -53,9 +41,11 @@ export function AppStack() {
           component={JobList}
           options={({ navigation }) => ({
             headerRight: () => (
-              <Touchable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
-                <Icon name="settings-outline" color={colors.white} size={24} />
-              </Touchable>
+              <HeaderButton
+                label="Settings"
+                icon="settings-outline"
+                onPress={() => navigation.navigate('Settings')}
+              />
             ),
           })}
         />
