@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BAND_EMS, layOutBand } from './band';
 import { looksAlike, SAMPLE_EDGE, showsTwoLines, toSample } from './likeness';

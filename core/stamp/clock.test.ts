@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { offsetAt, timeAt, timeFromClock } from './clock';
 import { NO_PLACE } from './facts';

@@ -22,7 +22,7 @@ export function Upgrade() {
   const restoring = useTask('Nothing was restored');
 
   return (
-    <GradientPage icon="star" title="Job Documentation Pro">
+    <GradientPage icon="star" title="Pro plan">
       {BENEFITS.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
           <Icon name="checkmark-circle" color={colors.success} />

@@ -62,6 +62,7 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
           tracker={tracker}
           flash={flash}
           blink={blink}
+          covered={preview !== undefined}
           onReady={() => setReady(true)}
           onFailed={fail}
         />

@@ -21,12 +21,14 @@ interface Props {
   flash: FlashMode;
   /** How far the view is blacked out, as the sign of a shot. */
   blink: Animated.Value;
+  /** True while something lies over it. */
+  covered: boolean;
   onReady(): void;
   onFailed(message: string): void;
 }
 
 /** The live view in the shape of the photo, under the band as it will be burned. */
-export function Viewfinder({ camera, tracker, flash, blink, onReady, onFailed }: Props) {
+export function Viewfinder({ camera, tracker, flash, blink, covered, onReady, onFailed }: Props) {
   const view = useRef<View>(null);
   const facts = useLiveFacts(tracker);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
@@ -65,7 +67,7 @@ export function Viewfinder({ camera, tracker, flash, blink, onReady, onFailed }:
           <StampBand layout={layout} lines={stampLines(facts)} scale={scale} />
         </View>
       )}
-      <GpsStatus place={facts} />
+      {!covered && <GpsStatus place={facts} />}
     </View>
   );
 }
