@@ -19,3 +19,8 @@ export const MAX_PHOTO_EDGE = 2560;
 export const DAY_MS = 86_400_000;
 /** How long a deleted record and its files are kept before they are purged. */
 export const DELETED_RETENTION_MS = 30 * DAY_MS;
+
+export const MAX_PUSH_RECORDS = 200;
+export const MAX_PUSH_BYTES = 4_000_000;
+export const PULL_PAGE_RECORDS = 200;
+export const MAX_MEDIA_BYTES = 25_000_000;

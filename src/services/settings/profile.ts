@@ -1,3 +1,4 @@
+import { PROFILE_ID } from '../../../core/wire/sync';
 import type { BusinessProfile } from '../../types/rows';
 import { alters, touched } from '../database/changes';
 import type { Sql } from '../database/database';
@@ -5,9 +6,6 @@ import { profiles } from '../database/schema';
 import type { Store } from '../store';
 
 export type ProfileChanges = Partial<Omit<BusinessProfile, 'id' | 'updatedAt'>>;
-
-/** There is one profile, so it has the same id on every device. */
-export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
 
 const BLANK_PROFILE: BusinessProfile = {
   id: PROFILE_ID,

@@ -3,7 +3,7 @@ import { PHASE_NAMES, type Phase } from '../../../../core/jobs';
 import type { ShownPhoto } from '../../../../core/records';
 import { stampLines } from '../../../../core/stamp/text';
 import { counted } from '../../../utils/words';
-import { markup, tidy, type Markup } from './markup';
+import { markup, tidy, type Markup } from '../../../../core/markup';
 
 // Lengths here are shares of a column's width.
 

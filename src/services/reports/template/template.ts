@@ -5,7 +5,7 @@ import { formatMoney } from '../../../../core/money/format';
 import type { ReportSnapshot } from '../../../../core/records';
 import type { Paper } from '../../device/print.types';
 import { photoGrid } from './grid';
-import { markup, tidy, type Markup } from './markup';
+import { markup, tidy, type Markup } from '../../../../core/markup';
 import { styleSheet, type ReportFonts } from './styles';
 
 /** Data URIs, since neither phone lets a printed page load a file. Photos are keyed by id. */

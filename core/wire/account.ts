@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+export const PAYOUT_STATUSES = ['none', 'pending', 'active'] as const;
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+export const SIGN_IN_METHODS = ['email', 'social'] as const;
+export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
+
+/** Where sign-in returns to in a built phone app. */
+export const PHONE_REDIRECT = 'jobdocumentation://signed-in';
+export const DEFAULT_SERVER_PORT = 4000;
+
+export const accountSchema = z.object({
+  userId: z.uuid(),
+  email: z.string(),
+  plan: z.enum(['free', 'pro']),
+  proExpiresAt: z.int().nullable(),
+  payoutStatus: z.enum(PAYOUT_STATUSES),
+  tipsEnabled: z.boolean(),
+  /** True on a sandbox server, where purchases and payments are tests. */
+  isTest: z.boolean(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const signInOptionsSchema = z.object({
+  email: z.boolean(),
+  /** The OpenID provider's name, if one is configured. */
+  social: z.string().nullable(),
+  isTest: z.boolean(),
+});
+export type SignInOptions = z.infer<typeof signInOptionsSchema>;
+
+export const authorizeQuerySchema = z.object({
+  redirect_uri: z.string().max(500),
+  state: z.string().min(1).max(500),
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+  code_challenge_method: z.literal('S256'),
+  method: z.enum(SIGN_IN_METHODS),
+});
+
+export const tokenRequestSchema = z.object({
+  code: z.string().max(200),
+  codeVerifier: z.string().max(200),
+  redirectUri: z.string().max(500),
+});
+export type TokenRequest = z.infer<typeof tokenRequestSchema>;
+
+export const tokenResponseSchema = z.object({ token: z.string(), account: accountSchema });
+export type TokenResponse = z.infer<typeof tokenResponseSchema>;
+
+export const purchaseRequestSchema = z.object({ receipt: z.string().max(20_000) });
+
+/** The body of every refusal. */
+export const refusalSchema = z.object({ message: z.string() });

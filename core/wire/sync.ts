@@ -1,0 +1,141 @@
+import { z } from 'zod';
+
+import { MAX_PHOTOS_PER_JOB, MAX_PUSH_RECORDS } from '../limits';
+import {
+  jobDetailsSchema,
+  jobStatusSchema,
+  profileSnapshotSchema,
+  reportSnapshotSchema,
+  shownPhotoSchema,
+} from '../records';
+import { accountSchema } from './account';
+import { paymentSchema, portalLinkSchema } from './portal';
+
+/** In the order that they are pushed: a job goes before what belongs to it. */
+export const DEVICE_KINDS = ['profile', 'job', 'photo', 'report'] as const;
+export type DeviceKind = (typeof DEVICE_KINDS)[number];
+/** Only the server writes these. */
+export const SERVER_KINDS = ['link', 'payment'] as const;
+export type Kind = DeviceKind | (typeof SERVER_KINDS)[number];
+
+/** Each account has one profile, always under this id. */
+export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
+
+/** Up to the year 9999, so that every instant can be shown as a date. */
+const instant = z.int().min(0).max(253_402_300_799_999);
+
+/** What each kind of record holds. Parsing drops everything else, local paths included, and fixes the key order. */
+export const DATA_SCHEMAS = {
+  profile: profileSnapshotSchema,
+  job: jobDetailsSchema.extend({ status: jobStatusSchema, createdAt: instant }),
+  photo: shownPhotoSchema.omit({ id: true }).extend({ jobId: z.uuid(), order: z.int(), createdAt: instant }),
+  report: z.object({
+    jobId: z.uuid(),
+    generatedAt: instant,
+    // Two devices can each fill a job, and sync drops no photo to meet the cap.
+    snapshot: reportSnapshotSchema.refine(
+      ({ photos }) => photos.length <= 10 * MAX_PHOTOS_PER_JOB,
+      'Too many photos',
+    ),
+  }),
+  link: portalLinkSchema,
+  payment: paymentSchema,
+};
+export type DataOf<K extends Kind> = z.infer<(typeof DATA_SCHEMAS)[K]>;
+
+/** `data` is null where only the fact of a deletion is known. */
+export type Content<Kinds extends Kind = Kind> = {
+  [K in Kinds]: { kind: K; id: string; updatedAt: number; deleted: boolean; data: DataOf<K> | null };
+}[Kinds];
+
+function contentSchema<K extends Kind, Extra extends z.ZodRawShape>(kind: K, extra: Extra) {
+  return z.object({
+    kind: z.literal(kind),
+    id: z.uuid(),
+    updatedAt: instant,
+    deleted: z.boolean(),
+    data: z.nullable(DATA_SCHEMAS[kind]),
+    ...extra,
+  });
+}
+
+const deviceSchemas = <Extra extends z.ZodRawShape>(extra: Extra) =>
+  [
+    contentSchema('profile', extra),
+    contentSchema('job', extra),
+    contentSchema('photo', extra),
+    contentSchema('report', extra),
+  ] as const;
+
+export const changeSchema = z
+  .discriminatedUnion(
+    'kind',
+    deviceSchemas({
+      /** The version that this change was made on. Null for a record that the server has not confirmed. */
+      baseVersion: z.int().nullable(),
+      /** Rises with each edit of the record on this device, so that a repeat is known for one. */
+      edit: z.int().min(0),
+      /** True if only a job's status was changed. */
+      statusOnly: z.boolean().default(false),
+    }),
+  )
+  .refine(({ deleted, data }) => deleted || data !== null, 'Only a deletion may come without data')
+  .refine(
+    ({ kind, id, deleted }) => kind !== 'profile' || (id === PROFILE_ID && !deleted),
+    'There is one profile, and it cannot be deleted',
+  );
+export type Change = z.infer<typeof changeSchema>;
+
+const history = {
+  /** Rises with any change to the record. */
+  revision: z.int(),
+  /** The revision at which a device last changed its content. A new status makes no new version. */
+  version: z.int(),
+  /** Versions that were overwritten by a device that had not seen them. A device that holds one keeps it. */
+  beaten: z.array(z.int()),
+};
+
+export const syncedRecordSchema = z.discriminatedUnion('kind', [
+  ...deviceSchemas(history),
+  contentSchema('link', history),
+  contentSchema('payment', history),
+]);
+export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+
+/** Changes are checked one by one, so that an invalid one does not block the rest. */
+export const pushRequestSchema = z.object({
+  changes: z.array(z.unknown()).max(MAX_PUSH_RECORDS, `A push holds at most ${MAX_PUSH_RECORDS} records`),
+});
+
+export const pushResultSchema = z.union([
+  z.object({ outcome: z.enum(['accepted', 'superseded', 'conflict', 'gone']), record: syncedRecordSchema }),
+  z.object({ outcome: z.enum(['invalid', 'needsMedia']), message: z.string() }),
+]);
+export type PushResult = z.infer<typeof pushResultSchema>;
+
+/** One result for each change, in order. */
+export const pushResponseSchema = z.object({ results: z.array(pushResultSchema) });
+
+export const pullQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^[0-9a-z]{0,10}$/, 'Not a cursor from this server')
+    .default(''),
+});
+
+export const pullResponseSchema = z.object({
+  records: z.array(syncedRecordSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+  serverTime: z.int(),
+  account: accountSchema,
+});
+export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+export const keyOf = ({ kind, id }: { kind: Kind; id: string }): string => `${kind}:${id}`;
+
+/** The job that a record is or belongs to. */
+export function jobIdOf({ kind, id, data }: Content): string | null {
+  if (kind === 'job') return id;
+  return data && 'jobId' in data ? data.jobId : null;
+}

@@ -1,0 +1,86 @@
+import { and, asc, eq } from 'drizzle-orm';
+
+import { paymentSchema, type Payment } from '../../../core/wire/portal';
+import type { Backend } from '../backend';
+import type { Db } from '../database/database';
+import { payments } from '../database/schema';
+import { withLedger, type Ledger } from '../sync/ledger';
+import type { PaymentEvent } from './provider';
+
+export type PaymentRow = typeof payments.$inferSelect;
+
+/** A payment only moves along this list, so callbacks may come in any order and any number of times. */
+const PROGRESS: Payment['status'][] = ['pending', 'failed', 'succeeded', 'refunded'];
+
+export async function firstPayment(
+  db: Db,
+  accountId: string,
+  jobId: string,
+  status: Payment['status'],
+): Promise<PaymentRow | null> {
+  const [payment] = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.accountId, accountId), eq(payments.jobId, jobId), eq(payments.status, status)))
+    .orderBy(asc(payments.paidAt))
+    .limit(1);
+  return payment ?? null;
+}
+
+export const receiptOf = (db: Db, accountId: string, jobId: string): Promise<Payment | null> =>
+  firstPayment(db, accountId, jobId, 'succeeded');
+
+/** A job is paid exactly while a payment of it stands, and then shows the amount that was paid. */
+async function settleJob(ledger: Ledger, jobId: string): Promise<void> {
+  const job = ledger.get('job', jobId);
+  if (!job?.data) return;
+  const receipt = await receiptOf(ledger.tx, ledger.account.id, jobId);
+  if (receipt)
+    ledger.put({
+      ...job,
+      data: { ...job.data, amountDue: receipt.amount, currency: receipt.currency, status: 'paid' },
+    });
+  else if (job.data.status === 'paid') ledger.put({ ...job, data: { ...job.data, status: 'shared' } });
+}
+
+async function flagFor(ledger: Ledger, { jobId, amount, currency }: PaymentRow): Promise<Payment['flag']> {
+  if (await receiptOf(ledger.tx, ledger.account.id, jobId)) return 'paidTwice';
+  const job = ledger.get('job', jobId)?.data;
+  return job && (job.amountDue !== amount || job.currency !== currency) ? 'amountChanged' : null;
+}
+
+/** Records what became of a payment, whatever has happened to its job or link since. Gives its account, if it is known. */
+export async function recordOutcome(
+  backend: Backend,
+  paymentId: string,
+  status: PaymentEvent['type'],
+  ref?: string,
+): Promise<string | null> {
+  const find = async (db: Db) => (await db.select().from(payments).where(eq(payments.id, paymentId)))[0];
+  const accountId = (await find(backend.db))?.accountId;
+  if (accountId === undefined) return null;
+
+  await withLedger(backend, accountId, async (ledger) => {
+    const payment = await find(ledger.tx);
+    if (!payment || PROGRESS.indexOf(status) <= PROGRESS.indexOf(payment.status)) return;
+    await ledger.load([payment.jobId]);
+    const now = backend.now();
+    const changes = {
+      status,
+      providerRef: ref ?? payment.providerRef,
+      paidAt: status === 'failed' ? null : (payment.paidAt ?? now),
+      flag: status === 'succeeded' ? await flagFor(ledger, payment) : null,
+    };
+    await ledger.tx.update(payments).set(changes).where(eq(payments.id, paymentId));
+    if (status === 'failed') return;
+    ledger.put({
+      kind: 'payment',
+      id: paymentId,
+      updatedAt: now,
+      deleted: false,
+      data: paymentSchema.parse({ ...payment, ...changes }),
+    });
+    await settleJob(ledger, payment.jobId);
+  });
+  return accountId;
+}

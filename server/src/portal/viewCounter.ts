@@ -1,0 +1,25 @@
+import type { Backend } from '../backend';
+import { countViews } from './links';
+import type { Visit } from './visit';
+
+/** Counts a view. Those that come while one is being written share the next write. */
+export function createViewCounter(backend: Backend): (link: Visit['link']) => Promise<void> {
+  const latest = new Map<string, { views: number; started: boolean; written: Promise<void> }>();
+  return ({ id, accountId }) => {
+    const last = latest.get(id);
+    if (last && !last.started) {
+      last.views += 1;
+      return last.written;
+    }
+    const write = async () => {
+      await last?.written.catch(() => undefined);
+      batch.started = true;
+      await countViews(backend, accountId, id, batch.views).finally(
+        () => latest.get(id) === batch && latest.delete(id),
+      );
+    };
+    const batch = { views: 1, started: false, written: write() };
+    latest.set(id, batch);
+    return batch.written;
+  };
+}

@@ -1,0 +1,99 @@
+import { and, eq, inArray, isNotNull, lt, lte, or, sql } from 'drizzle-orm';
+
+import { DELETED_RETENTION_MS } from '../../core/limits';
+import { mediaOf, portalMedia } from '../../core/wire/media';
+import { updateAccount, withAccount } from './accounts/accounts';
+import type { Backend } from './backend';
+import type { Db } from './database/database';
+import { codeCounts, links, media, records, sessions, signIns } from './database/schema';
+import { mediaPath, removeFile, sweepIncoming } from './media/disk';
+import { isMedia } from './media/media';
+import { isLiveAt } from './portal/links';
+import { toEntry } from './sync/ledger';
+
+const KEYS_PER_DELETE = 1000;
+
+/** Turns what is due into tombstones. A payment outlives its job, and a report its deletion while a link shows it. */
+async function purgeRecords(tx: Db, accountId: string, now: number): Promise<void> {
+  const own = and(eq(records.accountId, accountId), isNotNull(records.data));
+  const isDue = lt(records.deletedAt, now - DELETED_RETENTION_MS);
+  const dueJobs = tx
+    .select({ id: records.id })
+    .from(records)
+    .where(and(own, isDue, eq(records.kind, 'job')));
+  const shown = tx
+    .select({ id: links.reportId })
+    .from(links)
+    .where(and(eq(links.accountId, accountId), isLiveAt(now)));
+  await tx.delete(links).where(and(eq(links.accountId, accountId), inArray(links.jobId, dueJobs)));
+  await tx
+    .update(records)
+    .set({ data: null, deletedAt: sql`coalesce(${records.deletedAt}, ${now})` })
+    .where(
+      and(
+        own,
+        or(isDue, inArray(records.jobId, dueJobs)),
+        sql`${records.kind} <> 'payment' and ${records.id} not in ${shown}`,
+      ),
+    );
+}
+
+/** The files that no record needs. Recent ones are left, since a file is uploaded before its record. */
+async function spareMedia(tx: Db, accountId: string, now: number) {
+  const holders = await tx
+    .select()
+    .from(records)
+    .where(
+      and(
+        eq(records.accountId, accountId),
+        isNotNull(records.data),
+        inArray(records.kind, ['profile', 'photo', 'report']),
+      ),
+    );
+  const needed = new Set(
+    holders
+      .map(toEntry)
+      .flatMap((entry) =>
+        entry.kind === 'report' && entry.data
+          ? portalMedia(entry.id, entry.data.snapshot)
+          : mediaOf({ ...entry, deleted: false }),
+      ),
+  );
+  const old = await tx
+    .select()
+    .from(media)
+    .where(and(eq(media.accountId, accountId), lt(media.createdAt, now - DELETED_RETENTION_MS)));
+  return old.filter(({ key }) => !needed.has(key));
+}
+
+async function purgeAccount({ config, db, now }: Backend, accountId: string): Promise<void> {
+  await withAccount(db, accountId, (tx) => purgeRecords(tx, accountId, now()));
+  await withAccount(db, accountId, async (tx, account) => {
+    const spare = await spareMedia(tx, accountId, now());
+    const keys = spare.map(({ key }) => key);
+    for (const key of keys) await removeFile(mediaPath(config, accountId, key));
+    for (let start = 0; start < keys.length; start += KEYS_PER_DELETE) {
+      await tx.delete(media).where(isMedia(accountId, keys.slice(start, start + KEYS_PER_DELETE)));
+    }
+    await updateAccount(tx, account, {
+      storedBytes: spare.reduce((left, { bytes }) => left - bytes, account.storedBytes),
+    });
+  });
+}
+
+/** Removes what was deleted 30 days ago and whatever has expired. Safe to run on several instances at once. */
+export async function purge(backend: Backend): Promise<void> {
+  const { config, db } = backend;
+  const now = backend.now();
+  const due = and(lt(records.deletedAt, now - DELETED_RETENTION_MS), isNotNull(records.data));
+  for (const { accountId } of await db
+    .selectDistinct({ accountId: records.accountId })
+    .from(records)
+    .where(due)) {
+    await purgeAccount(backend, accountId);
+  }
+  await db.delete(signIns).where(lte(signIns.expiresAt, now));
+  await db.delete(sessions).where(lte(sessions.expiresAt, now));
+  await db.delete(codeCounts).where(lte(codeCounts.resetsAt, now));
+  await sweepIncoming(config, now);
+}
