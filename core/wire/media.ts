@@ -4,7 +4,12 @@ import type { Content } from './sync';
 
 // A media key is the file's name on a device too. It begins with the id of the photo, report or logo that owns it.
 
-export const MEDIA_TYPES = { jpg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf' } as const;
+export const MEDIA_TYPES = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  pdf: 'application/pdf',
+  zip: 'application/zip',
+} as const;
 
 export const MEDIA_KEY = new RegExp(
   `^[0-9a-f-]{36}(?:-(?:${PHOTO_COPIES.join('|')})\\.jpg|\\.(?:jpg|png|pdf))$`,

@@ -13,8 +13,8 @@ function doubleText(on) {
     .map(({ fontFamily, fontSize }) => ({ fontFamily, fontSize }));
   texts.forEach((element, at) => {
     if (/ionicons|InterStamp/i.test(styles[at].fontFamily)) return;
-    if (on) element.style.setProperty('font-size', `${parseFloat(styles[at].fontSize) * 2}px`);
-    else element.style.removeProperty('font-size');
+    element.dataset.ownSize ??= element.style.fontSize;
+    element.style.fontSize = on ? `${parseFloat(styles[at].fontSize) * 2}px` : element.dataset.ownSize;
   });
 }
 

@@ -22,13 +22,13 @@ export async function serveFolder(folder) {
 }
 
 /** Chromium with one JPEG as its camera's picture. */
-export async function launchWithCamera(jpeg, executablePath = process.env.CHROME_PATH) {
+export async function launchWithCamera(jpeg, executablePath = process.env.CHROME_PATH, moreArgs = []) {
   const folder = await mkdtemp(join(tmpdir(), 'camera-'));
   const feed = join(folder, 'feed.mjpeg');
   await writeFile(feed, jpeg);
   const browser = await chromium.launch({
     executablePath,
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${feed}`],
+    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${feed}`, ...moreArgs],
   });
   browser.on('disconnected', () => rm(folder, { recursive: true, force: true }));
   return browser;

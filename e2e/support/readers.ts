@@ -8,6 +8,8 @@ import sharp from 'sharp';
 import { createWorker, PSM } from 'tesseract.js';
 
 const LINE_HEIGHT_PX = 48;
+/** Every character that a band can hold. */
+const ALPHABET = '0123456789+-:/.,· UTC No GPS time Imported';
 
 /** The rows of a picture that hold the band's two lines: the last two runs of bright ink on a dark ground. */
 async function linesOfBand(jpeg) {
@@ -40,7 +42,10 @@ export async function openReaders() {
   const folder = await mkdtemp(join(tmpdir(), 'readers-'));
   const exiftool = new ExifTool({ maxProcs: 1, useMWG: false });
   const recogniser = await createWorker('eng', 1, { langPath: english.langPath, cacheMethod: 'none' });
-  await recogniser.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE });
+  await recogniser.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
+    tessedit_char_whitelist: ALPHABET,
+  });
 
   return {
     /** The band's two lines, without spaces or the dot before "Imported". */

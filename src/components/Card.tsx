@@ -9,7 +9,7 @@ export function Card({ title, aside, children }: PropsWithChildren<{ title?: str
     <View style={cardStyle}>
       {title !== undefined && (
         <View style={styles.heading}>
-          <AppText kind="title" role="heading" aria-level={2}>
+          <AppText kind="title" role="heading" aria-level={2} style={styles.title}>
             {title}
           </AppText>
           {aside}
@@ -28,11 +28,11 @@ const styles = StyleSheet.create({
     gap: space.md,
     boxShadow: cardShadow,
   },
+  title: { flexGrow: 1 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: space.sm,
   },
 });

@@ -6,3 +6,6 @@ export const MAX_IMPORT_MEGAPIXELS = 65;
 export const JOBS_PER_PAGE = 30;
 /** The longest that a keystroke waits to be saved. */
 export const AUTOSAVE_MS = 500;
+
+export const REQUEST_TIMEOUT_MS = 30_000;
+export const TRANSFER_TIMEOUT_MS = 300_000;

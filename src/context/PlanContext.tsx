@@ -10,9 +10,9 @@ import { useStore } from './StoreContext';
 
 interface PlanState extends Pick<Billing, 'isTest' | 'getPlans'> {
   entitlement: Entitlement | null;
-  /** Resolves to whether the plan was bought. */
-  purchase(planId: PlanId): Promise<boolean>;
-  restore(): Promise<void>;
+  /** Null if the user cancels. */
+  purchase(planId: PlanId): Promise<Entitlement | null>;
+  restore(): Promise<Entitlement>;
 }
 
 const [Context, usePlan] = requiredContext<PlanState>('PlanProvider');
@@ -41,12 +41,13 @@ export function PlanProvider({ children }: PropsWithChildren) {
         const result = await billing.purchase(planId);
         if (result.outcome === 'failed') throw new Problem(result.message);
         setEntitlement(await billing.getEntitlement());
-        return result.outcome === 'purchased';
+        return result.outcome === 'purchased' ? result.entitlement : null;
       },
       async restore() {
         const restored = await billing.restore();
         if (!restored) throw new Problem('No purchase was found.');
         setEntitlement(restored);
+        return restored;
       },
     }),
     [billing, entitlement],

@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Phase } from '../../core/jobs';
 
@@ -12,6 +12,14 @@ export type Routes = {
   BusinessProfile: undefined;
   StampStyle: undefined;
   Upgrade: undefined;
+  SignIn: undefined;
+  Account: undefined;
+  PaymentsSetup: undefined;
+  Versions: undefined;
+  PortalLink: { jobId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** The stack, for a part that is used on more than one screen. */
+export type Navigator = Pick<NativeStackNavigationProp<Routes>, 'navigate' | 'replace' | 'goBack'>;

@@ -1,29 +1,35 @@
-import { and, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, not, or, sql } from 'drizzle-orm';
 
 import { DELETED_RETENTION_MS } from '../../core/limits';
 import { jobs, photos, reports } from './database/schema';
-import { allPhotoPaths, FOLDERS, logoPath, nameOf } from './paths';
+import { allPhotoPaths, FOLDERS, nameOf } from './paths';
+import { shownReports } from './portal/portal';
 import { selectProfile } from './settings/profile';
 import type { Store } from './store';
 
 // Only files that a row shows to be spare are removed. A photo that no row names is left alone.
 
-/** Removes what was deleted 30 days ago, and superseded reports. Files go first, so that an interrupted purge resumes. */
+/**
+ * Removes what was deleted 30 days ago, and superseded reports, unless a link or a queued publish shows it.
+ * Files go first, so that an interrupted purge resumes.
+ */
 export async function purge({ database, files, now }: Store): Promise<void> {
   const cutoff = now() - DELETED_RETENTION_MS;
   const due = await database.read(async (db) => {
     const oldJobs = db.select({ id: jobs.id }).from(jobs).where(lt(jobs.deletedAt, cutoff));
-    const jobIsLive = sql`exists (select 1 from jobs where jobs.id = reports.jobId and jobs.deletedAt is null)`;
+    const shown = shownReports(now());
+    const isShownPhoto = sql`photos.id in (select value from reports, json_each(reports.photoIds) where reports.id in ${shown})`;
+    const isSuperseded = sql`reports.deletedAt is not null and reports.id not in ${shown}`;
     return {
       jobs: await oldJobs,
       photos: await db
         .select({ id: photos.id })
         .from(photos)
-        .where(or(lt(photos.deletedAt, cutoff), inArray(photos.jobId, oldJobs))),
+        .where(or(and(lt(photos.deletedAt, cutoff), not(isShownPhoto)), inArray(photos.jobId, oldJobs))),
       reports: await db
         .select({ id: reports.id, pdfUri: reports.pdfUri })
         .from(reports)
-        .where(or(and(isNotNull(reports.deletedAt), jobIsLive), inArray(reports.jobId, oldJobs))),
+        .where(or(isSuperseded, inArray(reports.jobId, oldJobs))),
     };
   });
 
@@ -55,10 +61,10 @@ async function spareLogos({ database, files }: Store): Promise<string[]> {
     const { logoUri } = await selectProfile(db);
     const former = stored.filter((path) => path !== logoUri);
     if (former.length === 0) return [];
-    const printed = await db
-      .selectDistinct({ name: sql<string | null>`${reports.profileSnapshot} ->> 'logoName'` })
-      .from(reports);
-    return former.filter((path) => !printed.some(({ name }) => name !== null && logoPath(name) === path));
+    const named = await db.values<[string | null]>(
+      sql`select profileSnapshot ->> 'logoName' from reports union select content ->> '$.data.logoName' from versions`,
+    );
+    return former.filter((path) => !named.some(([name]) => name === nameOf(path)));
   });
 }
 

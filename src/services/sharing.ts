@@ -2,18 +2,17 @@ import { makeZip } from 'client-zip';
 import { format } from 'date-fns/format';
 
 import { safeFileName } from '../../core/fileNames';
+import { MEDIA_TYPES } from '../../core/wire/media';
 import { openShareSheet } from './device/share';
 import { scratchPath } from './paths';
 import type { Store } from './store';
-
-const MIME_TYPES = { pdf: 'application/pdf', jpg: 'image/jpeg', zip: 'application/zip' } as const;
 
 /** The parts of a name such as `Harbour Cafe 2027-01-06 photos.zip`. */
 export interface ShareName {
   subject: string;
   date: number;
   suffix: string;
-  extension: keyof typeof MIME_TYPES;
+  extension: keyof typeof MEDIA_TYPES;
 }
 
 export type ArchiveEntry = { name: string } & ({ path: string } | { text: string });
@@ -29,7 +28,7 @@ async function share(
   await make(path);
   const uri = await files.uriOf(path);
   if (uri === null) throw new Error(`${name} could not be written.`);
-  await openShareSheet({ uri, name, mimeType: MIME_TYPES[parts.extension] });
+  await openShareSheet({ uri, name, mimeType: MEDIA_TYPES[parts.extension] });
 }
 
 export function shareFile(store: Store, path: string, name: ShareName): Promise<void> {

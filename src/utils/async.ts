@@ -38,3 +38,8 @@ export function coalesce(task: () => Promise<void>): () => Promise<void> {
     return running;
   };
 }
+
+/** Like `Promise.all`, but a failure is thrown only once the rest of the work is over too. */
+export async function allFinished(work: Promise<unknown>[]): Promise<void> {
+  for (const result of await Promise.allSettled(work)) if (result.status === 'rejected') throw result.reason;
+}

@@ -34,7 +34,7 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn(async () => {}) }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: jest.fn() }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'AUD', regionCode: 'AU' }] }));
 // The PDF viewer is a web view, and is tested in a browser.

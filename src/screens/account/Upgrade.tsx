@@ -7,19 +7,34 @@ import { Button } from '../../components/Button';
 import { GradientPage } from '../../components/GradientPage';
 import { Icon } from '../../components/Icon';
 import { colors, space } from '../../config/theme';
+import { useAccount } from '../../context/AccountContext';
 import { usePlan } from '../../context/PlanContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useLive } from '../../context/useLive';
 import { useTask } from '../../context/useTask';
+import type { ScreenProps } from '../../navigation/routes';
+import type { Entitlement } from '../../services/billing/billing';
 
 const BENEFITS = ['Your jobs on all your devices', 'A web link for each client', 'Card payments and tips'];
 
-export function Upgrade() {
+export function Upgrade({ navigation }: ScreenProps<'Upgrade'>) {
+  const { session, connection } = useAccount();
+  const activating = useTask('Pro is not active yet');
   const { entitlement, isTest, getPlans, purchase, restore } = usePlan();
   const { dateFormat } = usePreferences();
   const { data: plans = [], error } = useLive(getPlans);
   const buying = useTask('Nothing was bought');
   const restoring = useTask('Nothing was restored');
+
+  const expiresAt = session ? session.account.proExpiresAt : (entitlement?.expiresAt ?? null);
+  const hasLapsed = session?.account.plan === 'free';
+  const expiry = expiresAt === null ? null : format(expiresAt, dateFormat);
+
+  const activate = async (bought: Entitlement | null) => {
+    if (!bought) return;
+    if (!session || session.expired) navigation.replace('SignIn');
+    else await activating.run(() => connection.redeem(bought.receipt));
+  };
 
   return (
     <GradientPage icon="star" title="Pro plan">
@@ -29,9 +44,15 @@ export function Upgrade() {
           <AppText>{benefit}</AppText>
         </View>
       ))}
-      {entitlement && (
-        <Banner tone="success" message={`You have Pro until ${format(entitlement.expiresAt, dateFormat)}.`} />
-      )}
+      {expiry !== null &&
+        (hasLapsed ? (
+          <Banner
+            tone="warning"
+            message={`Pro ended on ${expiry}. Sync and links are paused until you renew.`}
+          />
+        ) : (
+          <Banner tone="success" message={`You have Pro until ${expiry}.`} />
+        ))}
       {isTest && <Banner tone="warning" message="These are test purchases. No money moves." />}
       {error !== null && <Banner tone="danger" message={`The plans could not be loaded. ${error}`} />}
       {plans.map(({ id, title, price }) => (
@@ -39,7 +60,7 @@ export function Upgrade() {
           <Button
             label={`Buy ${title}`}
             disabled={buying.busy}
-            onPress={() => buying.run(() => purchase(id))}
+            onPress={() => buying.run(() => purchase(id).then(activate))}
           />
           <AppText kind="fine" centred>
             {price}
@@ -50,7 +71,7 @@ export function Upgrade() {
         label="Restore purchase"
         look="quiet"
         busy={restoring.busy}
-        onPress={() => restoring.run(restore)}
+        onPress={() => restoring.run(() => restore().then(activate))}
       />
     </GradientPage>
   );

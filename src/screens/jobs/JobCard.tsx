@@ -11,9 +11,11 @@ import { colors, radius, space } from '../../config/theme';
 import { usePreferences } from '../../context/PreferencesContext';
 import type { JobSummary } from '../../services/jobs/list';
 import { photoPath } from '../../services/paths';
+import { useSyncWord } from './useSyncWord';
 
 export function JobCard({ job, onPress }: { job: JobSummary; onPress(): void }) {
   const { dateFormat } = usePreferences();
+  const syncWord = useSyncWord(job.syncState);
   const address = job.address.trim().replace(/\s*\n\s*/g, ', ');
   return (
     <Touchable onPress={onPress} style={[cardStyle, styles.card]}>
@@ -42,7 +44,9 @@ export function JobCard({ job, onPress }: { job: JobSummary; onPress(): void }) 
           </AppText>
         )}
         <View style={styles.line}>
-          <AppText kind="fine">{format(job.createdAt, dateFormat)}</AppText>
+          <AppText kind="fine">
+            {[format(job.createdAt, dateFormat), syncWord].filter(Boolean).join(' · ')}
+          </AppText>
           <AppText kind="fine">{`${job.beforeCount} before · ${job.afterCount} after`}</AppText>
         </View>
       </View>

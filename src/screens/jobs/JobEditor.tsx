@@ -14,6 +14,7 @@ import { SaveFailure } from '../../components/SaveFailure';
 import { useDialogs } from '../../context/DialogContext';
 import { useWarmTracker } from '../../context/LocationContext';
 import { useStore } from '../../context/StoreContext';
+import { useSync } from '../../context/SyncContext';
 import { useAutosave } from '../../context/useAutosave';
 import { useLive } from '../../context/useLive';
 import { useTask } from '../../context/useTask';
@@ -23,16 +24,22 @@ import { loadJobView, type JobView } from '../../services/jobs/jobView';
 import { shareJobPhotos } from '../../services/photos/sharePhotos';
 import type { Store } from '../../services/store';
 import { AmountFields } from './AmountFields';
+import { PaymentsCard } from './PaymentsCard';
 import { PhaseCard } from './PhaseCard';
+import { SyncBanner } from './SyncBanner';
+import { useSyncWord } from './useSyncWord';
 
 function JobForm({
   navigation,
   job: stored,
   photos,
   hasReport,
+  portal,
 }: JobView & Pick<ScreenProps<'Job'>, 'navigation'>) {
   const store = useStore();
   const { ask } = useDialogs();
+  const { reachesServer } = useSync();
+  const syncWord = useSyncWord(stored.syncState);
   const sharing = useTask('The photos could not be shared');
   const deleting = useTask('The job could not be deleted');
   const jobId = stored.id;
@@ -53,9 +60,15 @@ function JobForm({
     if (await form.flush()) navigation.navigate('Report', { jobId, generate });
   };
 
+  const linkNote = reachesServer
+    ? ' Its link stops working.'
+    : ' Its link stays live until this device reconnects.';
   const confirmDelete = () =>
     deleting.run(async () => {
-      const question = { title: 'Delete this job?', message: 'Its photos and reports are deleted with it.' };
+      const question = {
+        title: 'Delete this job?',
+        message: `Its photos and reports are deleted with it.${portal.link ? linkNote : ''}`,
+      };
       if (!(await ask({ ...question, confirm: 'Delete', destructive: true }))) return;
       await deleteJob(store, jobId);
       navigation.goBack();
@@ -80,7 +93,17 @@ function JobForm({
 
   return (
     <Page footer={footer}>
-      <Card title="Client" aside={<StatusBadge status={job.status} />}>
+      {job.syncState !== 'localOnly' && <SyncBanner navigation={navigation} />}
+      <PaymentsCard payments={portal.payments} />
+      <Card
+        title="Client"
+        aside={
+          <>
+            {syncWord !== null && <AppText kind="fine">{syncWord}</AppText>}
+            <StatusBadge status={job.status} />
+          </>
+        }
+      >
         <Field label="Client name" kind="name" limit={TEXT_LIMITS.name} {...textOf('clientName')} />
         <Field label="Job address" kind="name" lines={2} limit={TEXT_LIMITS.address} {...textOf('address')} />
       </Card>
@@ -100,6 +123,14 @@ function JobForm({
         <Field label="Email" kind="email" limit={TEXT_LIMITS.email} {...textOf('clientEmail')} />
       </Card>
       <ButtonRow>
+        {(portal.link || portal.queued || portal.revoking) && (
+          <Button
+            label="Portal link"
+            icon="link-outline"
+            look="secondary"
+            onPress={() => navigation.navigate('PortalLink', { jobId })}
+          />
+        )}
         {hasReport && (
           <Button label="View report" icon="eye-outline" look="secondary" onPress={() => openReport(false)} />
         )}

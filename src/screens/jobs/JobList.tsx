@@ -22,6 +22,7 @@ import { createJob, settleNewJobs } from '../../services/jobs/jobs';
 import { listJobs, type JobFilter } from '../../services/jobs/list';
 import type { Store } from '../../services/store';
 import { JobCard } from './JobCard';
+import { SyncBanner } from './SyncBanner';
 
 const EVERYTHING: JobFilter = { search: '', status: null };
 const STATUS_OPTIONS = [
@@ -83,6 +84,7 @@ export function JobList({ navigation }: ScreenProps<'Jobs'>) {
               onChange={(status) => changeFilter({ status })}
             />
           </ScrollView>
+          <SyncBanner navigation={navigation} />
           {error !== null && <Banner tone="danger" message={`The jobs could not be read. ${error}`} />}
         </View>
       </View>

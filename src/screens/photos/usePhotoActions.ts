@@ -3,6 +3,7 @@ import { useStore } from '../../context/StoreContext';
 import { useTask } from '../../context/useTask';
 import { deletePhoto } from '../../services/photos/photos';
 import { retryStamp } from '../../services/photos/stampQueue';
+import { isPublished } from '../../services/portal/portal';
 import type { Photo } from '../../types/rows';
 
 /** What the strips, the tray and the viewer can all do to a photo. */
@@ -12,14 +13,17 @@ export function usePhotoActions() {
   const { run } = useTask('The photo could not be changed');
   return {
     retry: ({ id }: Photo) => run(() => retryStamp(store, id)),
-    confirmDelete: ({ id }: Photo, name: string, onDeleted?: () => void) =>
+    confirmDelete: (photo: Photo, name: string, onDeleted?: () => void) =>
       run(async () => {
+        const published = (await isPublished(store, photo))
+          ? ' Your client still sees it through the link until you publish again.'
+          : '';
         const question = {
           title: `Delete ${name}?`,
-          message: 'It is removed from this job and from its next report.',
+          message: `It is removed from this job and from its next report.${published}`,
         };
         if (!(await ask({ ...question, confirm: 'Delete', destructive: true }))) return;
-        await deletePhoto(store, id);
+        await deletePhoto(store, photo.id);
         onDeleted?.();
       }),
   };

@@ -13,8 +13,10 @@ import { useStore } from '../../context/StoreContext';
 import { useLive } from '../../context/useLive';
 import { useTask } from '../../context/useTask';
 import type { ScreenProps } from '../../navigation/routes';
+import { queuePublish } from '../../services/portal/portal';
 import { loadReportState, shareReport, type ReportState } from '../../services/reports/reports';
 import type { Store } from '../../services/store';
+import { useProGate } from '../account/useProGate';
 import { GenerationProgress } from './GenerationProgress';
 import { PdfViewer } from './PdfViewer';
 import { useGeneration, type Generation } from './useGeneration';
@@ -69,9 +71,19 @@ export function ReportPreview({ navigation, route }: ScreenProps<'Report'>) {
   const live = useLive(useCallback((from: Store) => loadReportState(from, jobId), [jobId]));
   const generation = useGeneration(jobId, generate);
   const sharing = useTask('The PDF could not be shared');
+  const publishing = useTask('The link was not published');
+  const asPro = useProGate(navigation);
   const generating = generation.progress !== null;
   const stale = live.data?.stale ?? false;
   const sendable = Boolean(live.data?.report) && !stale && !generating;
+
+  const publish = (reportId: string) =>
+    publishing.run(() =>
+      asPro(async (accountId) => {
+        await queuePublish(store, accountId, jobId, reportId);
+        navigation.navigate('PortalLink', { jobId });
+      }),
+    );
 
   return (
     <Loaded live={live} subject="report">
@@ -103,7 +115,7 @@ export function ReportPreview({ navigation, route }: ScreenProps<'Report'>) {
               icon="link-outline"
               look="secondary"
               disabled={!sendable}
-              onPress={() => navigation.navigate('Upgrade')}
+              onPress={() => state.report && publish(state.report.id)}
             />
           </Footer>
         </View>

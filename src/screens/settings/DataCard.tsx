@@ -1,14 +1,16 @@
 import { Card } from '../../components/Card';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useAccount } from '../../context/AccountContext';
 import { useDialogs } from '../../context/DialogContext';
 import { useStore } from '../../context/StoreContext';
 import { useTask } from '../../context/useTask';
-import { eraseDevice } from '../../services/settings/erase';
 import { exportEverything } from '../../services/settings/exporting';
+import { explain } from '../../utils/problem';
 import { counted } from '../../utils/words';
 
 export function DataCard({ onErased }: { onErased(): void }) {
   const store = useStore();
+  const { session, connection } = useAccount();
   const { ask, tell } = useDialogs();
   const exporting = useTask('The export failed');
   const erasing = useTask('The data could not be deleted');
@@ -20,15 +22,31 @@ export function DataCard({ onErased }: { onErased(): void }) {
         void tell(`${counted(missing.length, 'file')} missing from the export`, missing.join('\n'));
     });
 
+  async function eraseServerCopy(): Promise<boolean> {
+    try {
+      await connection.eraseOnServer();
+      return true;
+    } catch (error) {
+      const message = `${explain(error)} You can wipe this device only. Your account, its copy on the server and its links then stay as they are.`;
+      return ask({
+        title: 'The account was not erased',
+        message,
+        confirm: 'Wipe this device only',
+        destructive: true,
+      });
+    }
+  }
+
   const confirmErase = () =>
     erasing.run(async () => {
-      const message =
-        'Every job, photo and report, and your business profile, is deleted for good. Export first to keep a copy.';
+      const alsoAccount = session ? ' So is your account, with its copy on the server and its links.' : '';
+      const message = `Every job, photo and report, and your business profile, is deleted for good.${alsoAccount} Export first to keep a copy.`;
       if (
         !(await ask({ title: 'Delete all data?', message, confirm: 'Delete everything', destructive: true }))
       )
         return;
-      await eraseDevice(store);
+      if (session && !(await eraseServerCopy())) return;
+      await connection.eraseOnDevice();
       onErased();
     });
 

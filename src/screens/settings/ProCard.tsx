@@ -1,16 +1,43 @@
 import { Card } from '../../components/Card';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useAccount } from '../../context/AccountContext';
 import { usePlan } from '../../context/PlanContext';
-import type { ScreenProps } from '../../navigation/routes';
+import { useLive } from '../../context/useLive';
+import type { Navigator } from '../../navigation/routes';
+import { loadStanding } from '../../services/sync/standing';
+import { useProGate } from '../account/useProGate';
 
-export function ProCard({ navigation }: Pick<ScreenProps<'Settings'>, 'navigation'>) {
+export function ProCard({ navigation }: { navigation: Navigator }) {
+  const { session } = useAccount();
   const { entitlement } = usePlan();
-  const upgrade = () => navigation.navigate('Upgrade');
+  const { data: standing } = useLive(loadStanding);
+  const asPro = useProGate(navigation);
+  const hasPlan = session ? session.account.proExpiresAt !== null : entitlement !== null;
   return (
     <Card title="Pro">
-      <SettingsRow icon="person-outline" label="Account" detail="Not signed in" onPress={upgrade} />
-      <SettingsRow icon="star-outline" label={entitlement ? 'Manage plan' : 'Upgrade'} onPress={upgrade} />
-      <SettingsRow icon="card-outline" label="Payments setup" onPress={upgrade} />
+      <SettingsRow
+        icon="person-outline"
+        label="Account"
+        detail={session?.account.email ?? 'Not signed in'}
+        onPress={() => navigation.navigate(session ? 'Account' : 'SignIn')}
+      />
+      <SettingsRow
+        icon="star-outline"
+        label={hasPlan ? 'Manage plan' : 'Upgrade'}
+        onPress={() => navigation.navigate('Upgrade')}
+      />
+      <SettingsRow
+        icon="card-outline"
+        label="Payments setup"
+        onPress={() => asPro(() => navigation.navigate('PaymentsSetup'))}
+      />
+      {Boolean(standing?.versions) && (
+        <SettingsRow
+          icon="git-compare-outline"
+          label="Other versions"
+          onPress={() => navigation.navigate('Versions')}
+        />
+      )}
     </Card>
   );
 }

@@ -10,3 +10,10 @@ export function touched(table: { updatedAt: SQLiteColumn }, now: number): { upda
 export function alters<Row extends object>(row: Row, changes: Partial<Row>): boolean {
   return (Object.keys(changes) as (keyof Row)[]).some((key) => changes[key] !== row[key]);
 }
+
+/** For an upsert: sets each of a row's columns to the value that was to be inserted. */
+export function replacing(row: object): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.keys(row).map((column) => [column, sql`excluded.${sql.identifier(column)}`]),
+  );
+}

@@ -54,6 +54,9 @@ export const deviceFiles: FileStore = {
   copy: (from, to) => place(to, (draft) => fileAt(from).copy(draft)),
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
+  // A background session would wait silently for a network, so that offline could not be told from slow.
+  upload: (path, url, headers, signal) =>
+    fileAt(path).upload(url, { httpMethod: 'PUT', headers, signal, sessionType: 'foreground' }),
   exists: async (path) => fileAt(path).exists,
   async uriOf(path) {
     const file = fileAt(path);

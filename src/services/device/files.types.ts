@@ -14,6 +14,13 @@ export interface FileStore {
   copy(from: string, to: string): Promise<void>;
   read(path: string): Promise<Bytes>;
   readBase64(path: string): Promise<string>;
+  /** PUTs the file, streamed from where it lies. Rejects only if no answer comes. */
+  upload(
+    path: string,
+    url: string,
+    headers: Record<string, string>,
+    signal: AbortSignal,
+  ): Promise<{ status: number; body: string }>;
   exists(path: string): Promise<boolean>;
   /** Null if there is no such file. */
   uriOf(path: string): Promise<string | null>;

@@ -1,16 +1,11 @@
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
+import { mediaTypeOf } from '../../../core/wire/media';
 import { withTimeout } from '../../utils/async';
 import type { FileStore } from './files.types';
 
 /** Long enough for a page that is being reloaded to let go. */
 const CLAIM_WAIT_MS = 2000;
-const MEDIA_TYPES: Record<string, string> = {
-  jpg: 'image/jpeg',
-  png: 'image/png',
-  pdf: 'application/pdf',
-  zip: 'application/zip',
-};
 
 const blobs = createStore('job-documentation-files', 'files');
 const uris = new Map<string, string>();
@@ -27,7 +22,7 @@ function forgetUri(path: string): void {
 }
 
 async function put(path: string, content: BlobPart): Promise<void> {
-  await set(path, new Blob([content], { type: MEDIA_TYPES[path.slice(-3)] }), blobs);
+  await set(path, new Blob([content], { type: mediaTypeOf(path) }), blobs);
   forgetUri(path);
 }
 
@@ -78,6 +73,10 @@ export const deviceFiles: FileStore = {
   copy: async (from, to) => put(to, await blobAt(from)),
   read: async (path) => bytesOf(await blobAt(path)),
   readBase64: async (path) => base64Of(await blobAt(path)),
+  async upload(path, url, headers, signal) {
+    const response = await fetch(url, { method: 'PUT', headers, signal, body: await blobAt(path) });
+    return { status: response.status, body: await response.text() };
+  },
   exists: async (path) => (await blobs('readonly', (store) => promisifyRequest(store.count(path)))) > 0,
   async uriOf(path) {
     const blob = uris.has(path) ? undefined : await get<Blob>(path, blobs);

@@ -3,6 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Job, Photo } from '../../types/rows';
 import { reports } from '../database/schema';
 import { selectPhotos } from '../photos/photos';
+import { selectPortal, type PortalState } from '../portal/portal';
 import type { Store } from '../store';
 import { selectJob } from './jobs';
 
@@ -10,10 +11,11 @@ export interface JobView {
   job: Job;
   photos: Photo[];
   hasReport: boolean;
+  portal: PortalState;
 }
 
 /** A job with its photos, read at one moment. Null once the job is deleted. */
-export function loadJobView({ database }: Store, jobId: string): Promise<JobView | null> {
+export function loadJobView({ database, now }: Store, jobId: string): Promise<JobView | null> {
   return database.read(async (db) => {
     const job = await selectJob(db, jobId);
     if (!job) return null;
@@ -21,6 +23,11 @@ export function loadJobView({ database }: Store, jobId: string): Promise<JobView
       .select({ id: reports.id })
       .from(reports)
       .where(and(eq(reports.jobId, jobId), isNull(reports.deletedAt)));
-    return { job, photos: await selectPhotos(db, jobId), hasReport: current.length > 0 };
+    return {
+      job,
+      photos: await selectPhotos(db, jobId),
+      hasReport: current.length > 0,
+      portal: await selectPortal(db, jobId, now()),
+    };
   });
 }

@@ -6,8 +6,9 @@ import { foldForSearch } from '../../../core/search';
 import type { Job } from '../../types/rows';
 import { alters, touched } from '../database/changes';
 import type { Sql } from '../database/database';
-import { jobs, photos, reports } from '../database/schema';
+import { jobs, photos } from '../database/schema';
 import { pendingImport } from '../photos/pendingImport';
+import { revokeLinksOf } from '../portal/revoking';
 import type { Store } from '../store';
 
 export type JobChanges = Partial<JobDetails & Pick<Job, 'amountDraft'>>;
@@ -60,7 +61,7 @@ export async function advanceStatus(db: Sql, id: string, status: JobStatus, now:
 export const markShared = ({ database, now }: Store, id: string): Promise<void> =>
   database.write((db) => advanceStatus(db, id, 'shared', now()));
 
-/** Hides the job with its photos and reports. Their files stay until the purge. */
+/** Hides the job, and with it its photos and reports, and queues the revocation of its link. Files stay until the purge. */
 export function deleteJob({ database, now }: Store, id: string): Promise<void> {
   return database.write(async (db) => {
     const deletedAt = now();
@@ -68,12 +69,7 @@ export function deleteJob({ database, now }: Store, id: string): Promise<void> {
       .update(jobs)
       .set({ deletedAt, ...touched(jobs, deletedAt) })
       .where(eq(jobs.id, id));
-    for (const table of [photos, reports]) {
-      await db
-        .update(table)
-        .set({ deletedAt, ...touched(table, deletedAt) })
-        .where(and(eq(table.jobId, id), isNull(table.deletedAt)));
-    }
+    await revokeLinksOf(db, id);
   });
 }
 
@@ -91,7 +87,7 @@ export async function settleNewJobs({ database, now }: Store): Promise<void> {
     const hasNoPhoto = notExists(db.select({ id: photos.id }).from(photos).where(ownPhotos));
     await db
       .update(jobs)
-      .set({ deletedAt: now() })
+      .set({ deletedAt: now(), ...touched(jobs, now()) })
       .where(and(settled, hasNoText, hasNoPhoto));
     await db.update(jobs).set({ isNew: false }).where(settled);
   });

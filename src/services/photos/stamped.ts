@@ -39,6 +39,10 @@ export async function requireCopies({ files }: Store, all: Photo[], copies: Phot
     all.map(({ id }) => Promise.all(copies.map((copy) => files.exists(photoPath(id, copy))))),
   );
   const missing = all.filter((_, index) => present[index]?.includes(false));
+  // One that the server has must not be deleted for being late.
+  const late = missing.filter(({ remoteKey }) => remoteKey !== null);
+  if (late.length > 0)
+    throw new Problem(`Not yet downloaded: ${namesOf(late, all)}. Try again once the job has synced.`);
   if (missing.length > 0)
     throw new Problem(
       `Missing from this device: ${namesOf(missing, all)}. Delete the photo, or add it again.`,

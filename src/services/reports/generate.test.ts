@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { printToFileAsync } from 'expo-print';
 import { Database as Sqlite } from 'node-sqlite3-wasm';
 
+import { connectionTo } from '../../../tests/support/sqlite';
 import { openDatabase } from '../database/database';
 import { photos, reports } from '../database/schema';
 import { createJob, deleteJob, findJob, updateJob } from '../jobs/jobs';
@@ -37,15 +38,7 @@ const setEveryPhoto = (values) => store.database.write((db) => db.update(photos)
 
 beforeEach(async () => {
   sqlite = new Sqlite();
-  const database = await openDatabase({
-    execAsync: async (script) => sqlite.exec(script),
-    prepareAsync: async (text) => ({
-      executeForRawResultAsync: async (params) => ({
-        getAllAsync: async () => sqlite.all(text, params).map(Object.values),
-      }),
-      finalizeAsync: async () => {},
-    }),
-  });
+  const database = await openDatabase(connectionTo(sqlite));
   pdfs = new Set();
   const files = {
     exists: async () => true,

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { jobs, profiles, settings } from '../database/schema';
+import { links, payments, revocations, syncRecords, versions } from '../database/syncSchema';
 import { FOLDERS } from '../paths';
 import { inBitmapTurn } from '../photos/bitmaps';
 import type { Store } from '../store';
@@ -23,7 +24,8 @@ export function eraseDevice(store: Store): Promise<void> {
     await store.database.write(async (db) => {
       await db.run(sql`PRAGMA secure_delete = ON`);
       // Photos and reports go with their jobs.
-      for (const table of [jobs, profiles, settings]) await db.delete(table);
+      for (const table of [jobs, profiles, settings, syncRecords, versions, links, payments, revocations])
+        await db.delete(table);
       await erasing.set(db, true);
     });
     await finishErasing(store);

@@ -3,9 +3,11 @@ import { asc, isNull } from 'drizzle-orm';
 
 import { safeFileName } from '../../../core/fileNames';
 import { stampLines } from '../../../core/stamp/text';
+import type { Payment } from '../../../core/wire/portal';
 import type { Job, Photo, Report } from '../../types/rows';
 import { groupBy } from '../../utils/groupBy';
 import { jobs, reports } from '../database/schema';
+import { payments } from '../database/syncSchema';
 import { nameOf } from '../paths';
 import { inBitmapTurn } from '../photos/bitmaps';
 import { selectPhotosByJob } from '../photos/photos';
@@ -32,7 +34,7 @@ function readable(key: string, value: unknown): unknown {
   return key.endsWith('At') && typeof value === 'number' ? new Date(value).toISOString() : value;
 }
 
-function describeJob(job: Job, ownPhotos: Photo[], ownReports: Report[]) {
+function describeJob(job: Job, ownPhotos: Photo[], ownReports: Report[], ownPayments: Payment[]) {
   const folder = `jobs/${format(job.createdAt, 'yyyy-MM-dd')} ${safeFileName(job.clientName)} ${job.id.slice(0, 8)}`;
   const images = photoEntries(ownPhotos).map((entry) => ({ ...entry, name: `${folder}/${entry.name}` }));
   const pdfs = ownReports.map(({ pdfUri }, index) => ({
@@ -45,6 +47,7 @@ function describeJob(job: Job, ownPhotos: Photo[], ownReports: Report[]) {
     record: {
       ...job,
       photos: ownPhotos.map((photo) => ({ ...photo, stamp: stampLines(photo), files: filesOf(photo) })),
+      payments: ownPayments,
       reports: ownReports.map((report, index) => ({ ...report, file: pdfs[index]?.name })),
     },
   };
@@ -57,11 +60,20 @@ async function gather({ database }: Store) {
       await db.select().from(reports).where(isNull(reports.deletedAt)),
       ({ jobId }) => jobId,
     );
+    const paymentsByJob = groupBy(
+      (await db.select().from(payments)).map(({ data }) => data),
+      ({ jobId }) => jobId,
+    );
     const allJobs = await db.select().from(jobs).where(isNull(jobs.deletedAt)).orderBy(asc(jobs.createdAt));
     return {
       profile: await selectProfile(db),
       described: allJobs.map((job) =>
-        describeJob(job, photosByJob.get(job.id) ?? [], reportsByJob.get(job.id) ?? []),
+        describeJob(
+          job,
+          photosByJob.get(job.id) ?? [],
+          reportsByJob.get(job.id) ?? [],
+          paymentsByJob.get(job.id) ?? [],
+        ),
       ),
     };
   });

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { Database } from 'node-sqlite3-wasm';
 
+import { connectionTo } from '../../support/sqlite';
 import { container } from './container';
 import { phone } from './phone';
 
@@ -21,21 +22,9 @@ export async function openDatabaseAsync(name) {
   begin('open');
   fs.mkdirSync(databasePath(''), { recursive: true });
   if (!open.has(name)) open.set(name, new Database(databasePath(name)));
-  const database = open.get(name);
-  return {
-    async execAsync(text) {
-      begin(text);
-      // No test cuts the power, and waiting for the disk would take most of their time.
-      database.exec(text.replace('synchronous = FULL', 'synchronous = OFF'));
-    },
-    prepareAsync: async (text) => ({
-      async executeForRawResultAsync(params) {
-        begin(text);
-        // This driver gives rows only as objects, whose columns are in the order of the query.
-        const rows = database.all(text, params).map(Object.values);
-        return { getAllAsync: async () => rows };
-      },
-      async finalizeAsync() {},
-    }),
-  };
+  return connectionTo(open.get(name), (text) => {
+    begin(text);
+    // No test cuts the power, and waiting for the disk would take most of their time.
+    return text.replace('synchronous = FULL', 'synchronous = OFF');
+  });
 }

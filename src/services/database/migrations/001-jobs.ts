@@ -1,6 +1,4 @@
-/** Script N takes a database from version N - 1 to N. A released script is never edited. */
-export const MIGRATIONS: readonly string[] = [
-  `
+export const JOBS = `
   CREATE TABLE jobs (
     id TEXT PRIMARY KEY,
     clientName TEXT NOT NULL DEFAULT '',
@@ -82,5 +80,4 @@ export const MIGRATIONS: readonly string[] = [
   );
 
   CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);
-  `,
-];
+  `;

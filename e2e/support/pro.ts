@@ -1,0 +1,92 @@
+import { createServer } from 'node:net';
+
+import { DEFAULT_SERVER_PORT } from '../../core/wire/account';
+import { startStandIn } from '../../server/test/support/standIn';
+import { scene } from '../../tests/support/scenes';
+import { App } from './app';
+import { expect, test as base } from './fixtures';
+import { launchWithCamera } from './launch';
+
+export { expect };
+
+export const EMAIL = 'office@example.com';
+
+export async function freePort() {
+  const probe = createServer();
+  await new Promise((listening) => probe.listen(0, '127.0.0.1', listening));
+  const { port } = probe.address();
+  await new Promise((closed) => probe.close(closed));
+  return port;
+}
+
+/** From the Sign-in screen, through the server's pages in their pop-up. */
+export async function enterCode(app, server, email = EMAIL) {
+  const [popup] = await Promise.all([app.page.waitForEvent('popup'), app.tap('Continue with email')]);
+  await popup.getByLabel('Email').fill(email);
+  await popup.getByRole('button', { name: 'Send code' }).click();
+  await popup.getByLabel('Code').waitFor();
+  await popup.getByLabel('Code').fill(server.codes.get(email));
+  await popup.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
+  await expect(app.button('Continue with email')).toBeHidden();
+}
+
+/** From the jobs list to Settings, where an offer to upload may be waiting. */
+export async function buyPro(app, server, email) {
+  await app.tap('Settings');
+  await app.tap(/^Upgrade/);
+  await app.tap('Buy Monthly');
+  await app.answer('Confirm purchase');
+  await enterCode(app, server, email);
+}
+
+/** From the jobs list and back to it, on a device with no jobs. */
+export async function signIn(app, server, email) {
+  await app.tap('Settings');
+  await app.tap(/^Account/);
+  await enterCode(app, server, email);
+  await app.back();
+}
+
+/** `server` is the stand-in, `pro` is `app` signed in with Pro, and `newProfile` opens a page in a profile of its own. */
+export const test = base.extend({
+  serverPort: [async ({}, provide) => provide(await freePort()), { scope: 'worker' }],
+  browser: [
+    async ({ cameraScene, serverPort }, provide) => {
+      // The build looks for its backend on the default port, which this browser alone finds at the stand-in.
+      const toStandIn = `--host-resolver-rules=MAP localhost:${DEFAULT_SERVER_PORT} 127.0.0.1:${serverPort}`;
+      const browser = await launchWithCamera(await scene(cameraScene).jpeg().toBuffer(), undefined, [
+        toStandIn,
+      ]);
+      await provide(browser);
+      await browser.close();
+    },
+    { scope: 'worker' },
+  ],
+  serverOptions: [{}, { option: true }],
+  async server({ serverPort, serverOptions }, provide) {
+    const server = await startStandIn({
+      ...serverOptions,
+      env: { PORT: String(serverPort), ...serverOptions.env },
+    });
+    await provide(server);
+    await server.close();
+  },
+  async pro({ app, server }, provide) {
+    await buyPro(app, server);
+    await app.back();
+    await provide(app);
+  },
+  async newProfile({ browser }, provide) {
+    const contexts = [];
+    await provide(async (options) => {
+      contexts.push(await browser.newContext(options));
+      return contexts.at(-1).newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+  async secondDevice({ newProfile, site }, provide) {
+    const app = new App(await newProfile(), site);
+    await app.open();
+    await provide(app);
+  },
+});

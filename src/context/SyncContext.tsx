@@ -1,0 +1,66 @@
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
+
+import { isInForeground, onAppStateChange } from '../services/device/foreground';
+import { syncOnce } from '../services/sync/round';
+import { createScheduler, type SyncStatus } from '../services/sync/scheduler';
+import { hasWork, retryRefused } from '../services/sync/standing';
+import { useAccount } from './AccountContext';
+import { requiredContext } from './requiredContext';
+import { useStore } from './StoreContext';
+import { useUploadOffer } from './useUploadOffer';
+
+interface SyncState extends SyncStatus {
+  /** Whether a change made now will be on the server in a moment, as far as can be known. */
+  reachesServer: boolean;
+  retry(): Promise<void>;
+}
+
+const [Context, useSync] = requiredContext<SyncState>('SyncProvider');
+export { useSync };
+
+async function isOffline(): Promise<boolean> {
+  const { isConnected, isInternetReachable } = await getNetworkStateAsync();
+  return isConnected === false || isInternetReachable === false;
+}
+
+/** Syncs while signed in: after edits, on reconnecting and on returning to the foreground. */
+export function SyncProvider({ children }: PropsWithChildren) {
+  const store = useStore();
+  const { session, connection } = useAccount();
+  const [scheduler] = useState(() =>
+    createScheduler({
+      round: () => connection.withChannel(syncOnce),
+      hasWork: () => hasWork(store),
+      isOffline,
+      isInForeground,
+    }),
+  );
+  const status = useSyncExternalStore(scheduler.subscribe, scheduler.status);
+  const accountId = session && !session.expired ? session.account.userId : null;
+  const plan = session?.account.plan;
+  useUploadOffer();
+
+  useEffect(() => {
+    if (accountId === null) return;
+    const network = addNetworkStateListener(scheduler.restart);
+    const stops = [
+      () => network.remove(),
+      onAppStateChange(() => isInForeground() && scheduler.restart()),
+      store.database.subscribe(scheduler.noteWrite),
+      scheduler.stop,
+    ];
+    scheduler.restart();
+    return () => stops.forEach((stop) => stop());
+  }, [accountId, plan, scheduler, store]);
+
+  const sync = useMemo<SyncState>(
+    () => ({
+      ...status,
+      reachesServer: accountId !== null && !status.isOffline && status.failure === null,
+      retry: () => retryRefused(store).finally(scheduler.restart),
+    }),
+    [accountId, scheduler, status, store],
+  );
+  return <Context value={sync}>{children}</Context>;
+}

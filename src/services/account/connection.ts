@@ -1,0 +1,88 @@
+import type { SignInMethod } from '../../../core/wire/account';
+import { BACKEND_URL } from '../../config/backend';
+import { createQueue } from '../../utils/async';
+import { createSignal, type Signal } from '../../utils/signal';
+import { closeSession, eraseAccount, sendReceipt } from '../backend/accounts';
+import { createHttp, type Http } from '../backend/http';
+import { readSecret, writeSecret } from '../device/secrets';
+import { eraseDevice } from '../settings/erase';
+import type { Store } from '../store';
+import { beginSession, loadSession, session, updateSession, type Channel } from './session';
+import { signInThroughBrowser } from './signIn';
+
+const TOKEN = 'sessionToken';
+
+/** The app's one line to the backend, and the session on it. */
+export interface Connection {
+  http: Http;
+  /** Runs sync work for the signed-in account, if there is one and its session is good. A change of session aborts it. */
+  withChannel<T>(work: (channel: Channel) => Promise<T>): Promise<T | null>;
+  /** Resolves to whether the user signed in. */
+  signIn(method: SignInMethod): Promise<boolean>;
+  signOut(): Promise<void>;
+  /** Hands a purchase to the server, which decides the plan. */
+  redeem(receipt: string): Promise<void>;
+  eraseOnServer(): Promise<void>;
+  eraseOnDevice(): Promise<void>;
+  onExpired: Signal['subscribe'];
+}
+
+export function createConnection(store: Store): Connection {
+  const inTurn = createQueue();
+  const expired = createSignal();
+  let underWay = new AbortController();
+  // iOS keeps secrets through an uninstall, so a token without a session is from an earlier install.
+  let token = loadSession(store)
+    .then((current) => (current ? readSecret(TOKEN) : writeSecret(TOKEN, null).then(() => null)))
+    .catch(() => null);
+
+  const http = createHttp({
+    baseURL: BACKEND_URL,
+    token: () => token,
+    signal: () => underWay.signal,
+    async onUnauthorized() {
+      if ((await loadSession(store))?.expired !== false) return;
+      await updateSession(store, { expired: true });
+      expired.emit();
+    },
+  });
+
+  /** Changes the session once no sync is running, so that none writes into another account's data. */
+  function switchTo(next: string | null, change: () => Promise<unknown>): Promise<void> {
+    underWay.abort();
+    return inTurn(async () => {
+      underWay = new AbortController();
+      await token;
+      await change();
+      token = Promise.resolve(next);
+      await writeSecret(TOKEN, next);
+    });
+  }
+
+  const forgetSession = () => store.database.write((db) => session.set(db, null));
+
+  return {
+    http,
+    withChannel: (work) =>
+      inTurn(async () => {
+        const current = await loadSession(store);
+        return current && !current.expired ? work({ store, http, accountId: current.account.userId }) : null;
+      }),
+    async signIn(method) {
+      const granted = await signInThroughBrowser(http, method);
+      if (!granted) return false;
+      // The old token goes first: left beside a new session by a crash, it would send records to the wrong account.
+      await switchTo(granted.token, () =>
+        writeSecret(TOKEN, null).then(() => beginSession(store, granted.account)),
+      );
+      return true;
+    },
+    // Offline, the token is forgotten here and left to expire on the server.
+    signOut: () =>
+      switchTo(null, () => forgetSession().then(() => closeSession(http).catch(() => undefined))),
+    redeem: async (receipt) => updateSession(store, { account: await sendReceipt(http, receipt) }),
+    eraseOnServer: () => switchTo(null, () => eraseAccount(http).then(forgetSession)),
+    eraseOnDevice: () => switchTo(null, () => eraseDevice(store)),
+    onExpired: expired.subscribe,
+  };
+}

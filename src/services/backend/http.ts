@@ -1,0 +1,54 @@
+import { create, isAxiosError, type AxiosInstance } from 'axios';
+
+import { refusalSchema } from '../../../core/wire/account';
+import { REQUEST_TIMEOUT_MS } from '../../config/limits';
+import { Problem } from '../../utils/problem';
+
+export type Http = AxiosInstance;
+
+/** `status` is null if no answer came. */
+export class BackendError extends Problem {
+  constructor(
+    message: string,
+    readonly status: number | null,
+  ) {
+    super(message);
+  }
+}
+
+/** Whether the server refused this very request, so that sending it again would not help. */
+export const isRefusal = (error: unknown): error is BackendError =>
+  error instanceof BackendError && [400, 403, 404, 409, 411, 413, 415].includes(error.status ?? 0);
+
+interface Options {
+  baseURL: string | null;
+  token(): Promise<string | null>;
+  /** Aborts whatever is under way when the session ends. */
+  signal(): AbortSignal;
+  onUnauthorized(): Promise<void>;
+}
+
+export function createHttp({ baseURL, token, signal, onUnauthorized }: Options): Http {
+  const http = create({ baseURL: baseURL ?? undefined, timeout: REQUEST_TIMEOUT_MS });
+
+  http.interceptors.request.use(async (config) => {
+    if (baseURL === null) throw new Problem('This build of the app has no server address.');
+    config.signal = signal();
+    const bearer = await token();
+    if (bearer !== null) config.headers.setAuthorization(`Bearer ${bearer}`);
+    return config;
+  });
+
+  http.interceptors.response.use(undefined, async (error: unknown) => {
+    if (!isAxiosError(error)) throw error;
+    if (!error.response) throw new BackendError('The server cannot be reached.', null);
+    const { status, data } = error.response;
+    if (status === 401) await onUnauthorized();
+    throw new BackendError(
+      refusalSchema.safeParse(data).data?.message ?? `The server answered with error ${status}.`,
+      status,
+    );
+  });
+
+  return http;
+}

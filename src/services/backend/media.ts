@@ -1,0 +1,41 @@
+import { AxiosError, type AxiosAdapter } from 'axios';
+
+import { mediaTypeOf } from '../../../core/wire/media';
+import { TRANSFER_TIMEOUT_MS } from '../../config/limits';
+import { withTimeout } from '../../utils/async';
+import type { FileStore } from '../device/files.types';
+import { mediaPath } from '../paths';
+import { BackendError, type Http } from './http';
+
+/** Has the system stream the body from the file, while axios still adds the token and reads the answer. */
+function fromFile(http: Http, files: FileStore, key: string): AxiosAdapter {
+  return async (config) => {
+    const headers = { Authorization: String(config.headers.Authorization), 'Content-Type': mediaTypeOf(key) };
+    const sending = files.upload(mediaPath(key), http.getUri(config), headers, config.signal as AbortSignal);
+    const { status, body } = await withTimeout(
+      sending,
+      TRANSFER_TIMEOUT_MS,
+      'The upload took too long.',
+    ).catch((error: Error) => {
+      throw new AxiosError(error.message, AxiosError.ERR_NETWORK, config);
+    });
+    const response = { status, statusText: '', data: body, headers: {}, config };
+    if (status >= 300)
+      throw new AxiosError('The upload was refused.', undefined, config, undefined, response);
+    return response;
+  };
+}
+
+export async function uploadMedia(http: Http, files: FileStore, key: string): Promise<void> {
+  if (!(await files.exists(mediaPath(key))))
+    throw new BackendError('One of its files is missing from this device.', 404);
+  await http.put(`/media/${key}`, undefined, { adapter: fromFile(http, files, key) });
+}
+
+export async function downloadMedia(http: Http, files: FileStore, key: string): Promise<void> {
+  const { data } = await http.get<ArrayBuffer>(`/media/${key}`, {
+    responseType: 'arraybuffer',
+    timeout: TRANSFER_TIMEOUT_MS,
+  });
+  await files.write(mediaPath(key), new Uint8Array(data));
+}

@@ -1,0 +1,5 @@
+import { JOBS } from './001-jobs';
+import { SYNC } from './002-sync';
+
+/** Script N takes a database from version N - 1 to N. A released script is never edited. */
+export const MIGRATIONS: readonly string[] = [JOBS, SYNC];

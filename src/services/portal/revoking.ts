@@ -1,0 +1,20 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Sql } from '../database/database';
+import { publishes } from '../database/syncSchema';
+import type { Store } from '../store';
+
+/** Drops a queued publish, and queues the revocation of the job's link. */
+export function queueRevocation({ database }: Store, jobId: string): Promise<void> {
+  return database.write(async (db) => {
+    await db.delete(publishes).where(eq(publishes.jobId, jobId));
+    await revokeLinksOf(db, jobId);
+  });
+}
+
+export async function revokeLinksOf(db: Sql, jobId: string): Promise<void> {
+  await db.run(sql`
+    insert or ignore into revocations
+    select links.id, accountId from links join syncRecords on syncRecords.id = links.jobId and kind = 'job'
+    where links.jobId = ${jobId} and not data ->> '$.revoked'`);
+}

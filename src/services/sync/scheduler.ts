@@ -1,0 +1,104 @@
+import { coalesce } from '../../utils/async';
+import { explain } from '../../utils/problem';
+import { createSignal } from '../../utils/signal';
+import { BackendError } from '../backend/http';
+
+const MAX_TRIES = 5;
+const FIRST_BACKOFF_MS = 1000;
+const AFTER_EDIT_MS = 800;
+/** How soon a payment or another device's edit shows while the app is open. */
+const POLL_MS = 15_000;
+
+export interface SyncStatus {
+  isOffline: boolean;
+  /** Why sync gave up after its five tries. */
+  failure: string | null;
+}
+
+interface Needs {
+  /** Runs one round, and gives whether another should follow at once. */
+  round(): Promise<boolean | null>;
+  hasWork(): Promise<boolean>;
+  isOffline(): Promise<boolean>;
+  isInForeground(): boolean;
+}
+
+export interface Scheduler {
+  /** Syncs now, with five fresh tries. */
+  restart(): void;
+  /** Syncs soon if a write has left something to send. */
+  noteWrite(): void;
+  stop(): void;
+  status(): SyncStatus;
+  subscribe(listener: () => void): () => void;
+}
+
+/** Decides when sync runs. */
+export function createScheduler(needs: Needs): Scheduler {
+  const changed = createSignal();
+  let status: SyncStatus = { isOffline: false, failure: null };
+  let stopped = true;
+  let failures = 0;
+  let next: ReturnType<typeof setTimeout> | undefined;
+  let afterEdit: ReturnType<typeof setTimeout> | undefined;
+
+  function show(isOffline: boolean, failure: string | null): void {
+    if (isOffline === status.isOffline && failure === status.failure) return;
+    status = { isOffline, failure };
+    changed.emit();
+  }
+
+  function runIn(ms: number): void {
+    clearTimeout(next);
+    if (!stopped && needs.isInForeground()) next = setTimeout(run, ms);
+  }
+
+  async function recover(error: unknown): Promise<void> {
+    const unanswered = error instanceof BackendError && error.status === null;
+    if (unanswered && (await needs.isOffline().catch(() => false))) {
+      show(true, null);
+      return runIn(POLL_MS);
+    }
+    failures += 1;
+    show(false, failures < MAX_TRIES ? null : explain(error));
+    if (failures < MAX_TRIES) runIn(FIRST_BACKOFF_MS * 2 ** (failures - 1));
+  }
+
+  const run: () => Promise<void> = coalesce(async () => {
+    clearTimeout(next);
+    if (stopped) return;
+    try {
+      const more = await needs.round();
+      failures = 0;
+      show(false, null);
+      runIn(more ? 0 : POLL_MS);
+    } catch (error) {
+      await recover(error);
+    }
+  });
+
+  return {
+    restart() {
+      stopped = false;
+      failures = 0;
+      show(status.isOffline, null);
+      void run();
+    },
+    noteWrite() {
+      afterEdit ??= setTimeout(async () => {
+        afterEdit = undefined;
+        // While it is backing off, an edit waits its turn and uses up no try.
+        if (!stopped && (await needs.hasWork().catch(() => false)) && failures === 0) void run();
+      }, AFTER_EDIT_MS);
+    },
+    stop() {
+      stopped = true;
+      clearTimeout(next);
+      clearTimeout(afterEdit);
+      afterEdit = undefined;
+      show(false, null);
+    },
+    status: () => status,
+    subscribe: changed.subscribe,
+  };
+}

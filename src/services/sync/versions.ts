@@ -1,0 +1,91 @@
+import { desc, eq, sql } from 'drizzle-orm';
+
+import { fingerprint, type DeviceContent } from '../../../core/sync/merge';
+import { keyOf } from '../../../core/wire/sync';
+import type { Version } from '../../types/rows';
+import type { Sql } from '../database/database';
+import { jobs } from '../database/schema';
+import { syncRecords, versions } from '../database/syncSchema';
+import type { Store } from '../store';
+import { adopt, isRow, keepVersion, readSyncRows, type DeviceRecord } from './adopting';
+import { readContents, writeContents } from './contents';
+
+const SHOWN_VERSIONS = 200;
+
+export interface VersionPair extends Version {
+  clientName: string | null;
+  /** The version in use on this device. */
+  current: DeviceContent | undefined;
+}
+
+/** Conflicts first, then the newest. */
+export function listVersions({ database }: Store): Promise<VersionPair[]> {
+  return database.read(async (db) => {
+    const rows = await db
+      .select({ version: versions, clientName: jobs.clientName })
+      .from(versions)
+      .leftJoin(jobs, eq(jobs.id, versions.jobId))
+      .orderBy(sql`reason <> 'conflict'`, desc(versions.keptAt))
+      .limit(SHOWN_VERSIONS);
+    const current = await readContents(
+      db,
+      rows.map(({ version }) => version.content),
+    );
+    return rows.map(({ version, clientName }) => ({
+      ...version,
+      clientName,
+      current: current.get(keyOf(version.content)),
+    }));
+  });
+}
+
+async function take(db: Sql, id: string): Promise<Version | undefined> {
+  const [version] = await db.delete(versions).where(eq(versions.id, id)).returning();
+  return version;
+}
+
+/** Ends a conflict. The side that is not picked can still be restored. */
+export function resolveConflict(store: Store, id: string, pick: 'mine' | 'theirs'): Promise<void> {
+  return store.database.write(async (db) => {
+    const record = (await take(db, id))?.content as DeviceRecord | undefined;
+    const mine = record && (await readSyncRows(db, [record])).get(keyOf(record));
+    if (!record || !mine) return;
+    if (pick === 'theirs')
+      return adopt(db, { store, accountId: mine.accountId }, [{ record, mine, keepAs: 'setAside' }], 0);
+    if (!record.deleted) await keepVersion(db, store, record, 'setAside');
+    const onTheirs = {
+      version: record.version,
+      edit: mine.edit + 1,
+      editedAt: store.now(),
+      contentEdited: true,
+    };
+    await db
+      .update(syncRecords)
+      .set({ ...onTheirs, state: 'pending' })
+      .where(isRow(record));
+  });
+}
+
+/** Makes a kept version the current one, as an edit, and keeps the one that it replaces. */
+export function restoreVersion(store: Store, id: string): Promise<void> {
+  return store.database.write(async (db) => {
+    const content = (await take(db, id))?.content;
+    const current = content && (await readContents(db, [content])).get(keyOf(content));
+    if (!content || !current) return;
+    const asIfKept = { ...current, deleted: false };
+    if (fingerprint(asIfKept) !== fingerprint(content)) await keepVersion(db, store, asIfKept, 'setAside');
+
+    const data = current.kind === 'job' ? { ...content.data, status: current.data?.status } : content.data;
+    await writeContents(
+      db,
+      [{ ...content, data, updatedAt: Math.max(store.now(), current.updatedAt + 1) } as DeviceContent],
+      store.now(),
+    );
+    // A logo, or a photo that was deleted before its files came, may not be on this device.
+    if (content.kind !== 'job') await db.update(syncRecords).set({ needsFiles: true }).where(isRow(content));
+  });
+}
+
+export async function discardVersion({ database }: Store, id: string): Promise<void> {
+  await database.write((db) => take(db, id));
+}
