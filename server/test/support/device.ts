@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
+import { eq } from 'drizzle-orm';
+import { Database } from 'node-sqlite3-wasm';
+
+import { photoKeys } from '../../../core/wire/media';
+import { beginSession } from '../../../src/services/account/session';
+import { createHttp } from '../../../src/services/backend/http';
+import { touched } from '../../../src/services/database/changes';
+import { openDatabase } from '../../../src/services/database/database';
+import { photos } from '../../../src/services/database/schema';
+import { mediaPath } from '../../../src/services/paths';
+import { syncOnce } from '../../../src/services/sync/round';
+import { connectionTo } from '../../../tests/support/sqlite';
+import { bytesFor, photoChange } from './changes';
+
+function filesIn(stored) {
+  return {
+    write: async (path, bytes) => void stored.set(path, Buffer.from(bytes)),
+    exists: async (path) => stored.has(path),
+    remove: async (path) => void stored.delete(path),
+    async upload(path, url, headers) {
+      const response = await fetch(url, { method: 'PUT', headers, body: stored.get(path) });
+      return { status: response.status, body: await response.text() };
+    },
+  };
+}
+
+/**
+ * The app's own services and SQL with files in memory, talking to a server over HTTP.
+ * `onReply` is awaited between the server's answer and the app's reading of it; if it throws, the reply is lost.
+ */
+export async function openDevice(url, { now = Date.now, newId = randomUUID } = {}) {
+  const sqlite = new Database();
+  const stored = new Map();
+
+  const device = {
+    stored,
+    clockError: 0,
+    onReply: async () => {},
+    rows: (text, ...params) => sqlite.all(text, params),
+
+    /** Keeps only what is on disk. */
+    async restart() {
+      const database = await openDatabase(connectionTo(sqlite));
+      device.store = { database, files: filesIn(stored), now: () => now() + device.clockError, newId };
+    },
+
+    async signIn({ token, account }) {
+      const { signal } = new AbortController();
+      device.accountId = account.userId;
+      device.http = createHttp({
+        baseURL: url,
+        token: async () => token,
+        signal: () => signal,
+        onUnauthorized: async () => {},
+      });
+      device.http.defaults.proxy = false;
+      device.http.interceptors.response.use((response) => device.onReply(response).then(() => response));
+      await beginSession(device.store, account);
+    },
+
+    async sync() {
+      while (await syncOnce(device));
+    },
+
+    /** A photo as the stamp queue leaves it. */
+    async addPhoto(jobId) {
+      const { store } = device;
+      const id = newId();
+      for (const key of photoKeys(id)) stored.set(mediaPath(key), bytesFor(key));
+      await store.database.write(async (db) => {
+        await db
+          .insert(photos)
+          .values({
+            ...photoChange({ id: jobId }).data,
+            id,
+            localUri: '',
+            state: 'queued',
+            updatedAt: store.now(),
+          });
+        await db
+          .update(photos)
+          .set({ state: 'ready', ...touched(photos, store.now()) })
+          .where(eq(photos.id, id));
+      });
+      return id;
+    },
+
+    close: () => sqlite.close(),
+  };
+  await device.restart();
+  return device;
+}
