@@ -8,7 +8,8 @@ import { deletePhoto, setCaption } from '../../src/services/photos/photos';
 import { updateProfile } from '../../src/services/settings/profile';
 import { listVersions, resolveConflict, restoreVersion } from '../../src/services/sync/versions';
 import { seededRandom } from '../../tests/support/random';
-import { signIn, signInAsPro } from './support/client';
+import { startSession } from '../src/auth/sessions';
+import { clientFor } from './support/client';
 import { openDevice } from './support/device';
 import { startStandIn } from './support/standIn';
 
@@ -149,11 +150,11 @@ for (let seed = 1; seed <= SEEDS; seed++) {
     time = Date.UTC(2027, 0);
     const random = seededRandom(seed);
     const users = createUsers(random);
-    const first = await signInAsPro(server);
     const devices = [];
-    for (const client of [first, await signIn(server, first.email), await signIn(server, first.email)]) {
+    while (devices.length < 3) {
+      const { token } = await startSession(server.backend, `seed-${seed}@example.com`);
       const device = await openDevice(server.url, { now: () => time });
-      await device.signIn(client);
+      await device.signIn({ token, account: await clientFor(server.url, token).buy() });
       devices.push(device);
     }
 

@@ -92,6 +92,16 @@ test('an edit made during a push stays pending, and a lost reply makes no confli
   assert.deepEqual([await notesOn(b, jobId), await keptOn(a)], ['three', []]);
 });
 
+test('text that arrives under a field while the user types in it is kept', async () => {
+  const { a, b, jobId } = await pair();
+  await updateJob(b.store, jobId, { notes: 'from the other device' });
+  await syncAll(b, a);
+  await updateJob(a.store, jobId, { address: '12 Quay Street' }, { address: '' });
+  assert.deepEqual(await keptOn(a), []);
+  await updateJob(a.store, jobId, { notes: 'start, and more' }, { notes: 'start' });
+  assert.deepEqual(await keptOn(a), [['replaced', 'from the other device']]);
+});
+
 test('photos taken for a job that another device deleted come back with it', async () => {
   const { a, b, jobId } = await pair();
   await deleteJob(a.store, jobId);

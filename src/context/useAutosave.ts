@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { onAppStateChange } from '../services/device/foreground';
-import { createDraft } from '../services/draft';
+import { createDraft, type Save } from '../services/draft';
 import { useDialogs } from './DialogContext';
 
 export interface Autosave<T> {
@@ -14,10 +14,7 @@ export interface Autosave<T> {
 }
 
 /** A form over a stored record. It saves as the user types, on leaving and on going to the background. */
-export function useAutosave<T extends object>(
-  stored: T,
-  save: (changes: Partial<T>) => Promise<void>,
-): Autosave<T> {
+export function useAutosave<T extends object>(stored: T, save: Save<T>): Autosave<T> {
   const navigation = useNavigation();
   const { ask } = useDialogs();
   const [draft] = useState(() => createDraft(save));

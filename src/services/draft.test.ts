@@ -3,14 +3,16 @@ import { createDraft } from './draft';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('typing is saved within half a second, and only the touched fields', async () => {
+test('typing is saved within half a second, only the touched fields, with what the user saw in them', async () => {
   const save = jest.fn(async () => {});
   const draft = createDraft(save);
+  draft.catchUp({ name: 'Harbour Cafe', notes: '' });
   draft.change({ notes: 'a' });
+  draft.catchUp({ name: 'Harbour Cafe', notes: 'from another device' });
   draft.change({ notes: 'ab' });
   await jest.advanceTimersByTimeAsync(500);
   await draft.flush();
-  expect(save.mock.calls).toEqual([[{ notes: 'ab' }]]);
+  expect(save.mock.calls).toEqual([[{ notes: 'ab' }, { notes: '' }]]);
 });
 
 test('what is typed during a save is kept and saved next', async () => {
@@ -24,7 +26,7 @@ test('what is typed during a save is kept and saved next', async () => {
   draft.catchUp({ notes: 'a' });
   expect(draft.state().edits).toEqual({ notes: '' });
   await jest.advanceTimersByTimeAsync(600);
-  expect(save).toHaveBeenLastCalledWith({ notes: '' });
+  expect(save).toHaveBeenLastCalledWith({ notes: '' }, { notes: 'a' });
   draft.catchUp({ notes: '' });
   expect(draft.state().edits).toEqual({});
 });
@@ -32,9 +34,10 @@ test('what is typed during a save is kept and saved next', async () => {
 test('a failed save says why and keeps the text for the next try', async () => {
   const save = jest.fn().mockRejectedValueOnce(new Error('database or disk is full'));
   const draft = createDraft(save);
+  draft.catchUp({ notes: '' });
   draft.change({ notes: 'a' });
   expect(await draft.flush()).toBe(false);
   expect(draft.state()).toEqual({ edits: { notes: 'a' }, error: expect.stringMatching(/storage is full/) });
   expect(await draft.flush()).toBe(true);
-  expect(save).toHaveBeenLastCalledWith({ notes: 'a' });
+  expect(save).toHaveBeenLastCalledWith({ notes: 'a' }, { notes: '' });
 });

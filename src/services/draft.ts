@@ -8,6 +8,9 @@ interface DraftState<T> {
   error: string | null;
 }
 
+/** `typedOver` is what the user saw in those fields before changing them. */
+export type Save<T> = (changes: Partial<T>, typedOver: Partial<T>) => Promise<void>;
+
 export interface Draft<T> {
   change(changes: Partial<T>): void;
   /** Resolves to whether everything typed is now saved. */
@@ -19,10 +22,11 @@ export interface Draft<T> {
 }
 
 /** Typed changes on their way to `save`. Only the fields that were touched are written. */
-export function createDraft<T extends object>(save: (changes: Partial<T>) => Promise<void>): Draft<T> {
+export function createDraft<T extends object>(save: Save<T>): Draft<T> {
   const changed = createSignal();
   let state: DraftState<T> = { edits: {}, error: null };
   let unsaved: Partial<T> = {};
+  let seen: Partial<T> = {};
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function update(changes: Partial<DraftState<T>>): void {
@@ -38,12 +42,15 @@ export function createDraft<T extends object>(save: (changes: Partial<T>) => Pro
     timer = undefined;
     const saving = unsaved;
     if (Object.keys(saving).length === 0) return true;
+    const typedOver = keeping(seen, (key) => key in saving);
+    seen = { ...seen, ...saving };
     try {
-      await save(saving);
+      await save(saving, typedOver);
       if (unsaved === saving) unsaved = {};
       update({ error: null });
       return true;
     } catch (error) {
+      seen = { ...seen, ...typedOver };
       update({ error: explain(error) });
       return false;
     }
@@ -58,6 +65,7 @@ export function createDraft<T extends object>(save: (changes: Partial<T>) => Pro
     flush,
     catchUp(stored) {
       const edits = keeping(state.edits, (key) => key in unsaved || state.edits[key] !== stored[key]);
+      seen = { ...stored, ...keeping(seen, (key) => key in edits) };
       if (Object.keys(edits).length < Object.keys(state.edits).length) update({ edits });
     },
     state: () => state,

@@ -70,15 +70,13 @@ export async function openDevice(url, { now = Date.now, newId = randomUUID } = {
       const id = newId();
       for (const key of photoKeys(id)) stored.set(mediaPath(key), bytesFor(key));
       await store.database.write(async (db) => {
-        await db
-          .insert(photos)
-          .values({
-            ...photoChange({ id: jobId }).data,
-            id,
-            localUri: '',
-            state: 'queued',
-            updatedAt: store.now(),
-          });
+        await db.insert(photos).values({
+          ...photoChange({ id: jobId }).data,
+          id,
+          localUri: '',
+          state: 'queued',
+          updatedAt: store.now(),
+        });
         await db
           .update(photos)
           .set({ state: 'ready', ...touched(photos, store.now()) })

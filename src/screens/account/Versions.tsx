@@ -26,7 +26,7 @@ import {
 
 const REASONS = {
   conflict: 'Changed on two devices at once. Pick one; the other can still be restored.',
-  replaced: 'A later change on another device replaced this.',
+  replaced: 'A later change replaced this before it was seen.',
   deleted: 'Deleted on another device.',
   setAside: 'Set aside when another version was chosen.',
 };

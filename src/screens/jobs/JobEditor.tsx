@@ -43,7 +43,7 @@ function JobForm({
   const sharing = useTask('The photos could not be shared');
   const deleting = useTask('The job could not be deleted');
   const jobId = stored.id;
-  const form = useAutosave(stored, (changes) => updateJob(store, jobId, changes));
+  const form = useAutosave(stored, (changes, typedOver) => updateJob(store, jobId, changes, typedOver));
   const job = form.values;
   const missing = missingForReport({
     clientName: job.clientName,

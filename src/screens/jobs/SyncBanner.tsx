@@ -24,7 +24,7 @@ function MostPressing({ navigation }: { navigation: Navigator }) {
   if (standing?.conflicts)
     return banner('warning', 'Two devices changed the same thing.', 'Pick a version', showVersions);
   if (standing?.replaced)
-    return banner('info', 'Another device replaced a change of yours.', 'Review', showVersions);
+    return banner('info', 'A change on one device replaced another’s.', 'Review', showVersions);
   if (session?.account.plan === 'free' && session.account.proExpiresAt !== null) {
     return banner('warning', 'Pro has ended, so sync and links are paused.', 'Renew', () =>
       navigation.navigate('Upgrade'),

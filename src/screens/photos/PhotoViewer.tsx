@@ -45,7 +45,9 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
   const { retry, confirmDelete } = usePhotoActions();
   const sharing = useTask('The photo could not be shared');
   const attemptMove = useAttempt('The photo could not be moved');
-  const form = useAutosave(photo, ({ caption = '' }) => setCaption(store, photo.id, caption));
+  const form = useAutosave(photo, ({ caption = '' }, typedOver) =>
+    setCaption(store, photo.id, caption, typedOver),
+  );
   const name = photoName(photo.phase, index);
   const isReady = photo.state === 'ready';
   const shape = {

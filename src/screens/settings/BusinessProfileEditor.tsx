@@ -22,7 +22,7 @@ import type { BusinessProfile } from '../../types/rows';
 function ProfileForm({ stored }: { stored: BusinessProfile }) {
   const store = useStore();
   const logo = useTask('The logo was not changed');
-  const form = useAutosave(stored, (changes) => updateProfile(store, changes));
+  const form = useAutosave(stored, (changes, typedOver) => updateProfile(store, changes, typedOver));
   const textOf = (key: keyof BusinessDetails) => ({
     limit: TEXT_LIMITS[key],
     value: form.values[key],

@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 
 import type { FileStore } from './files.types';
 
-/** The camera's folder is not among these: a shot is never cleaned up. */
+/** The camera's folder is not among these: only Delete all data removes a shot. */
 const LIBRARY_CACHES = ['ImageManipulator', 'ImagePicker', 'Print'];
 
 const fileAt = (path: string) => new File(Paths.document, path);
@@ -78,7 +78,8 @@ export const deviceFiles: FileStore = {
       // The system empties its temporary folders by itself.
     }
   },
-  async clearTemporary() {
-    for (const name of LIBRARY_CACHES) deleteIfPresent(new Directory(Paths.cache, name));
+  async clearTemporary(options) {
+    for (const name of options?.shotsToo ? [...LIBRARY_CACHES, 'Camera'] : LIBRARY_CACHES)
+      deleteIfPresent(new Directory(Paths.cache, name));
   },
 };

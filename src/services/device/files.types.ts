@@ -35,5 +35,5 @@ export interface FileStore {
   /** Never throws, and does nothing if the file has been adopted. */
   discardTemporary(uri: string): void;
   /** Removes what other libraries left behind. Safe only while none of them is at work. */
-  clearTemporary(): Promise<void>;
+  clearTemporary(options?: { shotsToo: true }): Promise<void>;
 }

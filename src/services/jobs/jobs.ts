@@ -2,7 +2,6 @@ import { and, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 
 import { laterStatus, type JobStatus } from '../../../core/jobs';
 import type { JobDetails } from '../../../core/records';
-import { foldForSearch } from '../../../core/search';
 import type { Job } from '../../types/rows';
 import { alters, touched } from '../database/changes';
 import type { Sql } from '../database/database';
@@ -10,11 +9,10 @@ import { jobs, photos } from '../database/schema';
 import { pendingImport } from '../photos/pendingImport';
 import { revokeLinksOf } from '../portal/revoking';
 import type { Store } from '../store';
+import { keepIfUnseen } from '../sync/keeping';
+import { searchTextOf } from './searchText';
 
 export type JobChanges = Partial<JobDetails & Pick<Job, 'amountDraft'>>;
-
-export const searchTextOf = (job: Pick<Job, 'clientName' | 'address'>): string =>
-  foldForSearch(`${job.clientName} ${job.address}`);
 
 export async function createJob({ database, now, newId }: Store, currency: string): Promise<string> {
   const id = newId();
@@ -36,14 +34,20 @@ export async function selectJob(db: Sql, id: string): Promise<Job | null> {
 export const findJob = ({ database }: Store, id: string): Promise<Job | null> =>
   database.read((db) => selectJob(db, id));
 
-export function updateJob({ database, now }: Store, id: string, changes: JobChanges): Promise<void> {
-  return database.write(async (db) => {
+export function updateJob(
+  store: Store,
+  id: string,
+  changes: JobChanges,
+  typedOver: JobChanges = {},
+): Promise<void> {
+  return store.database.write(async (db) => {
     const job = await selectJob(db, id);
     if (!job || !alters(job, changes)) return;
+    await keepIfUnseen(db, store, { kind: 'job', id }, typedOver);
     const searchText = searchTextOf({ ...job, ...changes });
     await db
       .update(jobs)
-      .set({ ...changes, searchText, ...touched(jobs, now()) })
+      .set({ ...changes, searchText, ...touched(jobs, store.now()) })
       .where(eq(jobs.id, id));
   });
 }

@@ -10,6 +10,7 @@ import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
 import { photoPath } from '../paths';
 import type { Store } from '../store';
+import { keepIfUnseen } from '../sync/keeping';
 
 const isShown = and(isNull(photos.deletedAt), ne(photos.state, 'pending'));
 
@@ -45,21 +46,27 @@ export const lastInJob = (jobId: string): SQL<number> =>
   sql`(select coalesce(max("order"), 0) + 1 from photos where jobId = ${jobId})`;
 
 async function change(
-  { database, now }: Store,
+  store: Store,
   id: string,
   values: SQLiteUpdateSetSource<typeof photos>,
   differs: SQL,
+  typedOver = {},
 ) {
-  await database.write((db) =>
-    db
+  await store.database.write(async (db) => {
+    await keepIfUnseen(db, store, { kind: 'photo', id }, typedOver);
+    await db
       .update(photos)
-      .set({ ...values, ...touched(photos, now()) })
-      .where(and(eq(photos.id, id), differs)),
-  );
+      .set({ ...values, ...touched(photos, store.now()) })
+      .where(and(eq(photos.id, id), differs));
+  });
 }
 
-export const setCaption = (store: Store, id: string, caption: string): Promise<void> =>
-  change(store, id, { caption }, ne(photos.caption, caption));
+export const setCaption = (
+  store: Store,
+  id: string,
+  caption: string,
+  typedOver?: Partial<Photo>,
+): Promise<void> => change(store, id, { caption }, ne(photos.caption, caption), typedOver);
 
 /** Moves a photo to the end of the other strip. */
 export const setPhase = (store: Store, { id, jobId }: Photo, phase: Phase): Promise<void> =>

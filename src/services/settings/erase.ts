@@ -14,8 +14,10 @@ const erasing = defineSetting<true>('erasing');
 export async function finishErasing({ database, files }: Store): Promise<void> {
   if (!(await database.read(erasing.get))) return;
   for (const folder of Object.values(FOLDERS)) await files.removeFolder(folder);
-  await files.clearTemporary();
+  await files.clearTemporary({ shotsToo: true });
   await database.write((db) => erasing.set(db, null));
+  // The write-ahead log still holds the erased pages.
+  await database.read((db) => db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`));
 }
 
 /** Deletes everything on this device, at once and for good. Waits its turn, so that no stamp is written afterwards. */

@@ -4,6 +4,7 @@ import { alters, touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { profiles } from '../database/schema';
 import type { Store } from '../store';
+import { keepIfUnseen } from '../sync/keeping';
 
 export type ProfileChanges = Partial<Omit<BusinessProfile, 'id' | 'updatedAt'>>;
 
@@ -26,9 +27,15 @@ export async function selectProfile(db: Sql): Promise<BusinessProfile> {
 
 export const loadProfile = ({ database }: Store): Promise<BusinessProfile> => database.read(selectProfile);
 
-export function updateProfile({ database, now }: Store, changes: ProfileChanges): Promise<void> {
+export function updateProfile(
+  store: Store,
+  changes: ProfileChanges,
+  typedOver: ProfileChanges = {},
+): Promise<void> {
+  const { database, now } = store;
   return database.write(async (db) => {
     if (!alters(await selectProfile(db), changes)) return;
+    await keepIfUnseen(db, store, { kind: 'profile', id: PROFILE_ID }, typedOver);
     await db
       .insert(profiles)
       .values({ id: PROFILE_ID, ...changes, updatedAt: now() })

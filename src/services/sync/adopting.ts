@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import { fingerprint, type DeviceContent } from '../../../core/sync/merge';
+import { fingerprint } from '../../../core/sync/merge';
 import { mediaOf } from '../../../core/wire/media';
 import { jobIdOf, keyOf, type DeviceKind, type SyncedRecord } from '../../../core/wire/sync';
 import type { SyncRow, Version } from '../../types/rows';
@@ -11,6 +11,7 @@ import { syncRecords, versions } from '../database/syncSchema';
 import { defineSetting } from '../settings/settings';
 import type { Store } from '../store';
 import { readContents, writeContents, type Key } from './contents';
+import { keepVersion } from './keeping';
 
 export type DeviceRecord = Extract<SyncedRecord, { kind: DeviceKind }>;
 
@@ -39,18 +40,6 @@ export async function readSyncRows(db: Sql, keys: Key[]): Promise<Map<string, Sy
       ),
     );
   return new Map(rows.map((row) => [keyOf(row), row]));
-}
-
-export async function keepVersion(
-  db: Sql,
-  { now, newId }: Store,
-  content: DeviceContent,
-  reason: Version['reason'],
-  jobId = jobIdOf(content),
-): Promise<void> {
-  await db
-    .insert(versions)
-    .values({ id: newId(), recordId: content.id, jobId, reason, content, keptAt: now() });
 }
 
 /** Holds the server's side of a conflict beside the local row, until the user picks one. */

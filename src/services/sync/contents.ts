@@ -6,7 +6,7 @@ import { DATA_SCHEMAS, keyOf, type DataOf, type DeviceKind } from '../../../core
 import { replacing } from '../database/changes';
 import type { Sql } from '../database/database';
 import { jobs, photos, profiles, reports } from '../database/schema';
-import { searchTextOf } from '../jobs/jobs';
+import { searchTextOf } from '../jobs/searchText';
 import { logoPath, nameOf, photoPath, reportPath } from '../paths';
 
 // Between this device's rows and the records that all devices share.

@@ -7,8 +7,9 @@ import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
 import { syncRecords, versions } from '../database/syncSchema';
 import type { Store } from '../store';
-import { adopt, isRow, keepVersion, readSyncRows, type DeviceRecord } from './adopting';
+import { adopt, isRow, readSyncRows, type DeviceRecord } from './adopting';
 import { readContents, writeContents } from './contents';
+import { keepVersion } from './keeping';
 
 const SHOWN_VERSIONS = 200;
 

@@ -1,0 +1,5 @@
+import { foldForSearch } from '../../../core/search';
+import type { Job } from '../../types/rows';
+
+export const searchTextOf = (job: Pick<Job, 'clientName' | 'address'>): string =>
+  foldForSearch(`${job.clientName} ${job.address}`);
