@@ -113,6 +113,17 @@ test('photos taken for a job that another device deleted come back with it', asy
   assert.deepEqual([await notesOn(a, jobId), (await listPhotos(a.store, jobId)).length], ['start', 1]);
 });
 
+test('a job that a new device first hears of as deleted is synced there once it is restored', async () => {
+  const { a, b, jobId, client } = await pair();
+  await deleteJob(a.store, jobId);
+  const late = await newDevice();
+  await late.signIn(await signIn(server, client.email));
+  await syncAll(a, b, late);
+  await restoreVersion(b.store, (await listVersions(b.store))[0].id);
+  await syncAll(b, late);
+  assert.equal((await findJob(late.store, jobId)).syncState, 'synced');
+});
+
 test('a device that was long offline cannot bring a purged job back, but keeps its own edit', async () => {
   const { a, b, jobId, client } = await pair();
   await deleteJob(a.store, jobId);

@@ -99,5 +99,5 @@ export const SYNC = `
 
   CREATE TRIGGER syncBegun AFTER INSERT ON syncRecords BEGIN ${showSyncState} END;
   CREATE TRIGGER syncMoved AFTER UPDATE OF state, needsFiles ON syncRecords
-    WHEN NEW.state <> OLD.state OR NEW.needsFiles <> OLD.needsFiles BEGIN ${showSyncState} END;
+    WHEN NEW.kind = 'job' OR NEW.state <> OLD.state OR NEW.needsFiles <> OLD.needsFiles BEGIN ${showSyncState} END;
 `;
