@@ -30,14 +30,18 @@ button:active, .button:active { opacity: .65; }
 .amount { font-size: 1.75rem; font-weight: 600; line-height: 1.1; }
 fieldset { min-width: 0; padding: 0; border: 0; }
 legend { margin-bottom: 6px; padding: 0; font-size: .875rem; }
-.choices { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 7.5rem), 1fr)); gap: 6px; }
-.choices label { display: flex; align-items: center; gap: 8px; min-height: 48px; padding: 4px 10px; border-radius: 8px; background: ${c.neutralTint}; font-size: .875rem; }
-.choices label:has(:checked) { background: ${c.tint}; outline: 2px solid ${c.deep}; }
-.choices input { flex: none; width: 20px; min-height: 20px; accent-color: ${c.deep}; }
+.choices { display: flex; flex-wrap: wrap; gap: 6px; }
+.choices label { display: flex; flex: 1 1 30%; align-items: center; gap: 6px; min-width: fit-content; min-height: 48px; padding: 4px 8px; border-radius: 8px; background: ${c.neutralTint}; font-size: .875rem; cursor: pointer; }
+.choices label:has(:checked) { background: ${c.tint}; box-shadow: inset 0 0 0 2px ${c.deep}; }
+.choices input { flex: none; width: 18px; min-height: 18px; accent-color: ${c.deep}; }
+.choices:not(:has([value=custom]:checked)) + .custom { display: none; }
 dl { display: grid; grid-template-columns: auto auto; justify-content: space-between; gap: 4px 16px; }
 dd { text-align: end; }
 .gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(120px, 22%), 1fr)); gap: 16px 12px; }
 .gallery img { display: block; width: 100%; height: auto; aspect-ratio: 1; object-fit: contain; border-radius: 8px; background: ${c.neutralTint}; }
+/* Browsers fetch lazy images thousands of pixels ahead, but not those of a figure that is not yet laid out. */
+figure { content-visibility: auto; contain-intrinsic-height: auto 14rem; }
+figure a:focus-visible img { outline: 3px solid ${c.deep}; outline-offset: -3px; }
 figcaption { margin-top: 4px; font-size: .875rem; }
 .stamp { color: ${c.secondary}; font-size: .75rem; }
 `;

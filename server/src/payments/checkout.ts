@@ -4,7 +4,7 @@ import { withAccount } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import { payments } from '../database/schema';
 import { Refusal } from '../http/refusal';
-import { openVisit, payableAmount, type Visit } from '../portal/visit';
+import { payableAmount, visitOpener, type Visit } from '../portal/visit';
 import { closeCheckout } from './closing';
 import { firstPayment } from './payments';
 import type { CheckoutRequest } from './provider';
@@ -18,7 +18,7 @@ const cannotPay = () => new Refusal(409, 'This job cannot be paid by card now.')
 /** The job's one open payment, made now if there is none, and whether it is the one that the form asks for. */
 function reserve({ db, now }: Backend, { link: { accountId, token } }: Visit, form: PayForm) {
   return withAccount(db, accountId, async (tx) => {
-    const visit = await openVisit(tx, token, now());
+    const visit = await visitOpener(tx)(token, now());
     const { link, account, job } = visit;
     const amount = payableAmount(visit);
     if (amount === null || account.payoutAccountId === null) throw cannotPay();

@@ -1,4 +1,5 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
 
 import { paymentSchema, type Payment } from '../../../core/wire/portal';
 import type { Backend } from '../backend';
@@ -22,19 +23,35 @@ export async function firstPayment(
     .select()
     .from(payments)
     .where(and(eq(payments.accountId, accountId), eq(payments.jobId, jobId), eq(payments.status, status)))
-    .orderBy(asc(payments.paidAt))
+    .orderBy(sql`${payments.flag} is not distinct from 'paidTwice'`, asc(payments.paidAt))
     .limit(1);
   return payment ?? null;
 }
 
-export const receiptOf = (db: Db, accountId: string, jobId: string): Promise<Payment | null> =>
+export const receiptOf = (db: Db, accountId: string, jobId: string): Promise<PaymentRow | null> =>
   firstPayment(db, accountId, jobId, 'succeeded');
 
+/** Devices hear only of payments that took money. */
+async function change(
+  ledger: Ledger,
+  payment: PaymentRow,
+  changes: Partial<PaymentRow>,
+  now: number,
+): Promise<void> {
+  await ledger.tx.update(payments).set(changes).where(eq(payments.id, payment.id));
+  const data = paymentSchema.parse({ ...payment, ...changes });
+  if (data.paidAt !== null)
+    ledger.put({ kind: 'payment', id: data.id, updatedAt: now, deleted: false, data });
+}
+
 /** A job is paid exactly while a payment of it stands, and then shows the amount that was paid. */
-async function settleJob(ledger: Ledger, jobId: string): Promise<void> {
+async function settleJob(ledger: Ledger, jobId: string, now: number): Promise<void> {
+  const receipt = await receiptOf(ledger.tx, ledger.account.id, jobId);
+  // The first payment was refunded, so this one is no longer one too many.
+  if (receipt?.flag === 'paidTwice') await change(ledger, receipt, { flag: null }, now);
+
   const job = ledger.get('job', jobId);
   if (!job?.data) return;
-  const receipt = await receiptOf(ledger.tx, ledger.account.id, jobId);
   if (receipt)
     ledger.put({
       ...job,
@@ -56,6 +73,8 @@ export async function recordOutcome(
   status: PaymentEvent['type'],
   ref?: string,
 ): Promise<string | null> {
+  // A provider's account may also carry payments that this server never made.
+  if (!z.uuid().safeParse(paymentId).success) return null;
   const find = async (db: Db) => (await db.select().from(payments).where(eq(payments.id, paymentId)))[0];
   const accountId = (await find(backend.db))?.accountId;
   if (accountId === undefined) return null;
@@ -71,16 +90,8 @@ export async function recordOutcome(
       paidAt: status === 'failed' ? null : (payment.paidAt ?? now),
       flag: status === 'succeeded' ? await flagFor(ledger, payment) : null,
     };
-    await ledger.tx.update(payments).set(changes).where(eq(payments.id, paymentId));
-    if (status === 'failed') return;
-    ledger.put({
-      kind: 'payment',
-      id: paymentId,
-      updatedAt: now,
-      deleted: false,
-      data: paymentSchema.parse({ ...payment, ...changes }),
-    });
-    await settleJob(ledger, payment.jobId);
+    await change(ledger, payment, changes, now);
+    if (status !== 'failed') await settleJob(ledger, payment.jobId, now);
   });
   return accountId;
 }

@@ -16,16 +16,19 @@ export interface CheckoutRequest {
 }
 
 export interface Checkout {
-  ref: string;
   url: string;
   /** False once it is paid, declined or cancelled. */
   isOpen: boolean;
 }
 
+/** `failed` means that the checkout is closed for good, and `refunded` that all of the money went back. */
 export type PaymentEvent = { type: 'succeeded' | 'failed' | 'refunded'; paymentId: string; ref: string };
 
 export type ProviderEvent =
-  PaymentEvent | { type: 'payout'; payoutAccountId: string; status: 'pending' | 'active' };
+  | PaymentEvent
+  | { type: 'payout'; payoutAccountId: string; status: 'pending' | 'active' }
+  /** Genuine, but of no concern to this server. */
+  | { type: 'other' };
 
 /** A card processor with hosted pages. Card numbers never reach this server. */
 export interface PaymentProvider {
@@ -37,7 +40,7 @@ export interface PaymentProvider {
   /** True only if the payment's checkout has taken no money and now never can, even if it is first opened later. */
   cancelCheckout(paymentId: string): Promise<boolean>;
   /** The event in a callback, or null if its signature is wrong. */
-  readCallback(body: string, headers: IncomingHttpHeaders): ProviderEvent | null;
+  readCallback(body: string, headers: IncomingHttpHeaders): Promise<ProviderEvent | null>;
   /** Pages that the provider serves from this server. Only the sandbox has any. */
   routes?(scope: FastifyInstance): void;
 }

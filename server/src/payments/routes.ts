@@ -58,6 +58,7 @@ export function paymentRoutes(api: FastifyInstance, backend: Backend): void {
 }
 
 async function hear(backend: Backend, event: ProviderEvent): Promise<void> {
+  if (event.type === 'other') return;
   if (event.type === 'payout') {
     await backend.db
       .update(accounts)
@@ -84,7 +85,7 @@ export function providerRoutes(app: FastifyInstance, backend: Backend): void {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));
     scope.post<{ Body: string | undefined }>('/payments/callback', async ({ body = '', headers }, reply) => {
-      const event = provider.readCallback(body, headers);
+      const event = await provider.readCallback(body, headers);
       if (!event) throw new Refusal(400, 'The signature is wrong.');
       await hear(backend, event);
       return reply.code(204).send();

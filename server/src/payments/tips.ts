@@ -12,17 +12,20 @@ export const payFormSchema = z.object({ shown: field, tip: field, customTip: fie
 export type PayForm = z.infer<typeof payFormSchema>;
 export type TipChoice = Omit<PayForm, 'shown'>;
 
-export function tipFor({ tip, customTip }: TipChoice, amount: number, currency: string): number {
+function customTipFor(typed: string, amount: number, currency: string): number {
   // The client's locale is not known, so a lone separator before three digits is asked about.
-  const custom = parseAmount(customTip, { currency, groupingMark: null });
+  const custom = parseAmount(typed, { currency, groupingMark: null });
   if (!custom.ok) throw new Refusal(400, `Custom tip: ${custom.message}`);
-  if (tip === '' || tip === 'other') {
-    if ((custom.minorUnits ?? 0) > amount)
-      throw new Refusal(400, `A tip can be at most ${formatMoney(amount, currency)}.`);
-    return custom.minorUnits ?? 0;
-  }
+  const tip = custom.minorUnits ?? 0;
+  if (tip > amount) throw new Refusal(400, `A tip can be at most ${formatMoney(amount, currency)}.`);
+  return tip;
+}
+
+/** Text left in the custom field counts for nothing once another tip is chosen, since the page then hides it. */
+export function tipFor({ tip, customTip }: TipChoice, amount: number, currency: string): number {
+  if (tip === 'none') return 0;
+  if (tip === '' || tip === 'custom') return customTipFor(customTip, amount, currency);
   const percent = TIP_PERCENTS.find((each) => String(each) === tip);
   if (percent === undefined) throw new Refusal(400, 'Choose one of the tips shown.');
-  if (custom.minorUnits !== null) throw new Refusal(400, 'Choose a percentage or a custom tip, not both.');
   return percentOf(amount, percent);
 }

@@ -26,14 +26,15 @@ ${tipAmount > 0 && markup`<dt>Tip</dt><dd>${money(tipAmount)}</dd>`}
 }
 
 function tipFields(amount: number, currency: string, { tip, customTip }: TipChoice): Markup {
-  const choice = (value: string, label: Markup | string) =>
+  const choice = (value: string, label: Markup) =>
     markup`<label><input type="radio" name="tip" value="${value}" ${tip === value && 'checked'}><span>${label}</span></label>`;
   return markup`<fieldset><legend>Add Tip (optional)</legend>
 <div class="choices">
-${TIP_PERCENTS.map((percent) => choice(String(percent), markup`<strong>${percent} %</strong><br>${formatMoney(percentOf(amount, percent), currency)}`))}
-${choice('other', 'No tip, or custom')}
+${TIP_PERCENTS.map((percent) => choice(String(percent), markup`<strong>${percent}&nbsp;%</strong><br>${formatMoney(percentOf(amount, percent), currency)}`))}
+${choice('custom', markup`<strong>Custom</strong>`)}
+${choice('none', markup`<strong>No tip</strong>`)}
 </div>
-<label class="label">Custom tip<input name="customTip" value="${customTip}" inputmode="decimal" autocomplete="off"></label>
+<label class="label custom">Custom tip in ${currency}<input name="customTip" value="${customTip}" inputmode="decimal" autocomplete="off" maxlength="20"></label>
 </fieldset>`;
 }
 

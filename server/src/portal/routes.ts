@@ -1,5 +1,5 @@
 import contentDisposition from 'content-disposition';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { safeFileName } from '../../../core/fileNames';
@@ -7,7 +7,8 @@ import { portalMedia, reportKey } from '../../../core/wire/media';
 import { publishRequestSchema } from '../../../core/wire/portal';
 import type { Backend } from '../backend';
 import { publicUrl } from '../http/addresses';
-import { parsed, Refusal } from '../http/refusal';
+import { answerFor } from '../http/errors';
+import { parsed } from '../http/refusal';
 import { sendMedia } from '../media/media';
 import { refuseWithPages, sendPage } from '../pages/page';
 import { startCheckout } from '../payments/checkout';
@@ -16,10 +17,20 @@ import { payFormSchema } from '../payments/tips';
 import { publish, revoke } from './links';
 import type { PaymentState } from './paymentCard';
 import { portalPage } from './portalPage';
+import { createSnapshotCache } from './snapshotCache';
 import { createViewCounter } from './viewCounter';
-import { linkIsGone, openVisit, payableAmount, type Visit } from './visit';
+import { linkIsGone, payableAmount, visitOpener, type Visit } from './visit';
 
 type PortalRoute = { Params: { token: string; key?: string } };
+
+/** Each form sent calls the provider, so it has this share of the limit on requests. */
+const PAY_SHARE = 0.01;
+
+/** The plain name is always ASCII, since browsers disagree on how to read any other byte in a header. */
+function pdfDisposition(clientName: string): string {
+  const name = `${safeFileName(clientName)} report.pdf`;
+  return contentDisposition(name, { fallback: name.replace(/[^ -~]/gu, '_') });
+}
 
 /** For the tradesperson's app. */
 export function linkRoutes(api: FastifyInstance, backend: Backend): void {
@@ -40,7 +51,8 @@ export function linkRoutes(api: FastifyInstance, backend: Backend): void {
 export function portalRoutes(pages: FastifyInstance, backend: Backend): void {
   const { config, db, now, provider } = backend;
   const countView = createViewCounter(backend);
-  const visitOf = ({ params }: FastifyRequest<PortalRoute>) => openVisit(db, params.token, now());
+  const openVisit = visitOpener(db, createSnapshotCache());
+  const visitOf = ({ params }: FastifyRequest<PortalRoute>) => openVisit(params.token, now());
   const addressOf = (request: FastifyRequest, { link }: Visit) =>
     `${publicUrl(config, request)}/p/${link.token}`;
   refuseWithPages(pages, config, 'If you need help, contact the business that sent you the link.');
@@ -63,18 +75,14 @@ export function portalRoutes(pages: FastifyInstance, backend: Backend): void {
     const { link, snapshot } = await visitOf(request);
     const key = portalMedia(link.reportId, snapshot).find((each) => each === request.params.key);
     if (key === undefined) throw linkIsGone();
-    if (key === reportKey(link.reportId)) {
-      reply.header(
-        'content-disposition',
-        contentDisposition(`${safeFileName(snapshot.job.clientName)} report.pdf`),
-      );
-    }
+    if (key === reportKey(link.reportId))
+      reply.header('content-disposition', pdfDisposition(snapshot.job.clientName));
     return sendMedia(config, reply, link.accountId, key);
   });
 
   pages.post<PortalRoute>(
     '/p/:token/pay',
-    { config: { rateLimit: { max: 60, timeWindow: 60_000 } } },
+    { config: { rateLimit: { max: Math.ceil(config.requestsPerMinute * PAY_SHARE), timeWindow: 60_000 } } },
     async (request, reply) => {
       const visit = await visitOf(request);
       const form = parsed(payFormSchema, request.body ?? {});
@@ -82,13 +90,16 @@ export function portalRoutes(pages: FastifyInstance, backend: Backend): void {
         const urls = { baseUrl: publicUrl(config, request), returnUrl: addressOf(request, visit) };
         return reply.redirect(await startCheckout(backend, visit, form, urls), 303);
       } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        return show(reply.code(error.statusCode), await visitOf(request), {
-          message: error.message,
-          choice: form,
-        });
+        // Whatever went wrong, the client gets the page back with the form as they filled it in.
+        const { status, message } = answerFor(error as FastifyError, request);
+        return show(reply.code(status), await visitOf(request), { message, choice: form });
       }
     },
+  );
+
+  // A refused form is shown at this address, and a browser may come back to it.
+  pages.get<PortalRoute>('/p/:token/pay', async (request, reply) =>
+    reply.redirect(addressOf(request, await visitOf(request)), 303),
   );
 
   pages.all('/p/*', () => Promise.reject(linkIsGone()));

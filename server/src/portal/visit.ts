@@ -1,13 +1,14 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { ReportSnapshot } from '../../../core/records';
+import { isLive } from '../../../core/wire/portal';
 import type { DataOf } from '../../../core/wire/sync';
 import { isPro, type AccountRow } from '../accounts/accounts';
 import type { Db } from '../database/database';
 import { accounts, links, records } from '../database/schema';
 import { Refusal } from '../http/refusal';
-import { isLiveAt } from './links';
+
+const TOKEN = /^[\w-]{22}$/;
 
 /** What a live link leads to. */
 export interface Visit {
@@ -18,38 +19,47 @@ export interface Visit {
   snapshot: ReportSnapshot;
 }
 
-const jobs = alias(records, 'jobs');
-const reports = alias(records, 'reports');
-
 export const linkIsGone = (): Refusal => new Refusal(404, 'This link is no longer available');
 
-/** Every request to a portal begins here. An unknown, expired, revoked or lapsed link gets one and the same answer. */
-export async function openVisit(db: Db, token: string, now: number): Promise<Visit> {
-  if (!/^[\w-]{22}$/.test(token)) throw linkIsGone();
-  const [row] = await db
-    .select({ link: links, account: accounts, job: jobs.data, report: reports.data })
+export type SnapshotReader = (db: Db, link: Visit['link']) => Promise<ReportSnapshot>;
+
+export const readSnapshot: SnapshotReader = async (db, { accountId, reportId }) => {
+  const [report] = await db
+    .select({ data: records.data })
+    .from(records)
+    .where(and(eq(records.accountId, accountId), eq(records.id, reportId), eq(records.kind, 'report')));
+  if (!report?.data) throw linkIsGone();
+  return (report.data as DataOf<'report'>).snapshot;
+};
+
+/**
+ * Every request to a portal begins with the function that this gives, which asks the database about the link
+ * each time. An unknown, expired, revoked or lapsed link gets one and the same answer.
+ */
+export function visitOpener(
+  db: Db,
+  snapshotOf = readSnapshot,
+): (token: string, now: number) => Promise<Visit> {
+  const byToken = db
+    .select({ link: links, account: accounts, job: records.data })
     .from(links)
     .innerJoin(accounts, eq(accounts.id, links.accountId))
     .innerJoin(
-      jobs,
+      records,
       and(
-        eq(jobs.accountId, links.accountId),
-        eq(jobs.id, links.jobId),
-        eq(jobs.kind, 'job'),
-        isNull(jobs.deletedAt),
+        eq(records.accountId, links.accountId),
+        eq(records.id, links.jobId),
+        eq(records.kind, 'job'),
+        isNull(records.deletedAt),
       ),
     )
-    .innerJoin(
-      reports,
-      and(eq(reports.accountId, links.accountId), eq(reports.id, links.reportId), eq(reports.kind, 'report')),
-    )
-    .where(and(eq(links.token, token), isLiveAt(now)));
-  if (!row?.report || !isPro(row.account, now)) throw linkIsGone();
-  return {
-    link: row.link,
-    account: row.account,
-    job: row.job as DataOf<'job'>,
-    snapshot: (row.report as DataOf<'report'>).snapshot,
+    .where(eq(links.token, sql.placeholder('token')))
+    .prepare('portal_visit');
+
+  return async (token, now) => {
+    const [row] = TOKEN.test(token) ? await byToken.execute({ token }) : [];
+    if (!row || !isLive(row.link, now) || !isPro(row.account, now)) throw linkIsGone();
+    return { ...row, job: row.job as DataOf<'job'>, snapshot: await snapshotOf(db, row.link) };
   };
 }
 

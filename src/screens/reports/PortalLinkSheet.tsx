@@ -109,6 +109,9 @@ function LinkControls({
   return (
     <Page>
       <SyncBanner navigation={navigation} />
+      {revoking && !reachesServer && (
+        <Banner tone="warning" message="The revoked link stays live until this device reconnects." />
+      )}
       {queued?.failure === null && <Banner tone="info" message={progress} />}
       {queued?.failure && (
         <Banner
@@ -117,7 +120,7 @@ function LinkControls({
           action={{ label: 'Try again', onPress: () => publishFor(queued.expiresInDays) }}
         />
       )}
-      {link && <LinkCard {...link} />}
+      {link && <LinkCard key={link.id} {...link} />}
       <Card title="Expiry">
         <Pills label="Expiry" options={LIFETIME_OPTIONS} value={target.expiresInDays} onChange={publishFor} />
         <AppText kind="hint">
@@ -125,7 +128,15 @@ function LinkControls({
           again.
         </AppText>
       </Card>
-      <Button label="Revoke" icon="unlink-outline" look="quietDanger" onPress={confirmRevoke} />
+      {link ? (
+        <Button label="Revoke" icon="unlink-outline" look="quietDanger" onPress={confirmRevoke} />
+      ) : (
+        <Button
+          label="Cancel publishing"
+          look="quietDanger"
+          onPress={() => attempt(() => queueRevocation(store, jobId))}
+        />
+      )}
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Sql } from '../database/database';
-import { publishes } from '../database/syncSchema';
+import { links, publishes, revocations } from '../database/syncSchema';
 import type { Store } from '../store';
 
 /** Drops a queued publish, and queues the revocation of the job's link. */
@@ -10,6 +10,16 @@ export function queueRevocation({ database }: Store, jobId: string): Promise<voi
     await db.delete(publishes).where(eq(publishes.jobId, jobId));
     await revokeLinksOf(db, jobId);
   });
+}
+
+/** True while a revocation of one of the job's links has yet to reach the server. */
+export async function isRevoking(db: Sql, jobId: string): Promise<boolean> {
+  const queued = await db
+    .select({ id: links.id })
+    .from(revocations)
+    .innerJoin(links, eq(links.id, revocations.linkId))
+    .where(eq(links.jobId, jobId));
+  return queued.length > 0;
 }
 
 export async function revokeLinksOf(db: Sql, jobId: string): Promise<void> {

@@ -12,7 +12,7 @@ import { reports } from '../database/schema';
 import { publishes, revocations, syncRecords } from '../database/syncSchema';
 import { mediaPath } from '../paths';
 import { storeServerRecord } from '../sync/pull';
-import { revokeLinksOf } from './revoking';
+import { isRevoking, revokeLinksOf } from './revoking';
 
 const storeLink = (db: Sql, link: PortalLink) =>
   storeServerRecord(db, { kind: 'link', id: link.id, data: link });
@@ -55,7 +55,11 @@ async function settle(db: Sql, sent: QueuedPublish, link: PortalLink): Promise<v
   const [queued] = await db.select().from(publishes).where(eq(publishes.jobId, sent.jobId));
   // The user may have revoked it, or asked for another, while the request was out.
   if (!queued) await revokeLinksOf(db, sent.jobId);
-  else if (queued.reportId === sent.reportId && queued.expiresInDays === sent.expiresInDays)
+  else if (
+    queued.reportId === sent.reportId &&
+    queued.expiresInDays === sent.expiresInDays &&
+    !(await isRevoking(db, sent.jobId))
+  )
     await db.delete(publishes).where(eq(publishes.jobId, sent.jobId));
 }
 
@@ -77,6 +81,8 @@ export async function sendPublishes(channel: Channel): Promise<boolean> {
     );
     const waiting = await database.read((db) => db.select().from(syncRecords).where(unsent));
     if (waiting.some(({ state }) => state === 'pending')) continue;
+    // The new report must not go to the link that is about to be revoked.
+    if (await database.read((db) => isRevoking(db, publish.jobId))) continue;
     try {
       const link = await requestLink(channel, publish);
       await database.write((db) => settle(db, publish, link));
