@@ -64,7 +64,8 @@ test('the page shows the report and its files, without the client’s phone and 
     },
     photo: { caption: 'Under the sink' },
   });
-  const { html } = await visit(link.url);
+  const { html, headers } = await visit(link.url);
+  assert.equal(headers.get('content-encoding'), 'gzip');
   for (const text of [
     'Quay Plumbing',
     '555 0100',

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import contentDisposition from 'content-disposition';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -48,7 +49,8 @@ export function linkRoutes(api: FastifyInstance, backend: Backend): void {
 }
 
 /** For the client's browser. */
-export function portalRoutes(pages: FastifyInstance, backend: Backend): void {
+export async function portalRoutes(pages: FastifyInstance, backend: Backend): Promise<void> {
+  await pages.register(compress, { encodings: ['gzip'], globalDecompression: false });
   const { config, db, now, provider } = backend;
   const countView = createViewCounter(backend);
   const openVisit = visitOpener(db, createSnapshotCache());

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 
+import { startSession } from '../../src/auth/sessions';
 import { createCallbacks } from '../../src/payments/sandbox/callbacks';
 import { createSandboxProvider } from '../../src/payments/sandbox/provider';
-import { postForm, signInAsPro } from './client';
+import { clientFor, postForm } from './client';
 import { startStandIn } from './standIn';
 
 export async function visit(url, options) {
@@ -15,7 +17,10 @@ export const publish = (client, { job, report }, options = {}) =>
 
 /** A Pro account with one published job. `seed` is as for `seedReport`. */
 export async function publishedJob(server, seed, options) {
-  const client = await signInAsPro(server);
+  // The sign-in pages would soon refuse this many accounts from one address.
+  const { token, account } = await startSession(server.backend, `${randomUUID()}@example.com`);
+  const client = { ...clientFor(server.url, token), email: account.email, account };
+  await client.buy();
   const seeded = await client.seedReport(seed);
   return { client, ...seeded, link: await publish(client, seeded, options) };
 }
