@@ -30,9 +30,11 @@ export const signInOptionsSchema = z.object({
 });
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 
+const printable = z.string().regex(/^[ -~]{1,500}$/, 'Must be 1 to 500 printable ASCII characters');
+
 export const authorizeQuerySchema = z.object({
-  redirect_uri: z.string().max(500),
-  state: z.string().min(1).max(500),
+  redirect_uri: printable,
+  state: printable,
   code_challenge: z.string().regex(/^[\w-]{43}$/),
   code_challenge_method: z.literal('S256'),
   method: z.enum(SIGN_IN_METHODS),

@@ -47,7 +47,8 @@ export async function buildApp(
   app.addHook('onRequest', async (_request, reply) => void reply.headers(PRIVATE));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const { status, message } = answerFor(error, request);
-    return reply.code(status).send({ message });
+    // Closing on a caller that is still sending would reset the connection and hide the refusal's cause.
+    return reply.removeHeader('connection').code(status).send({ message });
   });
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ message: 'There is nothing at this address.' }),

@@ -7,7 +7,7 @@ import type { Backend } from './backend';
 import type { Db } from './database/database';
 import { codeCounts, links, media, records, sessions, signIns } from './database/schema';
 import { mediaPath, removeFile, sweepIncoming } from './media/disk';
-import { isMedia } from './media/media';
+import { isMedia, missingMedia } from './media/media';
 import { isLiveAt } from './portal/links';
 import { toEntry } from './sync/ledger';
 
@@ -67,18 +67,25 @@ async function spareMedia(tx: Db, accountId: string, now: number) {
 }
 
 async function purgeAccount({ config, db, now }: Backend, accountId: string): Promise<void> {
-  await withAccount(db, accountId, (tx) => purgeRecords(tx, accountId, now()));
-  await withAccount(db, accountId, async (tx, account) => {
+  const batches = await withAccount(db, accountId, async (tx, account) => {
+    await purgeRecords(tx, accountId, now());
     const spare = await spareMedia(tx, accountId, now());
-    const keys = spare.map(({ key }) => key);
-    for (const key of keys) await removeFile(mediaPath(config, accountId, key));
-    for (let start = 0; start < keys.length; start += KEYS_PER_DELETE) {
-      await tx.delete(media).where(isMedia(accountId, keys.slice(start, start + KEYS_PER_DELETE)));
-    }
+    const keys = Array.from({ length: Math.ceil(spare.length / KEYS_PER_DELETE) }, (_, at) =>
+      spare.slice(at * KEYS_PER_DELETE, (at + 1) * KEYS_PER_DELETE).map(({ key }) => key),
+    );
+    for (const batch of keys) await tx.delete(media).where(isMedia(accountId, batch));
     await updateAccount(tx, account, {
       storedBytes: spare.reduce((left, { bytes }) => left - bytes, account.storedBytes),
     });
+    return keys;
   });
+  // Files go only after their rows have, so that no crash leaves a row without its file. One uploaded again stays.
+  for (const batch of batches) {
+    await withAccount(db, accountId, async (tx) => {
+      for (const key of await missingMedia(tx, accountId, batch))
+        await removeFile(mediaPath(config, accountId, key));
+    });
+  }
 }
 
 /** Removes what was deleted 30 days ago and whatever has expired. Safe to run on several instances at once. */
@@ -86,14 +93,17 @@ export async function purge(backend: Backend): Promise<void> {
   const { config, db } = backend;
   const now = backend.now();
   const due = and(lt(records.deletedAt, now - DELETED_RETENTION_MS), isNotNull(records.data));
+  const failures: unknown[] = [];
   for (const { accountId } of await db
     .selectDistinct({ accountId: records.accountId })
     .from(records)
     .where(due)) {
-    await purgeAccount(backend, accountId);
+    await purgeAccount(backend, accountId).catch((error: unknown) => failures.push(error));
   }
   await db.delete(signIns).where(lte(signIns.expiresAt, now));
   await db.delete(sessions).where(lte(sessions.expiresAt, now));
   await db.delete(codeCounts).where(lte(codeCounts.resetsAt, now));
   await sweepIncoming(config, now);
+  // One account's fault does not hold up the others.
+  if (failures.length > 0) throw failures[0];
 }

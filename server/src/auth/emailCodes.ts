@@ -14,14 +14,18 @@ const CODES_PER_HOUR = 5;
 const GUESSES_PER_CODE = 5;
 const HOUR_MS = 3_600_000;
 
-/** One spelling for an address, however it was typed or pasted. Null if it is none. */
-export function normalEmail(typed: string): string | null {
-  const email = typed
-    .trim()
-    .replace(/^mailto:|^.*<|>$/gi, '')
-    .toLowerCase();
-  return z.email().max(TEXT_LIMITS.email).safeParse(email).success ? email : null;
-}
+/** An account's spelling of a bare address. Null if it is none. */
+export const exactEmail = (address: unknown): string | null =>
+  z.email().max(TEXT_LIMITS.email).safeParse(address).data?.toLowerCase() ?? null;
+
+/** The same, however the address was typed or pasted. */
+export const normalEmail = (typed: string): string | null =>
+  exactEmail(
+    typed
+      .normalize('NFKC')
+      .trim()
+      .replace(/^mailto:|^.*<|>$/gi, ''),
+  );
 
 async function countCode({ db, now }: Backend, email: string): Promise<void> {
   const emailHash = hashOf(email);

@@ -52,7 +52,8 @@ export async function endSession(db: Db, sessionId: string): Promise<void> {
 /** Refuses any request to `scope` that has no live session, before its body is read. */
 export function requireSession(scope: FastifyInstance, { db, now }: Backend): void {
   scope.decorateRequest('caller');
-  scope.addHook('onRequest', async (request) => {
+  // Later than `onRequest`, so that the rate limit counts these refusals too.
+  scope.addHook('preParsing', async (request) => {
     const [, token = ''] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
     const [caller] = await db
       .select({ sessionId: sessions.id, account: accounts })

@@ -3,7 +3,7 @@ import * as openid from 'openid-client';
 import type { Config } from '../config';
 import { Refusal } from '../http/refusal';
 import { hashOf } from '../http/secrets';
-import { normalEmail } from './emailCodes';
+import { exactEmail } from './emailCodes';
 
 export interface SocialSignIn {
   addressFor(callbackUrl: string, state: string, verifier: string): Promise<string>;
@@ -50,10 +50,7 @@ export function createSocialSignIn({
         claims && !('email' in claims)
           ? await openid.fetchUserInfo(config, tokens.access_token, claims.sub)
           : claims;
-      const email =
-        person?.email_verified === true && typeof person.email === 'string'
-          ? normalEmail(person.email)
-          : null;
+      const email = person?.email_verified === true ? exactEmail(person.email) : null;
       if (email === null) throw new Refusal(403, `${name} has not verified your email address`);
       return email;
     },

@@ -50,8 +50,9 @@ async function openFolder(dataDir: string): Promise<OpenDatabase> {
 
 async function openServer(connectionString: string): Promise<OpenDatabase> {
   const pool = new Pool({ connectionString });
-  // The pool replaces a connection that breaks while idle; unheard, the event would end the process.
+  // The pool replaces a connection that breaks, idle or in use; unheard, the event would end the process.
   pool.on('error', () => undefined);
+  pool.on('connect', (connection) => connection.on('error', () => undefined));
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);

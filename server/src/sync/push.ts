@@ -19,6 +19,8 @@ interface Push {
 
 function check({ ledger, missing }: Push, change: Change): PushResult | null {
   const jobId = jobIdOf(change);
+  // The database folds the case of an id, so another spelling would overwrite a record without a merge.
+  if (/[A-F]/.test(change.id + (jobId ?? ''))) return { outcome: 'invalid', message: 'Ids are lower case.' };
   const held = ledger.get(change.kind, change.id);
   if (change.kind !== 'job' && jobId !== null && !held && !ledger.get('job', jobId)?.data) {
     return { outcome: 'invalid', message: 'Its job is not on the server.' };

@@ -38,9 +38,9 @@ async function openInMemory() {
 /**
  * The real server as a sandbox on an in-memory database, listening on loopback.
  * `switches` makes it slow, offline or answer 401, and moves its clock. `codes` holds each address's last sign-in code.
- * `adjust` may replace parts of the backend before it starts.
+ * `adjust` may replace parts of the backend before it starts, and `prepare` sees Fastify before its routes.
  */
-export async function startStandIn({ env = {}, adjust = () => {} } = {}) {
+export async function startStandIn({ env = {}, adjust = () => {}, prepare = () => {} } = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'stand-in-'));
   const DATABASE_URL = env.DATABASE_URL ?? (TEST_DATABASE_URL && (await createPostgresDatabase()));
   const config = readConfig({
@@ -58,15 +58,16 @@ export async function startStandIn({ env = {}, adjust = () => {} } = {}) {
   const backend = assembleBackend(config, database.db, () => Date.now() + switches.clockAhead);
   if (!config.smtp) backend.mailer = async (email, code) => void codes.set(email, code);
   adjust(backend);
-  const app = await buildApp(backend, (server) =>
+  const app = await buildApp(backend, (server) => {
+    prepare(server);
     server.addHook('onRequest', async (request, reply) => {
       if (switches.slowMs > 0) await sleep(switches.slowMs);
       if (switches.offline) return reply.hijack().raw.destroy();
       if (switches.unauthorized && request.headers.authorization && !request.url.startsWith('/auth/')) {
         return reply.code(401).send({ message: 'Sign in again.' });
       }
-    }),
-  );
+    });
+  });
   const url = await app.listen({ host: '127.0.0.1', port: config.port });
 
   async function close() {
