@@ -2,12 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import { sceneFile } from '../tests/support/scenes';
 import { expectAccessible } from './support/access';
-import { buyPro, EMAIL, expect, signIn, test } from './support/pro';
+import { buyPro, EMAIL, expect, makeConflict, refresh, signIn, test } from './support/pro';
 
 const GONE = 'This link is no longer available';
 const NARROW = { width: 320, height: 568 };
 
-const refresh = (app) => app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 const shownLink = (app) => app.text(/^http.*\/p\//).innerText();
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const photosOn = (page) => page.getByRole('img', { name: /^(Before|After) photo/ });
@@ -295,7 +294,7 @@ test.describe(() => {
     await client.getByRole('heading', { name: 'Test checkout' }).waitFor();
     await expectAccessible(client, 'checkout');
     await press(client, 'Pay');
-    await client.getByRole('heading', { name: 'Receipt' }).waitFor();
+    await expect(client.getByText('Paid. Thank you.')).toBeInViewport();
     await expectAccessible(client, 'receipt');
     await client.goto(`${url}x`);
     await expectAccessible(client, 'unavailable');
@@ -309,20 +308,13 @@ test.describe(() => {
 
   test('Other versions passes axe and is usable at 320 px with doubled text', async ({
     pro,
-    context,
     server,
     secondDevice,
   }) => {
-    await pro.newJob('Harbour Cafe');
-    await signIn(secondDevice, server);
-    await secondDevice.card('Harbour Cafe').click();
-    await context.setOffline(true);
-    await Promise.all([pro.fill({ Notes: 'First phone' }), secondDevice.fill({ Notes: 'Second phone' })]);
-    await expect(secondDevice.text('Sync pending')).toBeVisible();
-    await expect(secondDevice.text('Synced')).toBeVisible();
-    await context.setOffline(false);
-    await pro.tap('Pick a version');
-    await expect(pro.text('Second phone')).toBeVisible();
-    await expectAccessible(pro.page, 'other versions');
+    await makeConflict(server, pro, secondDevice);
+    await secondDevice.page.setViewportSize(NARROW);
+    await secondDevice.tap('Pick a version');
+    await expect(secondDevice.text('First phone')).toBeVisible();
+    await expectAccessible(secondDevice.page, 'other versions');
   });
 });

@@ -1,9 +1,6 @@
 import { sceneFile } from '../tests/support/scenes';
-import { buyPro, EMAIL, enterCode, expect, signIn, test } from './support/pro';
+import { buyPro, EMAIL, enterCode, expect, makeConflict, refresh, signIn, test } from './support/pro';
 import { readPdf } from './support/pdf';
-
-/** Syncs now, as returning to the foreground does. */
-const refresh = (app) => app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 test('check 11: an edit made offline is pending, survives a restart and syncs on reconnecting', async ({
   pro,
@@ -84,15 +81,7 @@ test('a conflict shows both versions, and the one not picked can be restored', a
   server,
   secondDevice,
 }) => {
-  await pro.newJob('Harbour Cafe');
-  await signIn(secondDevice, server);
-  await secondDevice.card('Harbour Cafe').click();
-  await secondDevice.page.context().setOffline(true);
-  await Promise.all([pro.fill({ Notes: 'First phone' }), secondDevice.fill({ Notes: 'Second phone' })]);
-  await expect(pro.text('Sync pending')).toBeVisible();
-  await expect(pro.text('Synced')).toBeVisible();
-
-  await secondDevice.page.context().setOffline(false);
+  await makeConflict(server, pro, secondDevice);
   await expect(secondDevice.text('Sync conflict')).toBeVisible();
   await secondDevice.tap('Pick a version');
   for (const notes of ['First phone', 'Second phone']) await expect(secondDevice.text(notes)).toBeVisible();

@@ -47,6 +47,22 @@ export async function signIn(app, server, email) {
   await app.back();
 }
 
+/** Syncs now, as returning to the foreground does. */
+export const refresh = (app) =>
+  app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+/** Two devices edit one job's notes at once, and `second` is the later to sync. Only `first` is signed in so far. */
+export async function makeConflict(server, first, second) {
+  await first.newJob('Harbour Cafe');
+  await signIn(second, server);
+  await second.card('Harbour Cafe').click();
+  await second.page.context().setOffline(true);
+  await Promise.all([first.fill({ Notes: 'First phone' }), second.fill({ Notes: 'Second phone' })]);
+  await expect(first.text('Sync pending')).toBeVisible();
+  await expect(first.text('Synced')).toBeVisible();
+  await second.page.context().setOffline(false);
+}
+
 /** `server` is the stand-in, `pro` is `app` signed in with Pro, and `newProfile` opens a page in a profile of its own. */
 export const test = base.extend({
   serverPort: [async ({}, provide) => provide(await freePort()), { scope: 'worker' }],

@@ -7,9 +7,12 @@ import { symbols } from 'pino';
 
 import { DAY_MS } from '../../core/limits';
 import { photoKey, reportKey } from '../../core/wire/media';
+import { loadPortal, queuePublish } from '../../src/services/portal/portal';
+import { queueRevocation } from '../../src/services/portal/revoking';
 import { purge } from '../src/purge';
 import { bytesFor, deleted, edited, photoChange, reportChange } from './support/changes';
 import { clientFor, postForm, signIn, signInAsPro } from './support/client';
+import { openDevice } from './support/device';
 import { payableJob, publish, publishedJob, pulled, visit } from './support/portal';
 import { startStandIn } from './support/standIn';
 
@@ -233,6 +236,28 @@ test('publishing at once from several devices makes one link, and after a revoca
   assert.notEqual((await publish(client, seeded)).token, link.token);
   await assertGone(link.url);
 });
+
+for (const path of ['/sync/pull', '/portal-links']) {
+  test(`revoking and publishing again while ${path} is out ends with a new link`, async (t) => {
+    const { client, job, report, link } = await publishedJob(server);
+    const device = await openDevice(server.url);
+    t.after(device.close);
+    await device.signIn(client);
+    await device.sync();
+    const queue = () => queuePublish(device.store, device.accountId, job.id, report.id);
+    await queue();
+    device.onReply = async ({ config }) => {
+      if (!config.url.startsWith(path)) return;
+      device.onReply = async () => {};
+      await queueRevocation(device.store, job.id);
+      await queue();
+    };
+    await device.sync();
+    await device.sync();
+    await assertGone(link.url);
+    assert.equal((await visit((await loadPortal(device.store, job.id)).link.url)).status, 200);
+  });
+}
 
 test('each view of the page is counted, and no file or HEAD request', async () => {
   const { client, link } = await publishedJob(server);

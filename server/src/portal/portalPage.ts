@@ -41,17 +41,21 @@ function gallery(phase: Phase, photos: ShownPhoto[], files: string): Markup | nu
 export function portalPage(visit: Visit, portalUrl: string, payment: PaymentState): Page {
   const { job, profile, photos } = visit.snapshot;
   const files = `${portalUrl}/files`;
+  const card = paymentCard(visit, portalUrl, payment);
+  // A client who comes back from checkout sees the receipt without scrolling.
+  const isPaid = payment.receipt !== null;
   return {
     title: profile.name.trim() === '' ? 'Job report' : `Job report from ${profile.name}`,
     wide: true,
     body: markup`${businessHeader(profile, files)}
 <div class="columns">
+${isPaid && card}
 <section class="card">
 <div><p class="hint">Job report for</p><h1 dir="auto">${job.clientName}</h1>${typed(job.address, 'hint')}</div>
 ${job.notes.trim() !== '' && markup`<h2>Notes</h2>${typed(job.notes)}`}
 <a class="button secondary" href="${files}/${reportKey(visit.link.reportId)}">Download PDF</a>
 </section>
-${paymentCard(visit, portalUrl, payment)}
+${!isPaid && card}
 </div>
 ${PHASES.map((phase) => gallery(phase, photos, files))}`,
   };

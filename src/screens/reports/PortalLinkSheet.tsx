@@ -124,8 +124,7 @@ function LinkControls({
       <Card title="Expiry">
         <Pills label="Expiry" options={LIFETIME_OPTIONS} value={target.expiresInDays} onChange={publishFor} />
         <AppText kind="hint">
-          Anyone with the link can see the published report until then. Later edits show only when you publish
-          again.
+          Anyone with the link can see the published report. Later edits show only when you publish again.
         </AppText>
       </Card>
       {link ? (
