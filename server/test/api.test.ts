@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { request } from 'node:http';
 import { after, before, test } from 'node:test';
+
+import { sql } from 'drizzle-orm';
 
 import {
   DAY_MS,
@@ -15,7 +19,7 @@ import { mediaPath } from '../src/media/disk';
 import { purge } from '../src/purge';
 import { bytesFor, deleted, edited, jobChange, photoChange, profileChange } from './support/changes';
 import { clientFor, signIn, signInAsPro } from './support/client';
-import { startStandIn } from './support/standIn';
+import { startStandIn, TEST_DATABASE_URL } from './support/standIn';
 
 const OPEN_ROUTES = /^\/(health$|auth\/|assets\/|p\/|sandbox\/|payments\/(callback|onboarded)$)/;
 const routes = [];
@@ -130,7 +134,7 @@ test('invalid records block nothing, awkward text survives, and the server keeps
   assert.deepEqual(outcomes(await client.push({ ...profileChange(), edit: 2 })), ['superseded']);
 });
 
-test('each limit is refused with its cause, also to a caller that is still sending', async () => {
+test('each limit is refused with its cause', async () => {
   const client = await signInAsPro(server);
   const key = `${randomUUID()}.jpg`;
   const push = (changes) => client.call('POST', '/sync/push', { changes });
@@ -148,6 +152,33 @@ test('each limit is refused with its cause, also to a caller that is still sendi
     assert.equal(answer.status, status);
     assert.match(answer.body.message, cause);
   }
+});
+
+test('a body that is too large is refused before it is sent, on a connection that stays open', async () => {
+  const { token } = await signInAsPro(server);
+  for (const [method, path, type] of [
+    ['POST', '/sync/push', 'application/json'],
+    ['PUT', `/media/${randomUUID()}.jpg`, 'image/jpeg'],
+  ]) {
+    const headers = {
+      authorization: `Bearer ${token}`,
+      'content-type': type,
+      'content-length': MAX_MEDIA_BYTES + 1,
+    };
+    const sending = request(server.url + path, { method, headers });
+    sending.write('{');
+    const [response] = await once(sending, 'response');
+    assert.equal(response.statusCode, 413);
+    assert.notEqual(response.headers.connection, 'close');
+    await new Promise((sent) => sending.end(Buffer.alloc(MAX_MEDIA_BYTES), sent));
+    response.resume();
+  }
+});
+
+test('a database connection that breaks in use is replaced', { skip: !TEST_DATABASE_URL }, async () => {
+  const endOwnConnection = sql`select pg_terminate_backend(pg_backend_pid())`;
+  await assert.rejects(server.backend.db.transaction((tx) => tx.execute(endOwnConnection)));
+  assert.deepEqual(await clientFor(server.url).succeed('GET', '/health'), { status: 'ok' });
 });
 
 test('the request rate counts calls that have no session', async (t) => {
