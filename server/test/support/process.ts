@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 /** An installed copy of the server, to run in place of the source. */
-const { TEST_SERVER_BIN } = process.env;
+const TEST_SERVER_BIN = process.env.TEST_SERVER_BIN;
 const ARGUMENTS = TEST_SERVER_BIN
   ? [TEST_SERVER_BIN]
   : ['--import', 'tsx', join(__dirname, '../../src/main.ts')];

@@ -13,7 +13,7 @@ import { readConfig } from '../../src/config';
 import { openDatabase, openEmbedded } from '../../src/database/database';
 
 /** When set, the tests run on this PostgreSQL server, each in a database of its own. */
-export const { TEST_DATABASE_URL } = process.env;
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 export async function createPostgresDatabase() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
