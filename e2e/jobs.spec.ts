@@ -100,6 +100,7 @@ test.describe('in Germany', () => {
     await app.back();
     await app.card('Hafen Café').click();
     await expect(app.field('Amount due')).toHaveValue('1250,00');
+    await expect(app.text('€1,250.00')).toBeVisible();
   });
 });
 

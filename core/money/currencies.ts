@@ -1,3 +1,4 @@
+import byRegion from 'country-to-currency';
 import { data } from 'currency-codes';
 
 /** Accounting units, which nobody is paid in. */
@@ -10,5 +11,11 @@ export const CURRENCIES = data
 
 export const isCurrency = (code: string): boolean => CURRENCIES.some((currency) => currency.code === code);
 
-export const defaultCurrency = (localeCurrency: string | null): string =>
-  localeCurrency !== null && isCurrency(localeCurrency) ? localeCurrency : 'USD';
+/** The locale's currency, if it is on offer. A browser names only the region. */
+export function defaultCurrency({
+  currencyCode,
+  regionCode,
+}: Record<'currencyCode' | 'regionCode', string | null>): string {
+  const code = currencyCode ?? (byRegion as Record<string, string | undefined>)[regionCode ?? ''];
+  return code !== undefined && isCurrency(code) ? code : 'USD';
+}

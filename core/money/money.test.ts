@@ -100,5 +100,16 @@ test('whatever a locale or the app prints is read back exactly', () => {
 
 test('only currencies with two decimals are offered', () => {
   expect(['AUD', 'EUR', 'JPY', 'KWD'].map(isCurrency)).toEqual([true, true, false, false]);
-  expect(['NZD', 'JPY', null].map(defaultCurrency)).toEqual(['NZD', 'USD', 'USD']);
+  const locales = [
+    ['NZD', 'AU'],
+    [null, 'GB'],
+    ['JPY', 'JP'],
+    [null, null],
+  ];
+  expect(locales.map(([currencyCode, regionCode]) => defaultCurrency({ currencyCode, regionCode }))).toEqual([
+    'NZD',
+    'GBP',
+    'USD',
+    'USD',
+  ]);
 });

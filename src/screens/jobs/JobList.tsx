@@ -57,7 +57,7 @@ export function JobList({ navigation }: ScreenProps<'Jobs'>) {
 
   const startJob = () =>
     creating.run(async () => {
-      const jobId = await createJob(store, defaultCurrency(getLocales()[0].currencyCode));
+      const jobId = await createJob(store, defaultCurrency(getLocales()[0]));
       // A filter that is left on could hide the new job.
       changeFilter(EVERYTHING);
       navigation.navigate('Job', { jobId });
