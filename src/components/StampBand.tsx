@@ -3,7 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { BAND_EMS, type BandLayout } from '../../core/stamp/band';
 import type { StampLines } from '../../core/stamp/text';
-import { colors, fonts } from '../config/theme';
+import { colors, fonts, LEFT_TO_RIGHT } from '../config/theme';
 
 /** Keeps white text above a contrast of 12 over a white scene. */
 const GROUND_OPACITY = 0.8;
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     bottom: 0,
-    direction: 'ltr',
+    ...LEFT_TO_RIGHT,
     alignItems: 'flex-start',
     overflow: 'hidden',
   },

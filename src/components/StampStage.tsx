@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { colors } from '../config/theme';
+import { colors, LEFT_TO_RIGHT } from '../config/theme';
 import { StageImage } from '../services/device/StageImage';
 import type { Showing, Stage } from '../services/photos/stage';
 import { StampBand } from './StampBand';
@@ -50,5 +50,5 @@ export function StampStage({ stage }: { stage: Stage }) {
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: 'absolute', left: 0, top: 0, direction: 'ltr', backgroundColor: colors.white },
+  canvas: { position: 'absolute', left: 0, top: 0, ...LEFT_TO_RIGHT, backgroundColor: colors.white },
 });

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { palette } from '../../core/palette';
 
 export const colors = {
@@ -48,3 +50,5 @@ export const upgradeGradient = [colors.deep, colors.sky, colors.white] as const;
 export const TARGET = 44;
 /** Keeps lines readable on tablets and in a desktop browser. */
 export const COLUMN = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
+/** Keeps a layout from being mirrored on a right-to-left phone. The browser build is never mirrored. */
+export const LEFT_TO_RIGHT = Platform.OS === 'web' ? {} : ({ direction: 'ltr' } as const);
