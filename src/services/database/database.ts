@@ -1,10 +1,11 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { createQueue } from '../../utils/async';
 import { Problem } from '../../utils/problem';
 import { createSignal } from '../../utils/signal';
 import { MIGRATIONS } from './migrations';
+import { createQuery, type Query } from './statements';
 
 export type Sql = SqliteRemoteDatabase;
 
@@ -19,22 +20,9 @@ export interface Database {
   read<T>(work: (db: Sql) => PromiseLike<T>): Promise<T>;
   /** Runs `work` as one transaction, then tells the subscribers. */
   write<T>(work: (db: Sql) => PromiseLike<T>): Promise<T>;
+  /** A write that changes nothing that is shown or synced, so that no screen need load again. */
+  writeQuietly<T>(work: (db: Sql) => PromiseLike<T>): Promise<T>;
   subscribe(listener: () => void): () => void;
-}
-
-async function query(
-  connection: Connection,
-  text: string,
-  params: SQLiteBindValue[] = [],
-): Promise<unknown[][]> {
-  const statement = await connection.prepareAsync(text);
-  try {
-    const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-    return await result.getAllAsync();
-  } finally {
-    // Finalizing repeats the statement's own error, which is already on its way to the caller.
-    await statement.finalizeAsync().catch(() => undefined);
-  }
 }
 
 async function inTransaction<T>(connection: Connection, work: () => PromiseLike<T>): Promise<T> {
@@ -50,8 +38,8 @@ async function inTransaction<T>(connection: Connection, work: () => PromiseLike<
   }
 }
 
-async function migrate(connection: Connection): Promise<void> {
-  const version = Number((await query(connection, 'PRAGMA user_version'))[0]?.[0]);
+async function migrate(connection: Connection, query: Query): Promise<void> {
+  const version = Number((await query('PRAGMA user_version'))[0]?.[0]);
   if (version > MIGRATIONS.length) {
     throw new Problem('Your jobs were saved by a newer version of this app. Update the app to open them.');
   }
@@ -67,17 +55,21 @@ async function migrate(connection: Connection): Promise<void> {
 }
 
 export async function openDatabase(connection: Connection): Promise<Database> {
-  await migrate(connection);
+  const query = createQuery(connection);
+  await migrate(connection, query);
   const enqueue = createQueue();
   const changed = createSignal();
   const db = drizzle(async (text, params, method) => {
-    const rows = await query(connection, text, params);
+    const rows = await query(text, params);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
+  const writeQuietly: Database['writeQuietly'] = (work) =>
+    enqueue(() => inTransaction(connection, () => work(db)));
   return {
+    writeQuietly,
     read: (work) => enqueue(async () => work(db)),
     async write(work) {
-      const result = await enqueue(() => inTransaction(connection, () => work(db)));
+      const result = await writeQuietly(work);
       changed.emit();
       return result;
     },

@@ -27,7 +27,7 @@ function reserve(
   { jobId, phase }: Strip,
   facts: StampFacts,
 ): Promise<void> {
-  return database.write(async (db) => {
+  return database.writeQuietly(async (db) => {
     if ((await roomInJob(db, jobId)) === 0) throw new Problem(JOB_IS_FULL);
     await db.insert(photos).values({
       ...facts,

@@ -66,7 +66,12 @@ export function createStampQueue(
       return;
     }
     interrupted = !isInForeground();
-    await update(store, id, { attempts: attempts + 1 });
+    await store.database.writeQuietly((db) =>
+      db
+        .update(photos)
+        .set({ attempts: attempts + 1 })
+        .where(eq(photos.id, id)),
+    );
     try {
       const size = await developPhoto({ files: store.files, capture }, photo);
       const ready = {
