@@ -3,6 +3,9 @@ import { useCallback, useRef, useState } from 'react';
 import { explain } from '../utils/problem';
 import { useDialogs } from './DialogContext';
 
+/** Each step renders the whole screen again, which takes longer than a file takes to zip. */
+const PROGRESS_STEPS = 20;
+
 export interface Task {
   /** Does nothing while the last run is still going. A failure is shown under `failureTitle`. */
   run(work: (onProgress: (share: number) => void) => Promise<unknown>): Promise<void>;
@@ -38,7 +41,7 @@ export function useTask(failureTitle: string): Task {
       if (running.current) return;
       running.current = true;
       setBusy(true);
-      await attempt(() => work(setProgress));
+      await attempt(() => work((share) => setProgress(Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS)));
       running.current = false;
       setBusy(false);
       setProgress(null);

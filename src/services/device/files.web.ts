@@ -2,18 +2,26 @@ import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
 import { mediaTypeOf } from '../../../core/wire/media';
 import { withTimeout } from '../../utils/async';
-import type { FileStore } from './files.types';
+import type { Bytes, FileStore } from './files.types';
 
 /** Long enough for a page that is being reloaded to let go. */
 const CLAIM_WAIT_MS = 2000;
+/** Making a blob waits for the browser's own process, so a stream's small chunks are gathered first. */
+const BLOB_PART_BYTES = 8_000_000;
 
 const blobs = createStore('job-documentation-files', 'files');
 const uris = new Map<string, string>();
 let claimed: Promise<void> | undefined;
 
 const within = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
-const temporaryBlob = async (uri: string) => (await fetch(uri)).blob();
-const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
+/** The camera and the view capture give data URIs, which `fetch` is slow to parse. */
+async function readTemporary(uri: string): Promise<Bytes> {
+  const start = /^data:[^,]*;base64,/.exec(uri)?.[0].length;
+  // Older browsers lack `fromBase64`.
+  if (start !== undefined && 'fromBase64' in Uint8Array) return Uint8Array.fromBase64(uri.slice(start));
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
 
 function forgetUri(path: string): void {
   const uri = uris.get(path);
@@ -58,20 +66,28 @@ export const deviceFiles: FileStore = {
   },
   async adopt(uri, path) {
     // Copied out, because a blob from the file picker only points at the user's own file.
-    await put(path, await (await fetch(uri)).arrayBuffer());
+    await put(path, await readTemporary(uri));
     URL.revokeObjectURL(uri);
   },
   write: put,
   async writeStream(path, stream) {
     // Piped by hand, because a Response would replace the stream's error with its own.
     const parts: Blob[] = [];
-    await stream.pipeTo(
-      new WritableStream({ write: (chunk) => void parts.push(new Blob([chunk as BlobPart])) }),
-    );
-    await put(path, new Blob(parts));
+    let gathered: Bytes[] = [];
+    let size = 0;
+    function write(chunk: Uint8Array): void {
+      gathered.push(chunk as Bytes);
+      size += chunk.length;
+      if (size < BLOB_PART_BYTES) return;
+      parts.push(new Blob(gathered));
+      gathered = [];
+      size = 0;
+    }
+    await stream.pipeTo(new WritableStream({ write }));
+    await put(path, new Blob([...parts, ...gathered]));
   },
   copy: async (from, to) => put(to, await blobAt(from)),
-  read: async (path) => bytesOf(await blobAt(path)),
+  read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
   readBase64: async (path) => base64Of(await blobAt(path)),
   async upload(path, url, headers, signal) {
     const response = await fetch(url, { method: 'PUT', headers, signal, body: await blobAt(path) });
@@ -94,8 +110,8 @@ export const deviceFiles: FileStore = {
     [...uris.keys()].filter((path) => path.startsWith(`${folder}/`)).forEach(forgetUri);
   },
 
-  sizeOfTemporary: async (uri) => (await temporaryBlob(uri)).size,
-  readTemporary: async (uri) => bytesOf(await temporaryBlob(uri)),
+  sizeOfTemporary: async (uri) => (await (await fetch(uri)).blob()).size,
+  readTemporary,
   discardTemporary: (uri) => URL.revokeObjectURL(uri),
   // Object URLs end with the page.
   clearTemporary: async () => undefined,
