@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Published only as ES modules. */
-const ES_MODULES = 'client-zip';
+const ES_MODULES = 'client-zip|country-to-currency';
 
 const project = (displayName, platform, testMatch) => ({
   displayName,

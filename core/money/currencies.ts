@@ -1,4 +1,3 @@
-import byRegion from 'country-to-currency';
 import { data } from 'currency-codes';
 
 /** Accounting units, which nobody is paid in. */
@@ -10,12 +9,3 @@ export const CURRENCIES = data
   .map(({ code, currency }) => ({ code, name: currency }));
 
 export const isCurrency = (code: string): boolean => CURRENCIES.some((currency) => currency.code === code);
-
-/** The locale's currency, if it is on offer. A browser names only the region. */
-export function defaultCurrency({
-  currencyCode,
-  regionCode,
-}: Record<'currencyCode' | 'regionCode', string | null>): string {
-  const code = currencyCode ?? (byRegion as Record<string, string | undefined>)[regionCode ?? ''];
-  return code !== undefined && isCurrency(code) ? code : 'USD';
-}

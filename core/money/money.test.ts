@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { defaultCurrency, isCurrency } from './currencies';
+import { isCurrency } from './currencies';
+import { defaultCurrency } from './defaultCurrency';
 import { formatMoney, plainAmount } from './format';
 import { parseAmount } from './parse';
 

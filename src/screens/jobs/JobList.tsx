@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { JOB_STATUSES, STATUS_NAMES } from '../../../core/jobs';
-import { defaultCurrency } from '../../../core/money/currencies';
+import { defaultCurrency } from '../../../core/money/defaultCurrency';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
