@@ -5,8 +5,8 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
-// Metro's cache is shared by the whole machine, and a compiled DOM component holds its absolute path.
-config.cacheVersion = __dirname;
+// Compiled files hold both of these, yet Metro's cache, which the whole machine shares, is keyed by neither.
+config.cacheVersion = JSON.stringify([__dirname, process.env.EXPO_PUBLIC_BACKEND_URL]);
 
 if (process.env.BENCH_BASELINE) config.resolver.resolveRequest = require('./bench/support/resolveBaseline');
 
