@@ -2,7 +2,8 @@ import sharp from 'sharp';
 
 import { sceneFile } from '../tests/support/scenes';
 import { expect, test } from './support/fixtures';
-import { checkBothPdfs, squeeze } from './support/pdf';
+import { checkBothPdfs } from './support/pdf';
+import { squeeze } from './support/readers';
 
 const PROFILE = {
   'Business name': 'Greenline Garden Care',

@@ -1,6 +1,6 @@
 import { sceneFile } from '../tests/support/scenes';
 import { expect, test } from './support/fixtures';
-import { generate, pageOfPreview, readPdf } from './support/pdf';
+import { readPdf } from './support/pdf';
 
 const STALE = /out of date/;
 const sharedText = async (app) => (await readPdf((await app.download('Share PDF')).bytes)).text;
@@ -8,14 +8,15 @@ const sharedText = async (app) => (await readPdf((await app.download('Share PDF'
 async function reportedJob(app) {
   await app.newJob('Harbour Cafe', { Notes: 'First visit' });
   await app.importPhotos('Before', [await sceneFile()]);
-  await generate(app);
+  await app.generateReport();
 }
 
 test('check 6: generating shows the PDF and makes the job Reported, and sharing makes it Shared', async ({
   app,
 }) => {
   await reportedJob(app);
-  const colours = await pageOfPreview(app, 1)
+  const colours = await app
+    .reportPage(1)
     .locator('canvas')
     .evaluate((canvas) => {
       const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
@@ -40,7 +41,7 @@ test('an edit makes the report stale until it is regenerated', async ({ app }) =
   await expect(app.button('Share PDF')).toBeDisabled();
   await expect(app.button('Publish portal link')).toBeDisabled();
 
-  await generate(app, 'Regenerate');
+  await app.generateReport('Regenerate');
   await expect(app.text(STALE)).toBeHidden();
   expect(await sharedText(app)).toContain('Secondvisit');
   expect(await app.storedPaths('reports')).toHaveLength(1);
@@ -53,7 +54,7 @@ test('an empty profile prompts, and filling it makes the report stale', async ({
   await app.back();
   await expect(app.text(STALE)).toBeVisible();
 
-  await generate(app, 'Regenerate');
+  await app.generateReport('Regenerate');
   await expect(app.button('Add details')).toBeHidden();
   expect(await sharedText(app)).toContain('GreenlineGardenCare');
 });
@@ -73,7 +74,7 @@ test('a failed generation keeps the previous report, and can be tried again', as
   expect(await app.storedPaths('reports')).toEqual(before);
   expect(await sharedText(app)).toContain('Firstvisit');
 
-  await generate(app, 'Try again');
+  await app.generateReport('Try again');
   await expect(app.text(/storage is full/)).toBeHidden();
   expect(await app.storedPaths('reports')).not.toEqual(before);
 });
@@ -97,7 +98,7 @@ test('a report whose file is missing says so, and Regenerate mends it', async ({
   await app.loseFile((await app.storedPaths('reports'))[0]);
   await app.tap('View report');
   await expect(app.text(/file is missing/)).toBeVisible();
-  await generate(app, 'Regenerate');
+  await app.generateReport('Regenerate');
 });
 
 test('a job is shot, reported, previewed and shared with the network off', async ({ app, page, context }) => {
@@ -105,14 +106,15 @@ test('a job is shot, reported, previewed and shared with the network off', async
   await context.setOffline(true);
   await app.newJob('Harbour Cafe 東京');
   await app.takePhotos('Before');
-  await generate(app);
+  await app.generateReport();
   expect(await sharedText(app)).toContain('HarbourCafe東京');
 });
 
 test('the pages can be zoomed, and Publish portal link opens Upgrade', async ({ app, page }) => {
   await reportedJob(app);
   const canvasWidth = () =>
-    pageOfPreview(app, 1)
+    app
+      .reportPage(1)
       .locator('canvas')
       .evaluate(({ width }) => width);
   const fitted = await canvasWidth();

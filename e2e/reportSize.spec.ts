@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 import { sceneFile } from '../tests/support/scenes';
 import { expect, test } from './support/fixtures';
-import { checkBothPdfs, pageOfPreview } from './support/pdf';
+import { checkBothPdfs } from './support/pdf';
 
 const MB = 1_000_000;
 /** A folder of real JPEGs to crop from. Without one the pictures are made up. */
@@ -54,7 +54,7 @@ test('100 photos print at 800 px within the limits, and the preview draws few pa
   expect(await pages.count()).toBeGreaterThan(15);
   await pages.last().scrollIntoViewIfNeeded();
   await expect(pages.last().locator('canvas')).toBeVisible();
-  await expect(pageOfPreview(app, 1).locator('canvas')).toHaveCount(0);
+  await expect(app.reportPage(1).locator('canvas')).toHaveCount(0);
   expect(await pages.locator('canvas').count()).toBeLessThanOrEqual(3);
 });
 

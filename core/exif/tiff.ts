@@ -1,5 +1,5 @@
 /** TIFF field types, with their codes. */
-export const FIELD_TYPES = {
+const FIELD_TYPES = {
   byte: 1,
   ascii: 2,
   short: 3,

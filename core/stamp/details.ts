@@ -2,8 +2,7 @@ import type { NoGpsReason, StampFacts } from './facts';
 import { MAX_FIX_ACCURACY_M, MAX_FIX_AGE_MS } from './fix';
 import { offsetText } from './text';
 
-export const UNITS = ['metres', 'feet'] as const;
-export type Units = (typeof UNITS)[number];
+export type Units = 'metres' | 'feet';
 
 const METRES_PER_FOOT = 0.3048;
 

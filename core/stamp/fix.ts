@@ -23,7 +23,7 @@ export interface ReceiverState {
 }
 
 /** Why a fix does not count at an instant, or null if it does. */
-export function faultOf(fix: Fix, instant: number): NoGpsReason | null {
+function faultOf(fix: Fix, instant: number): NoGpsReason | null {
   const age = instant - fix.timestamp;
   const accuracy = fix.accuracyM ?? NaN;
   if (fix.mocked) return 'mocked';

@@ -2,7 +2,7 @@ import { laterStatus } from '../jobs';
 import type { Change, Content, DataOf, DeviceKind } from '../wire/sync';
 
 /** Two changes made this close together are for the user to choose between. */
-export const CONFLICT_WINDOW_MS = 5000;
+const CONFLICT_WINDOW_MS = 5000;
 
 export type DeviceContent = Content<DeviceKind>;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const PAYOUT_STATUSES = ['none', 'pending', 'active'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
-export const SIGN_IN_METHODS = ['email', 'social'] as const;
+const SIGN_IN_METHODS = ['email', 'social'] as const;
 export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
 
 /** Where sign-in returns to in a built phone app. */

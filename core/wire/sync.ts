@@ -95,7 +95,7 @@ const history = {
   beaten: z.array(z.int()),
 };
 
-export const syncedRecordSchema = z.discriminatedUnion('kind', [
+const syncedRecordSchema = z.discriminatedUnion('kind', [
   ...deviceSchemas(history),
   contentSchema('link', history),
   contentSchema('payment', history),
@@ -107,7 +107,7 @@ export const pushRequestSchema = z.object({
   changes: z.array(z.unknown()).max(MAX_PUSH_RECORDS, `A push holds at most ${MAX_PUSH_RECORDS} records`),
 });
 
-export const pushResultSchema = z.union([
+const pushResultSchema = z.union([
   z.object({ outcome: z.enum(['accepted', 'superseded', 'conflict', 'gone']), record: syncedRecordSchema }),
   z.object({ outcome: z.enum(['invalid', 'needsMedia']), message: z.string() }),
 ]);

@@ -33,6 +33,7 @@ export class App {
   dialog = () => this.page.getByRole('dialog');
   thumbnails = (phase) => this.button(new RegExp(`^${phase} photo \\d`));
   card = (clientName) => this.page.getByRole('button').filter({ hasText: clientName });
+  reportPage = (number) => this.page.getByRole('img', { name: new RegExp(`^Page ${number} of`) });
 
   tap = (name) => this.button(name).click();
   answer = (name) => this.dialog().getByRole('button', { name, exact: true }).click();
@@ -89,10 +90,11 @@ export class App {
     await expect.poll(() => this.storedPaths('incoming'), { timeout: 600_000, intervals: [100] }).toEqual([]);
   }
 
-  /** From the job editor to the finished preview. */
-  async generateReport() {
-    await this.tap('Generate report');
-    await expect(this.button('Share PDF')).toBeEnabled({ timeout: 120_000 });
+  /** Taps a button that makes the report, and waits until the preview has drawn its first page. */
+  async generateReport(buttonName = 'Generate report') {
+    await this.tap(buttonName);
+    await expect(this.button('Share PDF')).toBeEnabled({ timeout: 600_000 });
+    await expect(this.reportPage(1).locator('canvas')).toBeVisible();
   }
 
   /** From the jobs list and back to it. */

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import type { App } from './app';
+import { squeeze } from './readers';
 
 /** The report's margin, less the empty space that a character's box may put in it. */
 const MARGIN = 36;
@@ -28,8 +29,6 @@ export interface Pdf {
   /** All text in reading order, without white space, since lines may wrap anywhere. */
   text: string;
 }
-
-export const squeeze = (text: string): string => text.replace(/\s+/g, '');
 
 export async function readPdf(file: Buffer): Promise<Pdf> {
   const { getDocument, ImageKind, OPS, Util } = await import('pdfjs-dist/legacy/build/pdf.mjs');
@@ -118,23 +117,13 @@ async function printInChromium(page: Page, html: string): Promise<Buffer> {
   }
 }
 
-export const pageOfPreview = (app: App, number: number) =>
-  app.page.getByRole('img', { name: new RegExp(`^Page ${number} of`) });
-
-/** Taps a button that makes the report, and waits until the preview has drawn its first page. */
-export async function generate(app: App, button = 'Generate report'): Promise<void> {
-  await app.tap(button);
-  await expect(app.button('Share PDF')).toBeEnabled({ timeout: 600_000 });
-  await expect(pageOfPreview(app, 1).locator('canvas')).toBeVisible();
-}
-
 /** From the job editor: makes the report, then checks the file that the browser build shares and Chromium's print of its HTML. */
 export async function checkBothPdfs(
   app: App,
   check: (pdf: Pdf) => void,
 ): Promise<{ name: string; html: string }> {
   const printedHtml = await watchPrintedHtml(app.page);
-  await generate(app);
+  await app.generateReport();
   const html = await printedHtml();
   const { name, bytes } = await app.download('Share PDF');
   const files = {

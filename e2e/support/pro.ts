@@ -11,7 +11,7 @@ export { expect };
 
 export const EMAIL = 'office@example.com';
 
-export async function freePort() {
+async function freePort() {
   const probe = createServer();
   await new Promise((listening) => probe.listen(0, '127.0.0.1', listening));
   const { port } = probe.address();

@@ -68,6 +68,7 @@ export async function openReaders() {
   };
 }
 
+/** Text as readers can be compared: lines may wrap anywhere, and a band's dot is read as any small mark. */
 export const squeeze = (line) => line.replace(/\s/g, '').replace(/\W(?=Imported)/, '');
 
 /** The colour at a point given in shares of the width and height, as the nearest of a few names. */

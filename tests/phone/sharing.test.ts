@@ -1,8 +1,8 @@
 import { unzipSync } from 'fflate';
 
-import { findJob } from '../../src/services/jobs/jobs';
 import { shareJobPhotos, shareOnePhoto } from '../../src/services/photos/sharePhotos';
 import { explain } from '../../src/utils/problem';
+import { findJob } from '../support/jobs';
 import { container } from './fakes/container';
 import { disk } from './fakes/fileSystem';
 import { phone } from './fakes/phone';

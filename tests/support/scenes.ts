@@ -28,7 +28,7 @@ function quarters(width, height) {
   });
 }
 
-export const SCENES = {
+const SCENES = {
   white: (width, height) => plain(width, height, 'white'),
   black: (width, height) => plain(width, height, 'black'),
   noise,

@@ -6,7 +6,7 @@ import { mediaTypeOf, photoKeys, reportKey } from '../../../core/wire/media';
 import { hashOf } from '../../src/http/secrets';
 import { bytesFor, jobChange, photoChange, reportChange } from './changes';
 
-export const VERIFIER = 'v'.repeat(43);
+const VERIFIER = 'v'.repeat(43);
 
 export const postForm = (url, fields) =>
   fetch(url, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' });

@@ -25,7 +25,7 @@ export async function publishedJob(server, seed, options) {
   return { client, ...seeded, link: await publish(client, seeded, options) };
 }
 
-export async function activatePayouts(client) {
+async function activatePayouts(client) {
   const { url } = await client.succeed('POST', '/payments/onboarding', {});
   assert.equal((await postForm(url, {})).status, 303);
 }

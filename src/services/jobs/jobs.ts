@@ -31,9 +31,6 @@ export async function selectJob(db: Sql, id: string): Promise<Job | null> {
   return job ?? null;
 }
 
-export const findJob = ({ database }: Store, id: string): Promise<Job | null> =>
-  database.read((db) => selectJob(db, id));
-
 export function updateJob(
   store: Store,
   id: string,

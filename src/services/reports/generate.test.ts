@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { printToFileAsync } from 'expo-print';
 import { Database as Sqlite } from 'node-sqlite3-wasm';
 
+import { findJob } from '../../../tests/support/jobs';
 import { connectionTo } from '../../../tests/support/sqlite';
 import { openDatabase } from '../database/database';
 import { photos, reports } from '../database/schema';
-import { createJob, deleteJob, findJob, updateJob } from '../jobs/jobs';
+import { createJob, deleteJob, updateJob } from '../jobs/jobs';
 import { deletePhoto, setCaption, setPhase } from '../photos/photos';
 import { updateProfile } from '../settings/profile';
 import { generateReport } from './generate';

@@ -8,7 +8,7 @@ import type { ReportImages } from './template/template';
 
 const MOST_MEDIUM_PHOTOS = 20;
 
-export const copyForReport = (photoCount: number): PhotoCopy =>
+const copyForReport = (photoCount: number): PhotoCopy =>
   photoCount <= MOST_MEDIUM_PHOTOS ? 'medium' : 'small';
 
 const dataUriOf = async ({ files }: Store, path: string) =>
