@@ -7,6 +7,9 @@ import { openShareSheet } from './device/share';
 import { scratchPath } from './paths';
 import type { Store } from './store';
 
+/** Reading a file is mostly waiting, so several are read together. */
+const ENTRIES_AT_ONCE = 8;
+
 /** The parts of a name such as `Harbour Cafe 2027-01-06 photos.zip`. */
 export interface ShareName {
   subject: string;
@@ -35,17 +38,21 @@ export function shareFile(store: Store, path: string, name: ShareName): Promise<
   return share(store, name, (target) => store.files.copy(path, target));
 }
 
-/** Shares a ZIP, holding one entry in memory at a time. */
+/** Shares a ZIP, holding only a few entries in memory at a time. */
 export function shareArchive(
   store: Store,
   entries: ArchiveEntry[],
   name: Omit<ShareName, 'extension'>,
   onProgress?: (share: number) => void,
 ): Promise<void> {
+  const read = async (entry: ArchiveEntry) => ({
+    name: entry.name,
+    input: 'text' in entry ? entry.text : await store.files.read(entry.path),
+  });
   async function* contents() {
-    for (const [index, entry] of entries.entries()) {
-      onProgress?.(index / entries.length);
-      yield { name: entry.name, input: 'text' in entry ? entry.text : await store.files.read(entry.path) };
+    for (let first = 0; first < entries.length; first += ENTRIES_AT_ONCE) {
+      onProgress?.(first / entries.length);
+      yield* await Promise.all(entries.slice(first, first + ENTRIES_AT_ONCE).map(read));
     }
   }
   return share(store, { ...name, extension: 'zip' }, (target) =>

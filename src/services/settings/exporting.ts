@@ -12,7 +12,7 @@ import { nameOf } from '../paths';
 import { inBitmapTurn } from '../photos/bitmaps';
 import { selectPhotosByJob } from '../photos/photos';
 import { photoEntries } from '../photos/sharePhotos';
-import { shareArchive, type ArchiveEntry } from '../sharing';
+import { shareArchive } from '../sharing';
 import type { Store } from '../store';
 import { selectProfile } from './profile';
 
@@ -86,12 +86,10 @@ export function exportEverything(store: Store, onProgress: (share: number) => vo
     const { profile, described } = await gather(store);
     const logo =
       profile.logoUri === null ? [] : [{ name: `logo-${nameOf(profile.logoUri)}`, path: profile.logoUri }];
-    const present: ArchiveEntry[] = [];
-    const missingFiles: string[] = [];
-    for (const entry of [...logo, ...described.flatMap(({ entries }) => entries)]) {
-      if (await store.files.exists(entry.path)) present.push(entry);
-      else missingFiles.push(entry.name);
-    }
+    const wanted = [...logo, ...described.flatMap(({ entries }) => entries)];
+    const exists = await Promise.all(wanted.map(({ path }) => store.files.exists(path)));
+    const present = wanted.filter((_, at) => exists[at]);
+    const missingFiles = wanted.filter((_, at) => !exists[at]).map(({ name }) => name);
 
     const data = {
       format: EXPORT_FORMAT,
