@@ -2,6 +2,7 @@ import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
 import { mediaTypeOf } from '../../../core/wire/media';
 import { withTimeout } from '../../utils/async';
+import { blobOf } from './blobs';
 import type { Bytes, FileStore } from './files.types';
 
 /** Long enough for a page that is being reloaded to let go. */
@@ -15,13 +16,8 @@ let claimed: Promise<void> | undefined;
 
 const within = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 
-/** The camera and the view capture give data URIs, which `fetch` is slow to parse. */
-async function readTemporary(uri: string): Promise<Bytes> {
-  const start = /^data:[^,]*;base64,/.exec(uri)?.[0].length;
-  // Older browsers lack `fromBase64`.
-  if (start !== undefined && 'fromBase64' in Uint8Array) return Uint8Array.fromBase64(uri.slice(start));
-  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
-}
+const bytesOf = async (blob: Blob): Promise<Bytes> => new Uint8Array(await blob.arrayBuffer());
+const readTemporary = async (uri: string) => bytesOf(await blobOf(uri));
 
 function forgetUri(path: string): void {
   const uri = uris.get(path);
@@ -87,7 +83,7 @@ export const deviceFiles: FileStore = {
     await put(path, new Blob([...parts, ...gathered]));
   },
   copy: async (from, to) => put(to, await blobAt(from)),
-  read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
+  read: async (path) => bytesOf(await blobAt(path)),
   readBase64: async (path) => base64Of(await blobAt(path)),
   async upload(path, url, headers, signal) {
     const response = await fetch(url, { method: 'PUT', headers, signal, body: await blobAt(path) });
@@ -110,7 +106,7 @@ export const deviceFiles: FileStore = {
     [...uris.keys()].filter((path) => path.startsWith(`${folder}/`)).forEach(forgetUri);
   },
 
-  sizeOfTemporary: async (uri) => (await (await fetch(uri)).blob()).size,
+  sizeOfTemporary: async (uri) => (await blobOf(uri)).size,
   readTemporary,
   discardTemporary: (uri) => URL.revokeObjectURL(uri),
   // Object URLs end with the page.

@@ -1,6 +1,6 @@
 import { readMetadata } from '../../../core/exif/read';
 import type { Size } from '../../../core/geometry';
-import { deviceFiles } from './files';
+import { blobOf } from './blobs';
 import type { OpenPicture, Picture } from './pictures.types';
 
 // expo-image-manipulator's browser version resamples in JavaScript, and encodes a PNG on every render
@@ -24,7 +24,6 @@ function paint(
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser has no memory left for this photo.');
-  context.imageSmoothingQuality = 'high';
   draw(context);
   return canvas;
 }
@@ -36,9 +35,12 @@ function pictureOf(image: ImageBitmap | OffscreenCanvas): Picture {
     height,
     scaled: async (size, area = { x: 0, y: 0, width, height }) =>
       pictureOf(
-        paint(size, (to) =>
-          to.drawImage(image, area.x, area.y, area.width, area.height, 0, 0, size.width, size.height),
-        ),
+        paint(size, (to) => {
+          // Down to half size, plain bilinear sampling still reads every pixel, and needs no mipmaps.
+          const isGentle = area.width <= 2 * size.width && area.height <= 2 * size.height;
+          to.imageSmoothingQuality = isGentle ? 'low' : 'high';
+          to.drawImage(image, area.x, area.y, area.width, area.height, 0, 0, size.width, size.height);
+        }),
       ),
     async encode(format, quality) {
       const canvas = 'close' in image ? paint(image, (to) => to.drawImage(image, 0, 0)) : image;
@@ -52,8 +54,14 @@ function pictureOf(image: ImageBitmap | OffscreenCanvas): Picture {
   };
 }
 
+const JPEG_FIRST_BYTE = 0xff;
+
 export const openPicture: OpenPicture = async (uri) => {
-  const bytes = await deviceFiles.readTemporary(uri);
+  const file = await blobOf(uri);
+  const [first] = new Uint8Array(await file.slice(0, 1).arrayBuffer());
+  if (first === JPEG_FIRST_BYTE) return pictureOf(await createImageBitmap(file));
+
+  const bytes = new Uint8Array(await file.arrayBuffer());
   const metadata = readMetadata(bytes);
   // Browsers differ on whether these two formats are turned, so the tag is hidden and applied here.
   const turn =

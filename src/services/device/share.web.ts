@@ -1,8 +1,9 @@
+import { blobOf } from './blobs';
 import type { OpenShareSheet } from './share.types';
 
 /** Where the browser has no share sheet, or refuses this file, the file is downloaded. */
 export const openShareSheet: OpenShareSheet = async ({ uri, name, mimeType }) => {
-  const files = [new File([await (await fetch(uri)).blob()], name, { type: mimeType })];
+  const files = [new File([await blobOf(uri)], name, { type: mimeType })];
   if (navigator.canShare?.({ files })) {
     const returned = await navigator.share({ files }).then(
       () => true,
