@@ -36,7 +36,7 @@ export function PhotoStrip({ photos, size, startAtEnd, ...actions }: Props) {
       getItemLayout={(_, index) => ({ length: step, offset: step * index, index })}
       onContentSizeChange={showNewest}
       // A photo that is not yet stamped is shown from its full-size file, so few are kept mounted.
-      windowSize={startAtEnd ? 3 : 11}
+      windowSize={startAtEnd ? 2 : 11}
       initialNumToRender={6}
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, { height: size }]}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IMPORTED_MARK } from '../../core/stamp/text';
 import { colors, radius, space } from '../config/theme';
@@ -54,7 +54,9 @@ export function PhotoThumb({ photo, index, size, onOpen, onRetry, onDelete }: Pr
       >
         <StoredImage path={shownPath(photo, 'thumb')} fit="cover" style={square} />
         {photo.state === 'queued' && (
-          <ActivityIndicator aria-hidden color={colors.white} style={styles.stamping} />
+          <View style={styles.stamping}>
+            <Icon name="hourglass-outline" color={colors.white} size={16} />
+          </View>
         )}
         {imported && <Tag label={IMPORTED_MARK} ground={colors.cameraBar} />}
       </Touchable>

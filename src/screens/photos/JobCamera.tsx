@@ -2,14 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { PHASE_NAMES } from '../../../core/jobs';
 import { MAX_PHOTOS_PER_JOB } from '../../../core/limits';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PhasePills } from '../../components/PhasePills';
-import { PhotoStrip } from '../../components/PhotoStrip';
 import { colors, space } from '../../config/theme';
 import { useWarmTracker } from '../../context/LocationContext';
 import { useLive } from '../../context/useLive';
@@ -18,25 +15,22 @@ import { JOB_IS_FULL } from '../../services/photos/intake';
 import { inPhase, listPhotos, photoName } from '../../services/photos/photos';
 import type { Store } from '../../services/store';
 import { ShutterBar, type Flash } from './ShutterBar';
+import { Tray } from './Tray';
 import { TrayPreview } from './TrayPreview';
 import { useCameraAccess } from './useCameraAccess';
-import { usePhotoActions } from './usePhotoActions';
 import { useShutter } from './useShutter';
 import { useSystemSettings } from './useSystemSettings';
 import { Viewfinder } from './Viewfinder';
 
-const TRAY_SIZE = 60;
-
 function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
   const { jobId } = route.params;
   const tracker = useWarmTracker();
-  const { retry } = usePhotoActions();
   const [phase, setPhase] = useState(route.params.phase);
   const [flash, setFlash] = useState<Flash>('off');
   const [ready, setReady] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const [previewId, setPreviewId] = useState<string | null>(null);
-  const { camera, blink, shoot, busy } = useShutter(tracker, { jobId, phase });
+  const { camera, view, blink, shoot, busy } = useShutter(tracker, { jobId, phase });
   const { data: photos = [] } = useLive(useCallback((store: Store) => listPhotos(store, jobId), [jobId]));
 
   useEffect(() => {
@@ -59,6 +53,7 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
       {failure === null ? (
         <Viewfinder
           camera={camera}
+          view={view}
           tracker={tracker}
           flash={flash}
           blink={blink}
@@ -77,24 +72,7 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
       )}
       <View style={[styles.bottom, preview && styles.covered]}>
         {isFull && <Banner tone="warning" message={JOB_IS_FULL} />}
-        {tray.length > 0 ? (
-          <PhotoStrip
-            key={phase}
-            photos={tray}
-            size={TRAY_SIZE}
-            startAtEnd
-            onOpen={({ id }) => setPreviewId(id)}
-            onRetry={retry}
-          />
-        ) : (
-          <View style={styles.emptyTray}>
-            <AppText
-              kind="hint"
-              color={colors.hairline}
-              centred
-            >{`No ${PHASE_NAMES[phase]} photos yet`}</AppText>
-          </View>
-        )}
+        <Tray photos={photos} phase={phase} onOpen={setPreviewId} />
         <ShutterBar
           flash={flash}
           canShoot={ready && !busy && !isFull}
@@ -145,5 +123,4 @@ const styles = StyleSheet.create({
   top: { alignItems: 'center', paddingVertical: space.sm },
   failure: { flex: 1, justifyContent: 'center', padding: space.lg },
   bottom: { gap: space.md, padding: space.md, backgroundColor: colors.cameraBar },
-  emptyTray: { minHeight: TRAY_SIZE, justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { CameraView, type FlashMode } from 'expo-camera';
-import { useRef, useState, type Ref } from 'react';
+import { useState, type Ref, type RefObject } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { fitWithin, type Size } from '../../../core/geometry';
@@ -17,6 +17,8 @@ import { useLiveFacts } from './useLiveFacts';
 
 interface Props {
   camera: Ref<CameraView>;
+  /** The view around the camera. */
+  view: RefObject<View | null>;
   tracker: Tracker;
   flash: FlashMode;
   /** How far the view is blacked out, as the sign of a shot. */
@@ -28,8 +30,7 @@ interface Props {
 }
 
 /** The live view in the shape of the photo, under the band as it will be burned. */
-export function Viewfinder({ camera, tracker, flash, blink, covered, onReady, onFailed }: Props) {
-  const view = useRef<View>(null);
+export function Viewfinder({ camera, view, tracker, flash, blink, covered, onReady, onFailed }: Props) {
   const facts = useLiveFacts(tracker);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [frame, setFrame] = useState(PHONE_FRAME);

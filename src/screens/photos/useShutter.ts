@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CameraView } from 'expo-camera';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
-import { Animated, Platform } from 'react-native';
+import { Animated, Platform, type View } from 'react-native';
 
 import { freezeFacts } from '../../../core/stamp/freeze';
 import { usePreferences } from '../../context/PreferencesContext';
@@ -15,6 +15,8 @@ import { admitPhoto } from '../../services/photos/intake';
 import type { Strip } from '../../services/photos/pendingImport';
 
 const BLINK_MS = 180;
+/** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
+const QUIET_MS = 700;
 
 export function useShutter(tracker: Tracker, strip: Strip) {
   const store = useStore();
@@ -23,6 +25,7 @@ export function useShutter(tracker: Tracker, strip: Strip) {
   const { yieldTo } = useStamping();
   const { run, busy } = useTask('The photo was not saved');
   const camera = useRef<CameraView>(null);
+  const view = useRef<View>(null);
   const saving = useRef<Promise<unknown> | null>(null);
   const [blink] = useState(() => new Animated.Value(0));
 
@@ -39,9 +42,9 @@ export function useShutter(tracker: Tracker, strip: Strip) {
 
   const shoot = () =>
     run(async () => {
-      if (!camera.current) return;
+      if (!camera.current || !view.current) return;
       const facts = freezeFacts(store.now(), tracker.state(), dateFormat);
-      const shot = yieldTo(admitPhoto(store, strip, facts, expose(camera.current)));
+      const shot = yieldTo(admitPhoto(store, strip, facts, expose(camera.current, view.current)), QUIET_MS);
       saving.current = shot.catch(() => undefined).then(() => (saving.current = null));
       // Not every device can vibrate.
       impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
@@ -54,5 +57,5 @@ export function useShutter(tracker: Tracker, strip: Strip) {
       await shot;
     });
 
-  return { camera, blink, shoot, busy };
+  return { camera, view, blink, shoot, busy };
 }

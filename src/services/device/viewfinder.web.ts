@@ -1,13 +1,41 @@
+import type { View } from 'react-native';
+
 import { nextFrame } from '../../utils/async';
-import type { FrameOf } from './viewfinder.types';
+import type { JpegRequest } from './jpegWorker';
+import { SHOT_QUALITY, type FrameOf, type Snap } from './viewfinder.types';
+
+/** Started with the app, while there is still a network to fetch it from. */
+const encoder = new Worker(new URL('./jpegWorker', window.location.href));
+
+const videoIn = (viewfinder: View) => (viewfinder as unknown as HTMLElement).querySelector('video');
+const canShoot = (video: HTMLVideoElement) => video.readyState === video.HAVE_ENOUGH_DATA;
+const sizeOf = (video: HTMLVideoElement) => ({ width: video.videoWidth, height: video.videoHeight });
+
+/** A `VideoFrame` copies no pixels, but is upright only in browsers that know its rotation. */
+const grab = (video: HTMLVideoElement) =>
+  'VideoFrame' in window && 'rotation' in VideoFrame.prototype
+    ? new VideoFrame(video)
+    : createImageBitmap(video);
 
 /** A browser calls its camera ready before it can shoot, and always reports 640 × 480. */
 export const frameOf: FrameOf = async (viewfinder) => {
-  const video = (viewfinder as unknown as HTMLElement).querySelector('video');
+  const video = videoIn(viewfinder);
   while (video?.isConnected) {
-    if (video.readyState === video.HAVE_ENOUGH_DATA)
-      return { width: video.videoWidth, height: video.videoHeight };
+    if (canShoot(video)) return sizeOf(video);
     await nextFrame();
   }
   throw new Error('The camera closed before it was ready.');
+};
+
+/** expo-camera's browser version encodes in one blocking call, which holds up the feedback and the saving of the facts. */
+export const snap: Snap = async (_camera, viewfinder) => {
+  const video = videoIn(viewfinder);
+  if (!video || !canShoot(video)) return undefined;
+  const request: JpegRequest = { ...sizeOf(video), frame: await grab(video), quality: SHOT_QUALITY };
+  const { port1, port2 } = new MessageChannel();
+  encoder.postMessage(request, [request.frame, port2]);
+  const { data } = await new Promise<MessageEvent<Blob | Error>>((answered) => (port1.onmessage = answered));
+  port1.close();
+  if (data instanceof Blob) return URL.createObjectURL(data);
+  throw data;
 };

@@ -13,15 +13,13 @@ import { developPhoto } from './develop';
 import type { CaptureScene } from './scene';
 
 const MAX_ATTEMPTS = 3;
-/** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
-const QUIET_MS = 700;
 const DATABASE_RETRY_MS = 5000;
 
 export interface StampQueue {
   /** Works through queued photos, now and as they come, until the returned function is called. */
   start(): () => void;
-  /** Starts no further photo until `work` is over. */
-  yieldTo<T>(work: Promise<T>): Promise<T>;
+  /** Starts no further photo until `quietMs` after `work` is over. */
+  yieldTo<T>(work: Promise<T>, quietMs?: number): Promise<T>;
 }
 
 const update = ({ database }: Store, id: string, values: Partial<Photo>) =>
@@ -121,7 +119,7 @@ export function createStampQueue(
         stops.forEach((stop) => stop());
       };
     },
-    async yieldTo(work) {
+    async yieldTo(work, quietMs = 0) {
       yielding += 1;
       try {
         return await work;
@@ -129,7 +127,7 @@ export function createStampQueue(
         setTimeout(() => {
           yielding -= 1;
           void wake();
-        }, QUIET_MS);
+        }, quietMs);
       }
     },
   };
