@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { SYDNEY } from './support/app';
 import { expect, test } from './support/fixtures';
-import { squeeze } from './support/readers';
+import { colourAt, squeeze } from './support/readers';
 
 const BANNER = 'Location off — photos will not carry GPS';
 
@@ -62,6 +62,39 @@ test('check 2: a shot carries its time and position in its pixels, its EXIF and 
     });
   }
 });
+
+/** Runs in the page: the camera now sees one colour, at a size of its own. */
+async function pointCameraAt({ colour, width, height }) {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = Object.assign(canvas.getContext('2d'), { fillStyle: colour });
+  setInterval(() => context.fillRect(0, 0, width, height), 50);
+  const video = Object.assign(document.querySelector('video'), { srcObject: canvas.captureStream() });
+  await new Promise((ready) => video.addEventListener('canplaythrough', ready));
+}
+
+for (const browserHas of ['video frames', 'no video frames']) {
+  test(`each shot shows its own moment at its own size, in a browser with ${browserHas}`, async ({ app }) => {
+    const views = [
+      { colour: 'red', width: 600, height: 800 },
+      { colour: 'blue', width: 600, height: 800 },
+      { colour: 'yellow', width: 800, height: 600 },
+    ];
+    if (browserHas === 'no video frames') await app.page.evaluate(() => delete window.VideoFrame);
+    await app.newJob('Harbour Cafe');
+    await app.openCamera('Before');
+    for (const view of views) {
+      await app.page.evaluate(pointCameraAt, view);
+      await app.shoot();
+    }
+    await app.tap('Done');
+    const shown = async ({ stamped, width, height }) => ({
+      colour: await colourAt(stamped, 0.5, 0.5),
+      width,
+      height,
+    });
+    expect(await Promise.all((await app.savedPhotos()).map(shown))).toEqual(views);
+  });
+}
 
 test.describe('with location denied', () => {
   test.use({ permissions: ['camera'] });

@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IMPORTED_MARK } from '../../core/stamp/text';
 import { colors, radius, space } from '../config/theme';
 import { photoName, shownPath } from '../services/photos/photos';
 import type { Photo } from '../types/rows';
+import { alters } from '../utils/alters';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { StoredImage } from './StoredImage';
@@ -36,7 +38,7 @@ function Tag({ label, ground }: { label: string; ground: string }) {
   );
 }
 
-export function PhotoThumb({ photo, index, size, onOpen, onRetry, onDelete }: Props) {
+function Thumb({ photo, index, size, onOpen, onRetry, onDelete }: Props) {
   const name = photoName(photo.phase, index);
   const imported = photo.source === 'library';
   const notes = [
@@ -75,6 +77,12 @@ export function PhotoThumb({ photo, index, size, onOpen, onRetry, onDelete }: Pr
     </View>
   );
 }
+
+/** Every load gives new rows, so they are compared by value: a new photo does not draw its neighbours again. */
+export const PhotoThumb = memo(
+  Thumb,
+  ({ photo: was, ...before }, { photo, ...now }) => !alters(was, photo) && !alters(before, now),
+);
 
 const styles = StyleSheet.create({
   photo: { borderRadius: radius.control, overflow: 'hidden', backgroundColor: colors.neutralTint },

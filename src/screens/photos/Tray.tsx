@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PHASE_NAMES, type Phase } from '../../../core/jobs';
@@ -21,16 +21,10 @@ interface Props {
 /** The camera's thumbnails. They are not drawn again for the shutter's sake, so a full tray does not slow a shot. */
 export const Tray = memo(function Tray({ photos, phase, onOpen }: Props) {
   const { retry } = usePhotoActions();
+  const open = useCallback(({ id }: Photo) => onOpen(id), [onOpen]);
   const own = inPhase(photos, phase);
   return own.length > 0 ? (
-    <PhotoStrip
-      key={phase}
-      photos={own}
-      size={THUMB_SIZE}
-      startAtEnd
-      onOpen={({ id }) => onOpen(id)}
-      onRetry={retry}
-    />
+    <PhotoStrip key={phase} photos={own} size={THUMB_SIZE} startAtEnd onOpen={open} onRetry={retry} />
   ) : (
     <View style={styles.empty}>
       <AppText kind="hint" color={colors.hairline} centred>{`No ${PHASE_NAMES[phase]} photos yet`}</AppText>

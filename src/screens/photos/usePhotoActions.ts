@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useDialogs } from '../../context/DialogContext';
 import { useStore } from '../../context/StoreContext';
 import { useTask } from '../../context/useTask';
@@ -12,7 +14,7 @@ export function usePhotoActions() {
   const { ask } = useDialogs();
   const { run } = useTask('The photo could not be changed');
   return {
-    retry: ({ id }: Photo) => run(() => retryStamp(store, id)),
+    retry: useCallback(({ id }: Photo) => run(() => retryStamp(store, id)), [run, store]),
     confirmDelete: (photo: Photo, name: string, onDeleted?: () => void) =>
       run(async () => {
         const published = (await isPublished(store, photo))

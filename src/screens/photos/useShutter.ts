@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CameraView } from 'expo-camera';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
-import { Animated, Platform, type View } from 'react-native';
+import { Animated, type View } from 'react-native';
 
 import { freezeFacts } from '../../../core/stamp/freeze';
 import { usePreferences } from '../../context/PreferencesContext';
@@ -14,7 +14,7 @@ import { expose } from '../../services/photos/exposure';
 import { admitPhoto } from '../../services/photos/intake';
 import type { Strip } from '../../services/photos/pendingImport';
 
-const BLINK_MS = 180;
+const BLINK_MS = 90;
 /** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
 const QUIET_MS = 700;
 
@@ -49,11 +49,7 @@ export function useShutter(tracker: Tracker, strip: Strip) {
       // Not every device can vibrate.
       impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
       blink.setValue(0.8);
-      Animated.timing(blink, {
-        toValue: 0,
-        duration: BLINK_MS,
-        useNativeDriver: Platform.OS !== 'web',
-      }).start();
+      setTimeout(() => blink.setValue(0), BLINK_MS);
       await shot;
     });
 

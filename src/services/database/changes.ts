@@ -6,11 +6,6 @@ export function touched(table: { updatedAt: SQLiteColumn }, now: number): { upda
   return { updatedAt: sql`max(${now}, ${table.updatedAt} + 1)` };
 }
 
-/** Whether writing `changes` would alter `row`. */
-export function alters<Row extends object>(row: Row, changes: Partial<Row>): boolean {
-  return (Object.keys(changes) as (keyof Row)[]).some((key) => changes[key] !== row[key]);
-}
-
 /** For an upsert: sets each of a row's columns to the value that was to be inserted. */
 export function replacing(row: object): Record<string, SQL> {
   return Object.fromEntries(

@@ -1,6 +1,7 @@
 import { PROFILE_ID } from '../../../core/wire/sync';
 import type { BusinessProfile } from '../../types/rows';
-import { alters, touched } from '../database/changes';
+import { alters } from '../../utils/alters';
+import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { profiles } from '../database/schema';
 import type { Store } from '../store';
