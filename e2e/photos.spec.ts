@@ -102,3 +102,27 @@ test('a missing file shows a placeholder and is named', async ({ app }) => {
   await app.tap('Share photos');
   await expect(app.dialog()).toContainText('Missing from this device: Before photo 1');
 });
+
+test('a strip that was left while it scrolled still shows its photos on the way back', async ({
+  app,
+  page,
+}) => {
+  await app.newJob('Harbour Cafe');
+  await app.takePhotos('Before', 30);
+  const last = app.button(/^Before photo 30/);
+  await app.thumbnails('Before').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(4000, 0);
+    await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await last.evaluate((thumbnail) => {
+    for (let parent = thumbnail; parent; parent = parent.parentElement) parent.scrollLeft -= 1;
+    document.querySelector('[aria-label="Take After photo"]').click();
+  });
+  await app.shoot();
+  await app.tap('Done');
+  await expect(app.thumbnails('After')).toHaveCount(1);
+  await app.stamped();
+  await expect(last).toBeInViewport();
+});

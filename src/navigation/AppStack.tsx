@@ -19,6 +19,7 @@ import { ReportPreview } from '../screens/reports/ReportPreview';
 import { BusinessProfileEditor } from '../screens/settings/BusinessProfileEditor';
 import { SettingsMenu } from '../screens/settings/SettingsMenu';
 import { StampStyle } from '../screens/settings/StampStyle';
+import { resumeScrolling } from '../services/device/scrolling';
 import { HeaderButton, headerOptions } from './header';
 import type { Routes } from './routes';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
@@ -35,7 +36,7 @@ export function AppStack() {
   useSignInOnExpiry(container);
   useEffect(preloadReports, []);
   return (
-    <NavigationContainer ref={container} theme={THEME}>
+    <NavigationContainer ref={container} theme={THEME} onStateChange={resumeScrolling}>
       <Stack.Navigator
         screenOptions={headerOptions}
         screenLayout={({ children, navigation, route }) => (
