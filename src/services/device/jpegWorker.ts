@@ -6,7 +6,7 @@ export interface JpegRequest extends Size {
   quality: number;
 }
 
-/** Kept between shots, as making a canvas takes a third as long as encoding it. */
+/** Kept between shots, because allocating one slows each of them. */
 const canvas = new OffscreenCanvas(0, 0);
 const context = canvas.getContext('2d', { alpha: false });
 
