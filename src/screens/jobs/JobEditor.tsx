@@ -22,6 +22,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { deleteJob, updateJob } from '../../services/jobs/jobs';
 import { loadJobView, type JobView } from '../../services/jobs/jobView';
 import { shareJobPhotos } from '../../services/photos/sharePhotos';
+import { loadPortal } from '../../services/portal/portal';
 import type { Store } from '../../services/store';
 import { AmountFields } from './AmountFields';
 import { PaymentsCard } from './PaymentsCard';
@@ -65,9 +66,11 @@ function JobForm({
     : ' Its link stays live until this device reconnects.';
   const confirmDelete = () =>
     deleting.run(async () => {
+      // Just after coming back to this screen, `portal` is still as it was on leaving.
+      const { link } = await loadPortal(store, jobId);
       const question = {
         title: 'Delete this job?',
-        message: `Its photos and reports are deleted with it.${portal.link ? linkNote : ''}`,
+        message: `Its photos and reports are deleted with it.${link ? linkNote : ''}`,
       };
       if (!(await ask({ ...question, confirm: 'Delete', destructive: true }))) return;
       await deleteJob(store, jobId);

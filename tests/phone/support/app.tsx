@@ -12,7 +12,7 @@ const openings = jest.spyOn(launching, 'openStore');
 export const openApp = () => render(<App />);
 
 /** The store that the running app opened. */
-const appStore = () => openings.mock.results.at(-1).value;
+export const appStore = () => openings.mock.results.at(-1).value;
 
 export const see = (text) => until(() => screen.getAllByText(text));
 
