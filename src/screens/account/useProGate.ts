@@ -1,14 +1,16 @@
-import { useAccount } from '../../context/AccountContext';
 import { usePlan } from '../../context/PlanContext';
+import { useStore } from '../../context/StoreContext';
 import type { Navigator } from '../../navigation/routes';
+import { loadSession } from '../../services/account/session';
 
 /** Runs a Pro feature, or leads to the screen that stands in its way. */
 export function useProGate(
   navigation: Navigator,
 ): (feature: (accountId: string) => unknown) => Promise<void> {
-  const { session } = useAccount();
+  const store = useStore();
   const { entitlement } = usePlan();
   return async (feature) => {
+    const session = await loadSession(store);
     if (session ? session.expired : entitlement) navigation.navigate('SignIn');
     else if (session?.account.plan === 'pro') await feature(session.account.userId);
     else navigation.navigate('Upgrade');

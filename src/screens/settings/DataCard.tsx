@@ -4,13 +4,14 @@ import { useAccount } from '../../context/AccountContext';
 import { useDialogs } from '../../context/DialogContext';
 import { useStore } from '../../context/StoreContext';
 import { useTask } from '../../context/useTask';
+import { loadSession } from '../../services/account/session';
 import { exportEverything } from '../../services/settings/exporting';
 import { explain } from '../../utils/problem';
 import { counted } from '../../utils/words';
 
 export function DataCard({ onErased }: { onErased(): void }) {
   const store = useStore();
-  const { session, connection } = useAccount();
+  const { connection } = useAccount();
   const { ask, tell } = useDialogs();
   const exporting = useTask('The export failed');
   const erasing = useTask('The data could not be deleted');
@@ -39,6 +40,7 @@ export function DataCard({ onErased }: { onErased(): void }) {
 
   const confirmErase = () =>
     erasing.run(async () => {
+      const session = await loadSession(store);
       const alsoAccount = session ? ' So is your account, with its copy on the server and its links.' : '';
       const message = `Every job, photo and report, and your business profile, is deleted for good.${alsoAccount} Export first to keep a copy.`;
       if (

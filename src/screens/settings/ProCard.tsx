@@ -3,6 +3,7 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { useAccount } from '../../context/AccountContext';
 import { usePlan } from '../../context/PlanContext';
 import { useLive } from '../../context/useLive';
+import { useAttempt } from '../../context/useTask';
 import type { Navigator } from '../../navigation/routes';
 import { loadStanding } from '../../services/sync/standing';
 import { useProGate } from '../account/useProGate';
@@ -12,6 +13,7 @@ export function ProCard({ navigation }: { navigation: Navigator }) {
   const { entitlement } = usePlan();
   const { data: standing } = useLive(loadStanding);
   const asPro = useProGate(navigation);
+  const attempt = useAttempt('Payments setup could not be opened');
   const hasPlan = session ? session.account.proExpiresAt !== null : entitlement !== null;
   return (
     <Card title="Pro">
@@ -29,7 +31,7 @@ export function ProCard({ navigation }: { navigation: Navigator }) {
       <SettingsRow
         icon="card-outline"
         label="Payments setup"
-        onPress={() => asPro(() => navigation.navigate('PaymentsSetup'))}
+        onPress={() => attempt(() => asPro(() => navigation.navigate('PaymentsSetup')))}
       />
       {Boolean(standing?.versions) && (
         <SettingsRow
