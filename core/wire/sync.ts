@@ -123,8 +123,13 @@ export const pullQuerySchema = z.object({
     .default(''),
 });
 
+/** Revisions that the server never gave. A device that holds one got it before the server was restored from a backup. */
+const gapSchema = z.object({ after: z.int(), upTo: z.int() });
+export type Gap = z.infer<typeof gapSchema>;
+
 export const pullResponseSchema = z.object({
   records: z.array(syncedRecordSchema),
+  gaps: z.array(gapSchema),
   cursor: z.string(),
   more: z.boolean(),
   serverTime: z.int(),

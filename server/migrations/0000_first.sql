@@ -23,6 +23,13 @@ CREATE TABLE "deployment" (
 	"sandbox" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "gaps" (
+	"account_id" uuid NOT NULL,
+	"after" bigint NOT NULL,
+	"up_to" bigint NOT NULL,
+	CONSTRAINT "gaps_account_id_up_to_pk" PRIMARY KEY("account_id","up_to")
+);
+--> statement-breakpoint
 CREATE TABLE "links" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -121,6 +128,7 @@ CREATE TABLE "sign_ins" (
 	CONSTRAINT "sign_ins_grantHash_unique" UNIQUE("grant_hash")
 );
 --> statement-breakpoint
+ALTER TABLE "gaps" ADD CONSTRAINT "gaps_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -11,6 +11,7 @@ export function assembleBackend(config: Config, db: Db, now: () => number = Date
     config,
     db,
     now,
+    startedAt: now(),
     mailer: createMailer(config),
     verifier: config.sandbox ? sandboxVerifier(now) : null,
     provider: config.sandbox ? createSandboxProvider(config, db) : null,

@@ -9,6 +9,7 @@ export interface Backend {
   config: Config;
   db: Db;
   now(): number;
+  startedAt: number;
   mailer: Mailer | null;
   verifier: PurchaseVerifier | null;
   provider: PaymentProvider | null;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { photoKeys } from '../../core/wire/media';
+import { mediaOf, photoKeys } from '../../core/wire/media';
 import { createJob, deleteJob, markShared, updateJob } from '../../src/services/jobs/jobs';
 import { mediaPath } from '../../src/services/paths';
 import { deletePhoto, setCaption } from '../../src/services/photos/photos';
@@ -9,6 +9,8 @@ import { updateProfile } from '../../src/services/settings/profile';
 import { listVersions, resolveConflict, restoreVersion } from '../../src/services/sync/versions';
 import { seededRandom } from '../../tests/support/random';
 import { startSession } from '../src/auth/sessions';
+import { missingMedia } from '../src/media/media';
+import { backUp } from './support/backup';
 import { clientFor } from './support/client';
 import { openDevice } from './support/device';
 import { startStandIn } from './support/standIn';
@@ -22,7 +24,7 @@ before(
   async () =>
     (server = await startStandIn({
       env: { REQUESTS_PER_MINUTE: '1000000' },
-      adjust: (backend) => (backend.now = () => time),
+      adjust: (backend) => Object.assign(backend, { now: () => time, startedAt: 0 }),
     })),
 );
 after(() => server.close());
@@ -38,6 +40,12 @@ const shown = (device) => ({
   photos: device.rows(LIVE_PHOTOS).map(({ id, jobId, caption }) => ({ id, jobId, caption })),
   profile: device.rows('select paymentInstructions from profiles'),
 });
+
+/** After a restore, a deleted photo's files may be on neither this device nor the server, so it cannot come back here. */
+async function isOutOfReach({ stored, accountId }, content) {
+  const absent = mediaOf(content).filter((key) => !stored.has(mediaPath(key)));
+  return (await missingMedia(server.backend.db, accountId, absent)).length > 0;
+}
 
 /**
  * Each edit appends a word of its own to the text that its device shows, so a word can only vanish by being
@@ -102,6 +110,7 @@ function createUsers(random) {
     async act(device) {
       const chance = random();
       const version = chance < 0.15 && pick(await listVersions(device.store));
+      if (version && (await isOutOfReach(device, version.content))) return;
       await (version ? choose(device, version) : pick(chance > 0.93 ? removals : edits)(device));
     },
   };
@@ -142,7 +151,8 @@ async function settle(devices, users) {
     );
     if (unsettled.length === 0) break;
   }
-  for (const device of devices) await device.sync();
+  // Hearing that a job is back releases its photos, which the other devices then have to pull.
+  for (const device of [...devices, ...devices]) await device.sync();
 }
 
 for (let seed = 1; seed <= SEEDS; seed++) {
@@ -159,7 +169,11 @@ for (let seed = 1; seed <= SEEDS; seed++) {
     }
 
     const echoes = [];
+    // In every second run, the server loses a third of the steps to a restore.
+    let restore;
     for (let step = 0; step < STEPS; step++) {
+      if (seed % 2 === 0 && step === STEPS / 3) restore = await backUp(server);
+      if (step === (2 * STEPS) / 3) await restore?.();
       time += users.pick([200, 1500, 1500, 20_000]);
       const device = users.pick(devices);
       const chance = random();

@@ -114,6 +114,13 @@ export const records = pgTable(
   ],
 );
 
+/** The revisions that an account skipped at its first write after a server started. */
+export const gaps = pgTable(
+  'gaps',
+  { accountId: owner(), after: big().notNull(), upTo: big().notNull() },
+  (table) => [primaryKey({ columns: [table.accountId, table.upTo] })],
+);
+
 export const media = pgTable(
   'media',
   {

@@ -4,7 +4,7 @@ import { jobIdOf, keyOf, type Content, type Kind, type SyncedRecord } from '../.
 import { updateAccount, withAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
-import { records } from '../database/schema';
+import { gaps, records } from '../database/schema';
 
 const BEATEN_KEPT = 50;
 /** Well inside PostgreSQL's limit on parameters. */
@@ -71,17 +71,18 @@ async function write(tx: Db, accountId: string, entries: Entry[]): Promise<void>
 
 /**
  * Revisions are given out under the account's lock, so they commit in order and a pull cannot pass one by.
- * They never fall behind the clock, so cursors also stay good when the database is restored from a backup.
+ * They never fall behind the clock, so after a restore from a backup cursors stay good, and all that was lost lies in one gap.
  */
 export function withLedger<T>(
-  { db, now }: Backend,
+  { db, now, startedAt }: Backend,
   accountId: string,
   work: (ledger: Ledger) => Promise<T>,
 ): Promise<T> {
   return withAccount(db, accountId, async (tx, account) => {
     const known = new Map<string, Entry>();
     const changed = new Map<string, Entry>();
-    let revision = Math.max(account.revision, now());
+    const skipped = { after: account.revision, upTo: Math.max(account.revision, now()) };
+    let revision = skipped.upTo;
 
     async function read(where: SQL): Promise<Entry[]> {
       const rows = await tx
@@ -124,6 +125,7 @@ export function withLedger<T>(
     if (changed.size > 0) {
       await write(tx, accountId, [...changed.values()]);
       await updateAccount(tx, account, { revision });
+      if (account.revision < startedAt) await tx.insert(gaps).values({ accountId, ...skipped });
     }
     return result;
   });

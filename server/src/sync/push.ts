@@ -17,7 +17,7 @@ interface Push {
   missing: Set<string>;
 }
 
-function check({ ledger, missing }: Push, change: Change): PushResult | null {
+function check({ ledger }: Push, change: Change): PushResult | null {
   const jobId = jobIdOf(change);
   // The database folds the case of an id, so another spelling would overwrite a record without a merge.
   if (/[A-F]/.test(change.id + (jobId ?? ''))) return { outcome: 'invalid', message: 'Ids are lower case.' };
@@ -25,13 +25,14 @@ function check({ ledger, missing }: Push, change: Change): PushResult | null {
   if (change.kind !== 'job' && jobId !== null && !held && !ledger.get('job', jobId)?.data) {
     return { outcome: 'invalid', message: 'Its job is not on the server.' };
   }
-  const key = held?.data === null ? undefined : mediaOf(change).find((each) => missing.has(each));
-  return key === undefined ? null : { outcome: 'needsMedia', message: `Upload ${key} first.` };
+  return null;
 }
 
-async function apply({ ledger, writer, now }: Push, change: Change): Promise<PushResult> {
+async function apply({ ledger, writer, now, missing }: Push, change: Change): Promise<PushResult> {
   const held = ledger.get(change.kind, change.id);
   const { outcome, content, replaces } = mergeChange(change, held, writer, now);
+  const key = replaces && mediaOf(content).find((each) => missing.has(each));
+  if (key) return { outcome: 'needsMedia', message: `Upload ${key} first.` };
   if (held && !replaces && JSON.stringify(content.data) === JSON.stringify(held.data))
     return { outcome, record: toWire(held) };
 

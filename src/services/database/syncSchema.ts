@@ -18,7 +18,7 @@ export const syncRecords = sqliteTable('syncRecords', {
   editedAt: integer().notNull(),
   /** False while only a job's status is pending. */
   contentEdited: integer({ mode: 'boolean' }).notNull().default(true),
-  /** The server's revision and version that the local row is based on. */
+  /** The server's revision and version that the local row is based on. A restored server has lost a version above the revision. */
   revision: integer(),
   version: integer(),
   needsFiles: integer({ mode: 'boolean' }).notNull().default(false),
@@ -40,6 +40,8 @@ const fromServer = <Data>() => ({
   id: text().primaryKey(),
   jobId: text().notNull(),
   data: text({ mode: 'json' }).$type<Data>().notNull(),
+  /** Null until a pull brings it. */
+  revision: integer(),
 });
 
 export const links = sqliteTable('links', fromServer<PortalLink>());

@@ -98,7 +98,7 @@ export async function adopt(
     accountId,
     state: record.data === null ? 'gone' : 'synced',
     edit: mine?.edit ?? 0,
-    editedAt: mine?.editedAt ?? store.now(),
+    editedAt: record.updatedAt + clockError,
     contentEdited: false,
     revision: record.revision,
     version: record.version,

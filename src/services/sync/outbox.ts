@@ -20,8 +20,8 @@ export async function listOutbox({ store, accountId }: Channel): Promise<Outgoin
   const rows = await store.database.read((db) =>
     db.values<[DeviceKind, string, number, number]>(sql`
       with pending as (
-        select own.kind, own.id, own.jobId, own.version, jobs.deletedAt as jobDeletedAt, parent.state as jobState, parent.version as jobVersion,
-          jobs.isNew and jobs.updatedAt = jobs.createdAt as isUntouched,
+        select own.kind, own.id, own.jobId, own.version, jobs.deletedAt as jobDeletedAt, parent.state as jobState, parent.version <= parent.revision as jobIsHeld,
+          own.version is null and jobs.isNew and jobs.updatedAt = jobs.createdAt as isUntouched,
           case own.kind
             when 'job' then jobs.id is null or jobs.deletedAt is not null
             when 'photo' then not exists (select 1 from photos where id = own.id and deletedAt is null)
@@ -36,7 +36,7 @@ export async function listOutbox({ store, accountId }: Channel): Promise<Outgoin
       where case kind
         when 'profile' then 1
         when 'job' then deleted or not isUntouched or exists (select 1 from photos where jobId = pending.id)
-        else jobDeletedAt is null and jobState <> 'gone' and (jobVersion is not null or jobState = 'pending') end
+        else jobDeletedAt is null and jobState <> 'gone' and (jobIsHeld or jobState = 'pending') end
       order by jobId not in (select jobId from publishes)`),
   );
   return rows
@@ -62,12 +62,13 @@ export async function readChanges(db: Sql, keys: Key[], clockError: number): Pro
     const row = rows.get(keyOf({ kind, id }));
     if (row?.state !== 'pending') return [];
     const { deleted = true, data = null } = contents.get(keyOf(row)) ?? {};
+    const isLost = row.revision !== null && row.version !== null && row.version > row.revision;
     return {
       kind,
       id,
       deleted,
-      // A superseded report keeps its data, since a queued publish may still show it.
-      data: deleted && kind !== 'report' ? null : data,
+      // A queued publish may still show a superseded report, and without its data a lost record could not be brought back.
+      data: deleted && kind !== 'report' && !isLost ? null : data,
       updatedAt: Math.max(0, row.editedAt - clockError),
       baseVersion: row.version,
       edit: row.edit,

@@ -5,8 +5,9 @@ import { changeSession, loadSession, type Channel } from '../account/session';
 import { fetchChanges } from '../backend/records';
 import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
-import { links, payments } from '../database/syncSchema';
-import { adopt, holdConflict, readSyncRows, type Adoption, type DeviceRecord } from './adopting';
+import { links, payments, syncRecords } from '../database/syncSchema';
+import { adopt, holdConflict, isRow, readSyncRows, type Adoption, type DeviceRecord } from './adopting';
+import { rewindIfRestored } from './rewinding';
 
 export interface Pulled {
   isPro: boolean;
@@ -14,17 +15,18 @@ export interface Pulled {
   clockError: number;
 }
 
+type ServerRecord = Exclude<SyncedRecord, DeviceRecord>;
+
 const isDeviceRecord = (record: SyncedRecord): record is DeviceRecord =>
   record.kind !== 'link' && record.kind !== 'payment';
 
 export async function storeServerRecord(
   db: Sql,
-  record: Pick<Exclude<SyncedRecord, DeviceRecord>, 'kind' | 'id' | 'data'>,
+  { kind, id, data, revision }: Pick<ServerRecord, 'kind' | 'id' | 'data'> & { revision?: number },
 ): Promise<void> {
-  const table = record.kind === 'link' ? links : payments;
-  await db.delete(table).where(eq(table.id, record.id));
-  if (record.data)
-    await db.insert(table).values({ id: record.id, jobId: record.data.jobId, data: record.data as never });
+  const table = kind === 'link' ? links : payments;
+  await db.delete(table).where(eq(table.id, id));
+  if (data) await db.insert(table).values({ id, jobId: data.jobId, data: data as never, revision });
 }
 
 async function applyPage(
@@ -50,6 +52,12 @@ async function applyPage(
     else {
       // A pending edit meets this record when it is pushed. Only a payment cannot wait for that.
       if (mine.state === 'conflict') await holdConflict(db, channel.store, record, mine);
+      // Another device may have sent the files for want of which it was refused.
+      if (mine.state === 'refused')
+        await db
+          .update(syncRecords)
+          .set({ state: 'pending', failure: null, needsFiles: true })
+          .where(isRow(record));
       if (record.kind === 'job' && record.data?.status === 'paid')
         await db.update(jobs).set({ status: 'paid' }).where(eq(jobs.id, record.id));
     }
@@ -63,6 +71,7 @@ export async function pullAll(channel: Channel): Promise<Pulled> {
   for (;;) {
     const known = await loadSession(store);
     const page = await fetchChanges(http, known?.cursor ?? '');
+    if (await rewindIfRestored(channel, page.gaps)) continue;
     const { records, cursor, account } = page;
     const clockError = store.now() - page.serverTime;
     if (records.length > 0 || JSON.stringify(account) !== JSON.stringify(known?.account)) {

@@ -27,6 +27,8 @@ export async function syncOnce(channel: Channel): Promise<boolean> {
   // Before the pull, so that a profile on the server meets this one as an equal and does not just replace it.
   if ((await loadSession(store))?.account.plan === 'pro') await enrolProfile(store, accountId);
   const { isPro, clockError } = await pullAll(channel);
+  // The pull queues some if it finds that the server was restored.
+  await sendRevocations(channel);
 
   // After a lapse, only deletions go out.
   const outbox = (await listOutbox(channel)).filter(({ deleted }) => isPro || deleted);

@@ -45,6 +45,7 @@ export const SYNC = `
   );
   CREATE INDEX syncRecordsByState ON syncRecords (accountId, state, needsFiles);
   CREATE INDEX syncRecordsOfJob ON syncRecords (jobId);
+  CREATE INDEX syncRecordsByRevision ON syncRecords (revision);
 
   CREATE TABLE versions (
     id TEXT PRIMARY KEY,
@@ -56,10 +57,12 @@ export const SYNC = `
   );
   CREATE INDEX versionsOfJob ON versions (jobId);
 
-  CREATE TABLE links (id TEXT PRIMARY KEY, jobId TEXT NOT NULL, data TEXT NOT NULL);
+  CREATE TABLE links (id TEXT PRIMARY KEY, jobId TEXT NOT NULL, data TEXT NOT NULL, revision INTEGER);
   CREATE INDEX linksOfJob ON links (jobId);
-  CREATE TABLE payments (id TEXT PRIMARY KEY, jobId TEXT NOT NULL, data TEXT NOT NULL);
+  CREATE INDEX linksByRevision ON links (revision);
+  CREATE TABLE payments (id TEXT PRIMARY KEY, jobId TEXT NOT NULL, data TEXT NOT NULL, revision INTEGER);
   CREATE INDEX paymentsOfJob ON payments (jobId);
+  CREATE INDEX paymentsByRevision ON payments (revision);
 
   CREATE TABLE publishes (
     jobId TEXT PRIMARY KEY REFERENCES jobs (id) ON DELETE CASCADE,
