@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { sceneFile } from '../tests/support/scenes';
 import { expect, test } from './support/fixtures';
 import { checkBothPdfs } from './support/pdf';
-import { squeeze } from './support/readers';
+import { unspaced } from './support/readers';
 
 const PROFILE = {
   'Business name': 'Greenline Garden Care',
@@ -24,7 +24,7 @@ const shapeOf = ({ left, right, top, bottom }) => (right - left) / (bottom - top
 
 function expectInOrder(pdf, texts) {
   let from = 0;
-  for (const text of texts.map(squeeze)) {
+  for (const text of texts.map(unspaced)) {
     expect(pdf.text.slice(from)).toContain(text);
     from = pdf.text.indexOf(text, from) + text.length;
   }

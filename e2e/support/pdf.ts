@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import type { App } from './app';
-import { squeeze } from './readers';
+import { unspaced } from './readers';
 
 /** The report's margin, less the empty space that a character's box may put in it. */
 const MARGIN = 36;
@@ -76,7 +76,7 @@ export async function readPdf(file: Buffer): Promise<Pdf> {
     pages.push({ width, height, words, pictures });
   }
   await pdf.destroy();
-  const text = squeeze(pages.flatMap(({ words }) => words.map((word) => word.text)).join(''));
+  const text = unspaced(pages.flatMap(({ words }) => words.map((word) => word.text)).join(''));
   return { bytes: file.length, pages, text };
 }
 

@@ -68,8 +68,11 @@ export async function openReaders() {
   };
 }
 
-/** Text as readers can be compared: lines may wrap anywhere, and a band's dot is read as any small mark. */
-export const squeeze = (line) => line.replace(/\s/g, '').replace(/\W(?=Imported)/, '');
+/** Lines may wrap anywhere, so text is compared without its spaces. */
+export const unspaced = (text) => text.replace(/\s/g, '');
+
+/** A band's line as it can be compared: recognition reads its dot as any small mark. */
+export const squeeze = (line) => unspaced(line).replace(/\W(?=Imported)/, '');
 
 /** The colour at a point given in shares of the width and height, as the nearest of a few names. */
 export async function colourAt(jpeg, across, down) {

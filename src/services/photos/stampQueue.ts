@@ -1,9 +1,11 @@
 import { and, asc, eq, isNull, lt } from 'drizzle-orm';
+import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
 import type { Photo } from '../../types/rows';
 import { coalesce } from '../../utils/async';
 import { explain } from '../../utils/problem';
 import { touched } from '../database/changes';
+import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
 import { isInForeground, onAppStateChange } from '../device/foreground';
 import { photoPath } from '../paths';
@@ -22,8 +24,8 @@ export interface StampQueue {
   yieldTo<T>(work: Promise<T>, quietMs?: number): Promise<T>;
 }
 
-const update = ({ database }: Store, id: string, values: Partial<Photo>) =>
-  database.write((db) => db.update(photos).set(values).where(eq(photos.id, id)));
+const setting = (id: string, values: SQLiteUpdateSetSource<typeof photos>) => (db: Sql) =>
+  db.update(photos).set(values).where(eq(photos.id, id));
 
 export async function retryStamp({ database }: Store, id: string): Promise<void> {
   const failed = and(eq(photos.id, id), eq(photos.state, 'failed'));
@@ -52,6 +54,7 @@ export function createStampQueue(
   capture: CaptureScene,
   onStalled: (error: unknown) => void,
 ): StampQueue {
+  const { database } = store;
   let running = false;
   let yielding = 0;
   let interrupted = false;
@@ -60,16 +63,13 @@ export function createStampQueue(
   async function stamp(photo: Photo): Promise<void> {
     const { id, attempts } = photo;
     if (attempts >= MAX_ATTEMPTS) {
-      await update(store, id, { state: 'failed', failure: 'The app closed each time that it tried.' });
+      await database.write(
+        setting(id, { state: 'failed', failure: 'The app closed each time that it tried.' }),
+      );
       return;
     }
     interrupted = !isInForeground();
-    await store.database.writeQuietly((db) =>
-      db
-        .update(photos)
-        .set({ attempts: attempts + 1 })
-        .where(eq(photos.id, id)),
-    );
+    await database.writeQuietly(setting(id, { attempts: attempts + 1 }));
     try {
       const size = await developPhoto({ files: store.files, capture }, photo);
       const ready = {
@@ -78,10 +78,12 @@ export function createStampQueue(
         localUri: photoPath(id, 'stamped'),
         ...touched(photos, store.now()),
       };
-      await store.database.write((db) => db.update(photos).set(ready).where(eq(photos.id, id)));
+      await database.write(setting(id, ready));
     } catch (error) {
       // A capture waits for frames, which stop in the background. That is no fault of the photo's.
-      await update(store, id, interrupted ? { attempts } : { state: 'failed', failure: explain(error) });
+      await database.write(
+        setting(id, interrupted ? { attempts } : { state: 'failed', failure: explain(error) }),
+      );
       return;
     }
     // Only now is the incoming file spare. If it stays, the purge takes it.
@@ -107,7 +109,7 @@ export function createStampQueue(
     start() {
       running = true;
       const stops = [
-        store.database.subscribe(wake),
+        database.subscribe(wake),
         onAppStateChange(() => {
           if (isInForeground()) void wake();
           else interrupted = true;
