@@ -68,7 +68,9 @@ test('no keystroke is lost on leaving or on going to the background', async ({ a
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
-  await page.waitForTimeout(1500);
+  // The question is worded after a read, which waits behind the save.
+  await app.tap('Delete job');
+  await expect(app.dialog()).toBeVisible();
   await app.open();
   await expect(app.card('Harbour Cafe East')).toBeVisible();
 });

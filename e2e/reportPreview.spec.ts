@@ -102,7 +102,16 @@ test('a report whose file is missing says so, and Regenerate mends it', async ({
 });
 
 test('a job is shot, reported, previewed and shared with the network off', async ({ app, page, context }) => {
-  await page.waitForLoadState('networkidle');
+  // These load after the first screen, and the network can be idle before they start.
+  const fetched = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  for (const part of ['writePdf', 'PdfPages', 'InterReport-SemiBold'])
+    await expect.poll(fetched).toContain(part);
   await context.setOffline(true);
   await app.newJob('Harbour Cafe 東京');
   await app.takePhotos('Before');
