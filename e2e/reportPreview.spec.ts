@@ -110,7 +110,7 @@ test('a job is shot, reported, previewed and shared with the network off', async
         .map(({ name }) => name)
         .join(),
     );
-  for (const part of ['writePdf', 'PdfPages', 'InterReport-SemiBold'])
+  for (const part of ['writePdf', 'PdfPages', 'InterReport-Regular', 'InterReport-SemiBold'])
     await expect.poll(fetched).toContain(part);
   await context.setOffline(true);
   await app.newJob('Harbour Cafe 東京');
@@ -118,6 +118,22 @@ test('a job is shot, reported, previewed and shared with the network off', async
   await app.generateReport();
   expect(await sharedText(app)).toContain('HarbourCafe東京');
 });
+
+for (const part of ['InterReport', 'writePdf', 'PdfPages']) {
+  test(`a report says when the network went before ${part} had loaded, and is made once it is back`, async ({
+    app,
+    page,
+  }) => {
+    await page.route(new RegExp(part), (route) => route.abort());
+    await app.open();
+    await app.newJob('Harbour Cafe');
+    await app.takePhotos('Before');
+    await app.tap('Generate report');
+    await expect(app.text('Part of the app has not loaded. Check your connection.')).toBeVisible();
+    await page.unrouteAll();
+    await app.generateReport('Try again');
+  });
+}
 
 test('the pages can be zoomed, and Publish portal link opens Upgrade', async ({ app, page }) => {
   await reportedJob(app);

@@ -1,6 +1,11 @@
 /** An error whose message was written for the user. */
 export class Problem extends Error {}
 
+/** For the parts that a browser fetches after the first screen. */
+export function failToLoad(cause: unknown): never {
+  throw new Problem('Part of the app has not loaded. Check your connection.', { cause });
+}
+
 const DISK_FULL = /ENOSPC|SQLITE_FULL|disk is full|no space left|enough space|out of space|quota/i;
 
 /** The error and, in order, what caused it. */

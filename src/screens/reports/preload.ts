@@ -1,6 +1,7 @@
 import { prepareToPrint } from '../../services/reports/generate';
+import { failToLoad } from '../../utils/problem';
 
-export const loadPdfPages = async () => (await import('./PdfPages')).default;
+export const loadPdfPages = async () => (await import('./PdfPages').catch(failToLoad)).default;
 
 /** Fetches what reports need and the start-up bundle leaves out, while a browser still has its network. */
 export function preloadReports(): void {

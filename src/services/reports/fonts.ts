@@ -13,9 +13,10 @@ async function base64Of(fontFile: number): Promise<string> {
 
 /** Kept in memory, so that a browser which has since gone offline still has them. */
 export async function loadReportFonts(): Promise<ReportFonts> {
-  loaded ??= {
-    regular: await base64Of(require('../../../assets/fonts/InterReport-Regular.ttf')),
-    semibold: await base64Of(require('../../../assets/fonts/InterReport-SemiBold.ttf')),
-  };
-  return loaded;
+  if (loaded) return loaded;
+  const [regular, semibold] = await Promise.all([
+    base64Of(require('../../../assets/fonts/InterReport-Regular.ttf')),
+    base64Of(require('../../../assets/fonts/InterReport-SemiBold.ttf')),
+  ]);
+  return (loaded = { regular, semibold });
 }

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { missingForReport } from '../../../core/jobs';
 import type { ReportSnapshot } from '../../../core/records';
 import { createQueue, withTimeout } from '../../utils/async';
-import { Problem } from '../../utils/problem';
+import { failToLoad, Problem } from '../../utils/problem';
 import { touched } from '../database/changes';
 import { reports } from '../database/schema';
 import { printer } from '../device/print';
@@ -17,6 +17,7 @@ import { loadImages } from './images';
 import { paperFor } from './paper';
 import { isLiveReportOf } from './reports';
 import { isStamped, selectSubject, takeSnapshot, type ReportSubject } from './snapshot';
+import type { ReportFonts } from './template/styles';
 import { renderReport, type ReportImages } from './template/template';
 
 export type ReportProgress =
@@ -29,8 +30,9 @@ const JOB_IS_GONE = 'This job has been deleted.';
 const oneAtATime = createQueue();
 
 /** Fetches what printing needs, so that a browser can go offline afterwards. */
-export async function prepareToPrint(): Promise<void> {
-  await Promise.all([loadReportFonts(), printer.prepare()]);
+export async function prepareToPrint(): Promise<ReportFonts> {
+  const [fonts] = await Promise.all([loadReportFonts(), printer.prepare()]).catch(failToLoad);
+  return fonts;
 }
 
 /** The job as it stands once the stamp queue has finished with its photos. */
@@ -55,7 +57,7 @@ async function stampedSubject(
 async function print(snapshot: ReportSnapshot, images: ReportImages): Promise<string> {
   const paper = paperFor(getLocales()[0].regionCode);
   const html = renderReport(snapshot, images, {
-    fonts: await loadReportFonts(),
+    fonts: await prepareToPrint(),
     paper: printer.setsMargins ? { ...paper, margin: 0 } : paper,
   });
   return withTimeout(printer.print(html, paper), PRINT_LIMIT_MS, 'The PDF took too long to make.');
