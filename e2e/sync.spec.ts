@@ -1,5 +1,15 @@
 import { sceneFile } from '../tests/support/scenes';
-import { buyPro, EMAIL, enterCode, expect, makeConflict, refresh, signIn, test } from './support/pro';
+import {
+  buyPro,
+  EMAIL,
+  enterCode,
+  expect,
+  expectOnServer,
+  makeConflict,
+  refresh,
+  signIn,
+  test,
+} from './support/pro';
 import { readPdf } from './support/pdf';
 
 test('check 11: an edit made offline is pending, survives a restart and syncs on reconnecting', async ({
@@ -88,6 +98,7 @@ test('a conflict shows both versions, and the one not picked can be restored', a
   await secondDevice.tap('Keep the other device’s');
   await secondDevice.tap('Restore');
   await secondDevice.back();
+  await expectOnServer(server, 'Second phone');
   await expect(secondDevice.text('Synced')).toBeVisible();
   await refresh(pro);
   await expect(pro.field('Notes')).toHaveValue('Second phone');

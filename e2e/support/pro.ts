@@ -51,6 +51,12 @@ export async function signIn(app, server, email) {
 export const refresh = (app) =>
   app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
+/** Online, "Sync pending" can come and go between two looks, so this asks the server. */
+export async function expectOnServer({ backend }, text) {
+  const held = async () => JSON.stringify((await backend.db.execute('select data from records')).rows);
+  await expect.poll(held).toContain(text);
+}
+
 /** Two devices edit one job's notes at once, and `second` is the later to sync. Only `first` is signed in so far. */
 export async function makeConflict(server, first, second) {
   await first.newJob('Harbour Cafe');
@@ -58,8 +64,8 @@ export async function makeConflict(server, first, second) {
   await second.card('Harbour Cafe').click();
   await second.page.context().setOffline(true);
   await Promise.all([first.fill({ Notes: 'First phone' }), second.fill({ Notes: 'Second phone' })]);
-  await expect(first.text('Sync pending')).toBeVisible();
-  await expect(first.text('Synced')).toBeVisible();
+  await expect(second.text('Sync pending')).toBeVisible();
+  await expectOnServer(server, 'First phone');
   await second.page.context().setOffline(false);
 }
 
