@@ -1,54 +1,104 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { unzipSync } from 'fflate';
 
 import { stampFactsSchema } from '../../core/records';
+import { loadSession } from '../../src/services/account/session';
 import { listJobs } from '../../src/services/jobs/list';
 import { openStore, tidyAfterLaunch } from '../../src/services/launch';
 import { shareReport } from '../../src/services/reports/reports';
+import { exportEverything } from '../../src/services/settings/exporting';
+import { listVersions } from '../../src/services/sync/versions';
+import { fixtureJson, fixturePath } from '../support/fixtures';
 import { container } from './fakes/container';
 import { sheet } from './fakes/sharing';
 import { readEverything } from './support/contents';
 import { startStamping, whenIdle } from './support/pipeline';
 import { expectWhole, stored } from './support/pixels';
-
-const FIXTURE = join(__dirname, '../fixtures/v1');
-const DOCUMENTS = join(FIXTURE, 'documents');
-const saved = JSON.parse(fs.readFileSync(join(FIXTURE, 'contents.json'), 'utf8'));
-const savedPhotos = saved.jobs.flatMap(({ photos }) => photos);
+import { holdTime } from './support/waiting';
 
 let store;
 
-beforeEach(async () => {
-  fs.cpSync(DOCUMENTS, container.document(), { recursive: true });
+async function openFixture(name) {
+  holdTime(fixtureJson(name, 'contents.json').savedAt);
+  fs.cpSync(fixturePath(name, 'documents'), container.document(), { recursive: true });
   store = await openStore();
   await tidyAfterLaunch(store);
+}
+
+describe.each([
+  ['app-database-1', ['failed', 'queued', 'ready', 'ready']],
+  // One of its queued photos is a shot that a crash left pending.
+  ['app-database-2', ['queued', 'queued', 'ready', 'ready', 'ready', 'ready', 'ready']],
+])('%s', (name, photoStates) => {
+  const documents = fixturePath(name, 'documents');
+  const { jobs: savedJobs, profile, preferences } = fixtureJson(name, 'contents.json');
+  const saved = { jobs: savedJobs, profile, preferences };
+  const savedPhotos = saved.jobs.flatMap(({ photos }) => photos);
+
+  beforeEach(() => openFixture(name));
+
+  test('every record and file is still there', async () => {
+    // A launch gives a failed stamp another try.
+    const requeued = (photo) =>
+      photo.state === 'failed' ? { ...photo, state: 'queued', failure: null } : photo;
+    const jobs = saved.jobs.map((job) => ({ ...job, photos: job.photos.map(requeued) }));
+    expect(await readEverything(store)).toMatchObject({ ...saved, jobs });
+    expect(await listJobs(store, { search: 'zoe', status: null }, 10)).toMatchObject([
+      { clientName: 'Café Zoë' },
+    ]);
+    for (const path of container.filesIn(documents))
+      expect([path, stored(path).equals(fs.readFileSync(join(documents, path)))]).toEqual([path, true]);
+  });
+
+  test('its waiting and failed photos are stamped with the facts that they were saved with', async () => {
+    expect(savedPhotos.map(({ state }) => state).sort()).toEqual(photoStates);
+    const rows = await whenIdle(startStamping(store));
+    for (const photo of savedPhotos)
+      await expectWhole(
+        rows.find(({ id }) => id === photo.id),
+        stampFactsSchema.parse(photo),
+      );
+  });
+
+  test('its report is still current, and can be shared', async () => {
+    const { job, report } = saved.jobs.find(({ hasReport }) => hasReport);
+    await shareReport(store, job.id);
+    expect(sheet.shared[0].bytes.equals(fs.readFileSync(join(documents, report.pdfUri)))).toBe(true);
+  });
 });
 
-test('every record and file saved at schema version 1 is still there', async () => {
-  // A launch gives a failed stamp another try.
-  const requeued = (photo) =>
-    photo.state === 'failed' ? { ...photo, state: 'queued', failure: null } : photo;
-  const jobs = saved.jobs.map((job) => ({ ...job, photos: job.photos.map(requeued) }));
-  expect(await readEverything(store)).toMatchObject({ ...saved, jobs });
-  expect(await listJobs(store, { search: 'zoe', status: null }, 10)).toMatchObject([
-    { clientName: 'Café Zoë' },
-  ]);
-  for (const path of container.filesIn(DOCUMENTS))
-    expect([path, stored(path).equals(fs.readFileSync(join(DOCUMENTS, path)))]).toEqual([path, true]);
-});
+describe('the data of release 1.0.0', () => {
+  beforeEach(() => openFixture('app-database-2'));
 
-test('its waiting and failed photos are stamped with the facts that they were saved with', async () => {
-  expect(savedPhotos.map(({ state }) => state).sort()).toEqual(['failed', 'queued', 'ready', 'ready']);
-  const rows = await whenIdle(startStamping(store));
-  for (const photo of savedPhotos)
-    await expectWhole(
-      rows.find(({ id }) => id === photo.id),
-      stampFactsSchema.parse(photo),
-    );
-});
+  test('keeps its session and its conflict', async () => {
+    const { session, versions } = fixtureJson('app-database-2', 'contents.json');
+    expect(versions.map(({ reason }) => reason)).toEqual(['conflict']);
+    expect([await loadSession(store), await listVersions(store)]).toMatchObject([session, versions]);
+  });
 
-test('its report is still current, and can be shared', async () => {
-  const { job, report } = saved.jobs.find(({ hasReport }) => hasReport);
-  await shareReport(store, job.id);
-  expect(sheet.shared[0].bytes.equals(fs.readFileSync(join(DOCUMENTS, report.pdfUri)))).toBe(true);
+  test('is exported with every record and file of export 1', async () => {
+    // A job's folder is named by its date where the test runs.
+    const undated = (text) => text.replace(/jobs\/[\d-]{10}/g, 'jobs/');
+    function read(zip) {
+      const { 'data.json': data, ...files } = unzipSync(zip);
+      return {
+        data: JSON.parse(undated(Buffer.from(data).toString())),
+        files: Object.fromEntries(
+          Object.entries(files).map(([name, bytes]) => [
+            undated(name),
+            Buffer.from(bytes).toString('base64'),
+          ]),
+        ),
+      };
+    }
+    const frozen = read(fs.readFileSync(fixturePath('export-1/export.zip')));
+    expect([frozen.data.jobs.length, Object.keys(frozen.files).length]).toEqual([5, 16]);
+
+    await exportEverything(store, () => {});
+    expect(read(sheet.shared[0].bytes)).toMatchObject({
+      files: frozen.files,
+      data: { ...frozen.data, exportedAt: expect.any(String) },
+    });
+  });
 });

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { eq } from 'drizzle-orm';
 import { Database } from 'node-sqlite3-wasm';
@@ -11,10 +14,11 @@ import { openDatabase } from '../../../src/services/database/database';
 import { photos } from '../../../src/services/database/schema';
 import { mediaPath } from '../../../src/services/paths';
 import { syncOnce } from '../../../src/services/sync/round';
+import { filesIn } from '../../../tests/support/fixtures';
 import { connectionTo } from '../../../tests/support/sqlite';
 import { bytesFor, photoChange } from './changes';
 
-function filesIn(stored) {
+function fileStoreOver(stored) {
   return {
     write: async (path, bytes) => void stored.set(path, Buffer.from(bytes)),
     exists: async (path) => stored.has(path),
@@ -29,10 +33,16 @@ function filesIn(stored) {
 /**
  * The app's own services and SQL with files in memory, talking to a server over HTTP.
  * `onReply` is awaited between the server's answer and the app's reading of it; if it throws, the reply is lost.
+ * With `documents`, it begins as a copy of that documents folder.
  */
-export async function openDevice(url, { now = Date.now, newId = randomUUID } = {}) {
-  const sqlite = new Database();
+export async function openDevice(url, { now = Date.now, newId = randomUUID, documents } = {}) {
+  const copy = documents && join(tmpdir(), `${randomUUID()}.db`);
   const stored = new Map();
+  if (documents) {
+    fs.copyFileSync(join(documents, 'SQLite/jobs.db'), copy);
+    for (const path of filesIn(documents)) stored.set(path, fs.readFileSync(join(documents, path)));
+  }
+  const sqlite = new Database(copy);
 
   const device = {
     stored,
@@ -43,7 +53,7 @@ export async function openDevice(url, { now = Date.now, newId = randomUUID } = {
     /** Keeps only what is on disk. */
     async restart() {
       const database = await openDatabase(connectionTo(sqlite));
-      device.store = { database, files: filesIn(stored), now: () => now() + device.clockError, newId };
+      device.store = { database, files: fileStoreOver(stored), now: () => now() + device.clockError, newId };
     },
 
     async signIn({ token, account }) {
@@ -85,7 +95,10 @@ export async function openDevice(url, { now = Date.now, newId = randomUUID } = {
       return id;
     },
 
-    close: () => sqlite.close(),
+    close() {
+      sqlite.close();
+      if (copy) fs.rmSync(copy);
+    },
   };
   await device.restart();
   return device;

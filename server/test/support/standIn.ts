@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -7,6 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { PGlite } from '@electric-sql/pglite';
 import { Client } from 'pg';
 
+import { fixtureJson, fixturePath } from '../../../tests/support/fixtures';
 import { buildApp } from '../../src/app';
 import { assembleBackend } from '../../src/assemble';
 import { readConfig } from '../../src/config';
@@ -15,34 +16,47 @@ import { openDatabase, openEmbedded } from '../../src/database/database';
 /** When set, the tests run on this PostgreSQL server, each in a database of its own. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
-export async function createPostgresDatabase() {
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new Client(TEST_DATABASE_URL);
-  await admin.connect();
-  await admin.query(`create database ${name}`).finally(() => admin.end());
-  return Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
+async function runSql(url, script) {
+  const client = new Client(url);
+  await client.connect();
+  await client.query(script).finally(() => client.end());
 }
 
-let migrated;
+export async function createPostgresDatabase(dump) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await runSql(TEST_DATABASE_URL, `create database ${name}`);
+  const url = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
+  if (dump) await runSql(url, dump);
+  return url;
+}
 
-/** Loading a copy of an empty database is several times quicker than creating one. */
-async function openInMemory() {
-  migrated ??= (async () => {
-    const client = new PGlite();
-    await openEmbedded(client);
-    return client.dumpDataDir('none').finally(() => client.close());
-  })();
-  return openEmbedded(new PGlite({ loadDataDir: await migrated }));
+const migrated = new Map();
+
+async function migrate(dump) {
+  const client = new PGlite();
+  if (dump) await client.exec(dump);
+  await openEmbedded(client);
+  return client.dumpDataDir('none').finally(() => client.close());
+}
+
+/** Loading a copy of a database is several times quicker than creating one. */
+async function openInMemory(dump) {
+  if (!migrated.has(dump)) migrated.set(dump, migrate(dump));
+  return openEmbedded(new PGlite({ loadDataDir: await migrated.get(dump) }));
 }
 
 /**
  * The real server as a sandbox on an in-memory database, listening on loopback.
  * `switches` makes it slow, offline or answer 401, and moves its clock. `codes` holds each address's last sign-in code.
  * `adjust` may replace parts of the backend before it starts, and `prepare` sees Fastify before its routes.
+ * With `fixture`, it begins with that frozen server's data, at the time that this was saved.
  */
-export async function startStandIn({ env = {}, adjust = () => {}, prepare = () => {} } = {}) {
+export async function startStandIn({ env = {}, adjust = () => {}, prepare = () => {}, fixture } = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'stand-in-'));
-  const DATABASE_URL = env.DATABASE_URL ?? (TEST_DATABASE_URL && (await createPostgresDatabase()));
+  const dump = fixture && (await readFile(fixturePath(fixture, 'database.sql'), 'utf8'));
+  if (fixture) await cp(fixturePath(fixture, 'media'), join(folder, 'media'), { recursive: true });
+  const clockAhead = fixture ? fixtureJson(fixture, 'about.json').savedAt - Date.now() : 0;
+  const DATABASE_URL = env.DATABASE_URL ?? (TEST_DATABASE_URL && (await createPostgresDatabase(dump)));
   const config = readConfig({
     SANDBOX: 'true',
     PORT: '0',
@@ -51,8 +65,8 @@ export async function startStandIn({ env = {}, adjust = () => {}, prepare = () =
     DATABASE_URL,
     ...env,
   });
-  const database = await (DATABASE_URL ? openDatabase(config) : openInMemory());
-  const switches = { slowMs: 0, offline: false, unauthorized: false, clockAhead: 0 };
+  const database = await (DATABASE_URL ? openDatabase(config) : openInMemory(dump));
+  const switches = { slowMs: 0, offline: false, unauthorized: false, clockAhead };
   const codes = new Map();
 
   const backend = assembleBackend(config, database.db, () => Date.now() + switches.clockAhead);

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { filesIn } from '../../support/fixtures';
 import { phone } from './phone';
 
 const home = join(tmpdir(), `phone-${randomUUID()}`);
@@ -39,12 +40,7 @@ export const container = {
     return path;
   },
 
-  /** The files beneath a folder, relative to it, the database aside. */
-  filesIn: (folder) =>
-    fs
-      .readdirSync(folder, { recursive: true })
-      .filter((path) => !path.startsWith('SQLite') && fs.statSync(join(folder, path)).isFile())
-      .sort(),
+  filesIn,
 
   /** As iOS does on an update. */
   move() {
