@@ -2,16 +2,18 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashBoundary } from './src/components/CrashBoundary';
-import { AccountProvider } from './src/context/AccountContext';
-import { DialogProvider } from './src/context/DialogContext';
-import { LocationProvider } from './src/context/LocationContext';
-import { PlanProvider } from './src/context/PlanContext';
-import { PreferencesProvider } from './src/context/PreferencesContext';
-import { StampProvider } from './src/context/StampContext';
-import { StoreProvider } from './src/context/StoreContext';
-import { SyncProvider } from './src/context/SyncContext';
-import { AppStack } from './src/navigation/AppStack';
+import { CrashBoundary } from '@/src/components/CrashBoundary';
+import { Dialog } from '@/src/components/Dialog';
+import { StampLayer } from '@/src/components/StampLayer';
+import { StartupGate } from '@/src/components/StartupGate';
+import { AccountProvider } from '@/src/context/AccountContext';
+import { DialogProvider } from '@/src/context/DialogContext';
+import { LocationProvider } from '@/src/context/LocationContext';
+import { PlanProvider } from '@/src/context/PlanContext';
+import { PreferencesProvider } from '@/src/context/PreferencesContext';
+import { StampProvider } from '@/src/context/StampContext';
+import { SyncProvider } from '@/src/context/SyncContext';
+import { AppStack } from '@/src/navigation/AppStack';
 
 void preventAutoHideAsync();
 
@@ -19,16 +21,18 @@ export function App() {
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />
-      <StoreProvider>
+      <StartupGate>
         <CrashBoundary>
-          <DialogProvider>
+          <DialogProvider Dialog={Dialog}>
             <PreferencesProvider>
               <PlanProvider>
                 <LocationProvider>
                   <StampProvider>
                     <AccountProvider>
                       <SyncProvider>
-                        <AppStack />
+                        <StampLayer>
+                          <AppStack />
+                        </StampLayer>
                       </SyncProvider>
                     </AccountProvider>
                   </StampProvider>
@@ -37,7 +41,7 @@ export function App() {
             </PreferencesProvider>
           </DialogProvider>
         </CrashBoundary>
-      </StoreProvider>
+      </StartupGate>
     </SafeAreaProvider>
   );
 }

@@ -1,9 +1,24 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const forbid = (target, from) => ({ target, from });
-const interfaceLayers = ['./src/screens', './src/navigation', './src/components'];
+/** From the top down. Each may import only from those below it. */
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'services', 'config', 'utils'].map(
+  (name) => `./src/${name}`,
+);
+const SCREEN_AREAS = readdirSync(`${__dirname}/src/screens`);
+
+const forbid = (target, from, except) => ({ target, from, ...(except && { except }) });
+
+/** Imports that begin with `prefix` must use the alias. */
+const requireAlias = (prefix) => ({
+  '@typescript-eslint/no-restricted-imports': [
+    'error',
+    { patterns: [{ regex: `^${prefix.replaceAll('.', '\\.')}`, message: 'Use the @/ alias.' }] },
+  ],
+});
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '.cache/', '.expo/', 'test-results/'] },
@@ -20,16 +35,30 @@ module.exports = defineConfig([
             forbid('./core', ['./src', './server']),
             forbid('./src', ['./server']),
             forbid('./server/src', ['./src']),
-            forbid('./src/services', [...interfaceLayers, './src/context']),
-            forbid('./src/context', ['./src/screens', './src/navigation']),
-            forbid('./src/components', ['./src/screens']),
-            forbid(interfaceLayers, ['./src/services/database', './src/services/backend']),
+            ...LAYERS.slice(1).map((layer, above) => forbid(layer, LAYERS.slice(0, above + 1))),
+            ...SCREEN_AREAS.map((area) => forbid(`./src/screens/${area}`, './src/screens', [`./${area}`])),
+            forbid(LAYERS.slice(0, 3), ['./src/services/database', './src/services/backend']),
           ],
         },
       ],
     },
   },
-  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      ...requireAlias('../../'),
+    },
+  },
+  { files: ['{core,tests,e2e,bench,src/*}/*.{ts,tsx}'], rules: requireAlias('../') },
   {
     files: ['src/{screens,components,navigation}/**'],
     rules: {

@@ -17,6 +17,7 @@ const project = (displayName, platform, testMatch) => ({
       },
     ],
   },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/server'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULES}|`),

@@ -1,4 +1,4 @@
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 

@@ -7,9 +7,9 @@ import { join, resolve } from 'node:path';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
-import { readMetadata } from '../core/exif/read';
-import { browserPath } from '../scripts/browser.mjs';
-import { scene } from '../tests/support/scenes';
+import { readMetadata } from '@/core/exif/read';
+import { browserPath } from '@/scripts/browser.mjs';
+import { scene } from '@/tests/support/scenes';
 import { App } from './support/app';
 import { launchWithCamera, serveFolder } from './support/launch';
 import { openReaders, squeeze } from './support/readers';

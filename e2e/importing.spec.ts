@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { scene, sceneFile } from '../tests/support/scenes';
+import { scene, sceneFile } from '@/tests/support/scenes';
 import { expect, test } from './support/fixtures';
 import { colourAt, squeeze } from './support/readers';
 

@@ -1,4 +1,4 @@
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
 import { App } from './support/app';
 import { expect, test } from './support/fixtures';
 

@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
 import { expect, test } from './support/fixtures';
 
 test('the viewer shows the stamp’s details, and captions, moves, shares and deletes the photo', async ({

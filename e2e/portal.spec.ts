@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
 import { expectAccessible } from './support/access';
 import { buyPro, EMAIL, expect, makeConflict, refresh, signIn, test } from './support/pro';
 

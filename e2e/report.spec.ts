@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
 import { expect, test } from './support/fixtures';
 import { checkBothPdfs } from './support/pdf';
 import { unspaced } from './support/readers';

@@ -1,4 +1,4 @@
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
 import { expect, test } from './support/fixtures';
 import { readPdf } from './support/pdf';
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import sharp from 'sharp';
 
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
 import { expect, test } from './support/fixtures';
 import { checkBothPdfs } from './support/pdf';
 

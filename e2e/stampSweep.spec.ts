@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { seededRandom } from '../tests/support/random';
-import { scene } from '../tests/support/scenes';
+import { seededRandom } from '@/tests/support/random';
+import { scene } from '@/tests/support/scenes';
 import { App } from './support/app';
 import { expect, test } from './support/fixtures';
 import { launchWithCamera } from './support/launch';

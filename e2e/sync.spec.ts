@@ -1,4 +1,5 @@
-import { sceneFile } from '../tests/support/scenes';
+import { sceneFile } from '@/tests/support/scenes';
+import { readPdf } from './support/pdf';
 import {
   buyPro,
   EMAIL,
@@ -10,7 +11,6 @@ import {
   signIn,
   test,
 } from './support/pro';
-import { readPdf } from './support/pdf';
 
 test('check 11: an edit made offline is pending, survives a restart and syncs on reconnecting', async ({
   pro,

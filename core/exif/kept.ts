@@ -1,5 +1,5 @@
-import { parseClock } from './times';
 import { numbersPerValue, textField, type Directories, type Field, type FieldType } from './tiff';
+import { parseClock } from './times';
 
 /** Tags by the reader's names, each with a value of whatever shape the file gave it. */
 export type RawTags = Record<string, { id?: number; value?: unknown } | undefined>;

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { scene } from '../../tests/support/scenes';
+import { scene } from '@/tests/support/scenes';
 import { App, SYDNEY } from './app';
 import { launchWithCamera, serveFolder } from './launch';
 import { openReaders } from './readers';

@@ -1,8 +1,8 @@
 import { createServer } from 'node:net';
 
-import { DEFAULT_SERVER_PORT } from '../../core/wire/account';
-import { startStandIn } from '../../server/test/support/standIn';
-import { scene } from '../../tests/support/scenes';
+import { DEFAULT_SERVER_PORT } from '@/core/wire/account';
+import { startStandIn } from '@/server/test/support/standIn';
+import { scene } from '@/tests/support/scenes';
 import { App } from './app';
 import { expect, test as base } from './fixtures';
 import { launchWithCamera } from './launch';

@@ -2,7 +2,7 @@ import { join, resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { DEFAULT_SERVER_PORT } from '../../core/wire/account';
+import { DEFAULT_SERVER_PORT } from '@/core/wire/account';
 
 /** This file and the bundle both lie one folder below the package. */
 export const PACKAGE_ROOT = join(__dirname, '..');

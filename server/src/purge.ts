@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNotNull, lt, lte, or, sql } from 'drizzle-orm';
 
-import { DELETED_RETENTION_MS } from '../../core/limits';
-import { mediaOf, portalMedia } from '../../core/wire/media';
+import { DELETED_RETENTION_MS } from '@/core/limits';
+import { mediaOf, portalMedia } from '@/core/wire/media';
 import { updateAccount, withAccount } from './accounts/accounts';
 import type { Backend } from './backend';
 import type { Db } from './database/database';

@@ -7,14 +7,8 @@ import { after, before, test } from 'node:test';
 
 import { sql } from 'drizzle-orm';
 
-import {
-  DAY_MS,
-  MAX_MEDIA_BYTES,
-  MAX_PUSH_BYTES,
-  MAX_PUSH_RECORDS,
-  PULL_PAGE_RECORDS,
-} from '../../core/limits';
-import { photoKey, reportKey } from '../../core/wire/media';
+import { DAY_MS, MAX_MEDIA_BYTES, MAX_PUSH_BYTES, MAX_PUSH_RECORDS, PULL_PAGE_RECORDS } from '@/core/limits';
+import { photoKey, reportKey } from '@/core/wire/media';
 import { mediaPath } from '../src/media/disk';
 import { purge } from '../src/purge';
 import { bytesFor, deleted, edited, jobChange, photoChange, profileChange } from './support/changes';

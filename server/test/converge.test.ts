@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { mediaOf, photoKeys } from '../../core/wire/media';
-import { createJob, deleteJob, markShared, updateJob } from '../../src/services/jobs/jobs';
-import { mediaPath } from '../../src/services/paths';
-import { deletePhoto, setCaption } from '../../src/services/photos/photos';
-import { updateProfile } from '../../src/services/settings/profile';
-import { listVersions, resolveConflict, restoreVersion } from '../../src/services/sync/versions';
-import { seededRandom } from '../../tests/support/random';
+import { mediaOf, photoKeys } from '@/core/wire/media';
+import { createJob, deleteJob, markShared, updateJob } from '@/src/services/jobs/jobs';
+import { deletePhoto, setCaption } from '@/src/services/photos/photos';
+import { updateProfile } from '@/src/services/settings/profile';
+import { mediaPath } from '@/src/services/store/paths';
+import { listVersions, resolveConflict, restoreVersion } from '@/src/services/sync/versions';
+import { seededRandom } from '@/tests/support/random';
 import { startSession } from '../src/auth/sessions';
 import { missingMedia } from '../src/media/media';
 import { backUp } from './support/backup';

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { DAY_MS } from '../../core/limits';
-import { createJob, deleteJob, markShared, updateJob } from '../../src/services/jobs/jobs';
-import { photoPath } from '../../src/services/paths';
-import { listPhotos } from '../../src/services/photos/photos';
-import { purge as purgeDevice } from '../../src/services/purge';
-import { loadProfile, updateProfile } from '../../src/services/settings/profile';
-import { uploadLocalJobs } from '../../src/services/sync/enrolling';
-import { loadStanding } from '../../src/services/sync/standing';
-import { listVersions, restoreVersion } from '../../src/services/sync/versions';
-import { findJob } from '../../tests/support/jobs';
+import { DAY_MS } from '@/core/limits';
+import { createJob, deleteJob, markShared, updateJob } from '@/src/services/jobs/jobs';
+import { listPhotos } from '@/src/services/photos/photos';
+import { loadProfile, updateProfile } from '@/src/services/settings/profile';
+import { photoPath } from '@/src/services/store/paths';
+import { purge as purgeDevice } from '@/src/services/store/purge';
+import { uploadLocalJobs } from '@/src/services/sync/enrolling';
+import { loadStanding } from '@/src/services/sync/standing';
+import { listVersions, restoreVersion } from '@/src/services/sync/versions';
+import { findJob } from '@/tests/support/jobs';
 import { purge as purgeServer } from '../src/purge';
 import { signIn, signInAsPro } from './support/client';
 import { openDevice } from './support/device';

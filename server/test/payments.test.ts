@@ -4,7 +4,7 @@ import { after, before, beforeEach, test } from 'node:test';
 
 import { and, eq, inArray } from 'drizzle-orm';
 
-import { DAY_MS } from '../../core/limits';
+import { DAY_MS } from '@/core/limits';
 import { sandboxCheckouts } from '../src/database/schema';
 import { createCallbacks } from '../src/payments/sandbox/callbacks';
 import { deleted, edited } from './support/changes';

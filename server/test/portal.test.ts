@@ -5,10 +5,10 @@ import { after, before, beforeEach, test } from 'node:test';
 import contentDisposition from 'content-disposition';
 import { symbols } from 'pino';
 
-import { DAY_MS } from '../../core/limits';
-import { photoKey, reportKey } from '../../core/wire/media';
-import { loadPortal, queuePublish } from '../../src/services/portal/portal';
-import { queueRevocation } from '../../src/services/portal/revoking';
+import { DAY_MS } from '@/core/limits';
+import { photoKey, reportKey } from '@/core/wire/media';
+import { loadPortal, queuePublish } from '@/src/services/portal/portal';
+import { queueRevocation } from '@/src/services/portal/revoking';
 import { purge } from '../src/purge';
 import { bytesFor, deleted, edited, photoChange, reportChange } from './support/changes';
 import { clientFor, postForm, signIn, signInAsPro } from './support/client';

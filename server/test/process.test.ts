@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 
-import { photoKeys } from '../../core/wire/media';
+import { photoKeys } from '@/core/wire/media';
 import { bytesFor, jobChange } from './support/changes';
 import { authorizeUrl, clientFor, signInAsPro } from './support/client';
 import { startProcess } from './support/process';

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { deleteJob, updateJob } from '../../src/services/jobs/jobs';
-import { photoPath } from '../../src/services/paths';
-import { loadPortal, queuePublish } from '../../src/services/portal/portal';
-import { queueRevocation } from '../../src/services/portal/revoking';
-import { listVersions } from '../../src/services/sync/versions';
-import { findJob } from '../../tests/support/jobs';
+import { deleteJob, updateJob } from '@/src/services/jobs/jobs';
+import { loadPortal, queuePublish } from '@/src/services/portal/portal';
+import { queueRevocation } from '@/src/services/portal/revoking';
+import { photoPath } from '@/src/services/store/paths';
+import { listVersions } from '@/src/services/sync/versions';
+import { findJob } from '@/tests/support/jobs';
 import { startSession } from '../src/auth/sessions';
 import { backUp } from './support/backup';
 import { postForm } from './support/client';

@@ -4,9 +4,9 @@ import fs from 'node:fs';
 import { basename } from 'node:path';
 import { test } from 'node:test';
 
-import { loadPortal } from '../../src/services/portal/portal';
-import { listVersions, resolveConflict } from '../../src/services/sync/versions';
-import { filesIn, fixtureJson, fixturePath } from '../../tests/support/fixtures';
+import { loadPortal } from '@/src/services/portal/portal';
+import { listVersions, resolveConflict } from '@/src/services/sync/versions';
+import { filesIn, fixtureJson, fixturePath } from '@/tests/support/fixtures';
 import { clientFor, signInAsPro } from './support/client';
 import { openDevice } from './support/device';
 import { pulled, visit } from './support/portal';

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colors, typeScale } from '../config/theme';
+import { colors, typeScale } from '@/src/config/theme';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;

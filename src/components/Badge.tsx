@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { STATUS_NAMES, type JobStatus } from '../../core/jobs';
-import { radius, space, tones, type Tone } from '../config/theme';
+import { STATUS_NAMES, type JobStatus } from '@/core/jobs';
+import { radius, space, tones, type Tone } from '@/src/config/theme';
 import { AppText } from './AppText';
 
 const STATUS_TONES: Record<JobStatus, Tone> = {

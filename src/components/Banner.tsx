@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, tones, type Tone } from '../config/theme';
+import { radius, space, tones, type Tone } from '@/src/config/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '../config/theme';
+import { space } from '@/src/config/theme';
 
 /** Buttons side by side, which stack when their words do not fit. */
 export function ButtonRow({ children }: PropsWithChildren) {

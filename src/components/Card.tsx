@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { cardShadow, colors, radius, space } from '../config/theme';
+import { cardShadow, colors, radius, space } from '@/src/config/theme';
 import { AppText } from './AppText';
 
 export function Card({ title, aside, children }: PropsWithChildren<{ title?: string; aside?: ReactNode }>) {

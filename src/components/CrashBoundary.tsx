@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { explain } from '../utils/problem';
+import { explain } from '@/src/utils/problem';
 import { FailureView } from './FailureView';
 
 type Props = PropsWithChildren<{ goBack?: (() => void) | undefined }>;

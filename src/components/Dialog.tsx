@@ -1,27 +1,12 @@
 import { ScrollView } from 'react-native';
 
+import type { DialogProps } from '@/src/context/DialogContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Sheet } from './Sheet';
 
-export interface DialogText {
-  title: string;
-  message: string;
-  confirm: string;
-  /** Null for a dialog that only informs. */
-  cancel?: string | null;
-  destructive?: boolean;
-}
-
-export function Dialog({
-  title,
-  message,
-  confirm,
-  cancel = 'Cancel',
-  destructive,
-  onAnswer,
-}: DialogText & { onAnswer(confirmed: boolean): void }) {
+export function Dialog({ title, message, confirm, cancel = 'Cancel', destructive, onAnswer }: DialogProps) {
   return (
     <Sheet title={title} onClose={() => onAnswer(false)}>
       <ScrollView tabIndex={0}>

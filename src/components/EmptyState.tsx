@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { colors, space } from '../config/theme';
+import { colors, space } from '@/src/config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, radius, space, typeScale } from '../config/theme';
+import { colors, radius, space, typeScale } from '@/src/config/theme';
 import { AppText } from './AppText';
 
 /** The keyboard for each kind of text. Autofill is off, as it would offer the user's own details for a client's. */

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, upgradeGradient } from '../config/theme';
+import { colors, radius, space, upgradeGradient } from '@/src/config/theme';
 import { AppText } from './AppText';
 import { cardStyle } from './Card';
 import { Icon, type IconName } from './Icon';

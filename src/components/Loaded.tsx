@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { Live } from '../context/useLive';
+import type { Live } from '@/src/services/store/watchQuery';
 import { FailureView } from './FailureView';
 
 interface Props<T> {

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, COLUMN, space } from '../config/theme';
+import { colors, COLUMN, space } from '@/src/config/theme';
 
 /** The bar under a screen's content that holds its main action. */
 export function Footer({ children }: PropsWithChildren) {

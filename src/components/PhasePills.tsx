@@ -1,4 +1,4 @@
-import { PHASE_NAMES, PHASES, type Phase } from '../../core/jobs';
+import { PHASE_NAMES, PHASES, type Phase } from '@/core/jobs';
 import { Pills } from './Pills';
 
 const OPTIONS = PHASES.map((value) => ({ value, label: PHASE_NAMES[value] }));

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { space } from '../config/theme';
-import type { Photo } from '../types/rows';
+import { space } from '@/src/config/theme';
+import type { Photo } from '@/src/types/rows';
 import { PhotoThumb, type ThumbActions } from './PhotoThumb';
 
 interface Props extends ThumbActions {

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IMPORTED_MARK } from '../../core/stamp/text';
-import { colors, radius, space } from '../config/theme';
-import { photoName, shownPath } from '../services/photos/photos';
-import type { Photo } from '../types/rows';
-import { alters } from '../utils/alters';
+import { IMPORTED_MARK } from '@/core/stamp/text';
+import { colors, radius, space } from '@/src/config/theme';
+import { photoName, shownPath } from '@/src/services/photos/photos';
+import type { Photo } from '@/src/types/rows';
+import { alters } from '@/src/utils/alters';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { StoredImage } from './StoredImage';

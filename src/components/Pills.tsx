@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space } from '../config/theme';
+import { colors, radius, space } from '@/src/config/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

@@ -1,4 +1,4 @@
-import type { Autosave } from '../context/useAutosave';
+import type { Autosave } from '@/src/hooks/useAutosave';
 import { Banner } from './Banner';
 
 /** Says so while a form's changes cannot be saved. */

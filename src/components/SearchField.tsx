@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, radius, space, TARGET, typeScale } from '../config/theme';
+import { colors, radius, space, TARGET, typeScale } from '@/src/config/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

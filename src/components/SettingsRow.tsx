@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { colors, space } from '../config/theme';
-import type { Task } from '../context/useTask';
+import { colors, space } from '@/src/config/theme';
+import type { Task } from '@/src/hooks/useTask';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

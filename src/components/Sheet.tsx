@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, space } from '../config/theme';
+import { colors, space } from '@/src/config/theme';
 import { AppText } from './AppText';
 import { cardStyle } from './Card';
 

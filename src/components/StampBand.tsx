@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { BAND_EMS, type BandLayout } from '../../core/stamp/band';
-import type { StampLines } from '../../core/stamp/text';
-import { colors, fonts, LEFT_TO_RIGHT } from '../config/theme';
+import { BAND_EMS, type BandLayout } from '@/core/stamp/band';
+import type { StampLines } from '@/core/stamp/text';
+import { colors, fonts, LEFT_TO_RIGHT } from '@/src/config/theme';
 
 /** Keeps white text above a contrast of 12 over a white scene. */
 const GROUND_OPACITY = 0.8;

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { colors, LEFT_TO_RIGHT } from '../config/theme';
-import { StageImage } from '../services/device/StageImage';
-import type { Showing, Stage } from '../services/photos/stage';
+import { colors, LEFT_TO_RIGHT } from '@/src/config/theme';
+import { StageImage } from '@/src/services/device/StageImage';
+import type { Showing, Stage } from '@/src/services/photos/stage';
 import { StampBand } from './StampBand';
 
 function SceneView({ scene: { uri, canvas, photo, stamp }, onDrawn, onFailed }: Omit<Showing, 'key'>) {

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors } from '../config/theme';
-import { useFileUri } from '../context/useFileUri';
+import { colors } from '@/src/config/theme';
+import { useFileUri } from '@/src/hooks/useFileUri';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

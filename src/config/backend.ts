@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-import { DEFAULT_SERVER_PORT } from '../../core/wire/account';
+import { DEFAULT_SERVER_PORT } from '@/core/wire/account';
 
 function onOwnHost(): string | null {
   const { location } = globalThis as { location?: Location };

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { palette } from '../../core/palette';
+import { palette } from '@/core/palette';
 
 export const colors = {
   ...palette,

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
-import { createConnection, type Connection } from '../services/account/connection';
-import { loadSession, type Session } from '../services/account/session';
-import { requiredContext } from './requiredContext';
+import { createConnection, type Connection } from '@/src/services/account/connection';
+import { loadSession, type Session } from '@/src/services/account/session';
+import { NOT_LOADED, watchQuery, type Live } from '@/src/services/store/watchQuery';
+import { requiredContext } from '@/src/utils/requiredContext';
 import { useStore } from './StoreContext';
-import { useLiveEffect } from './useLive';
 
 interface AccountState {
   /** Null when signed out. */
@@ -18,8 +18,8 @@ export { useAccount };
 export function AccountProvider({ children }: PropsWithChildren) {
   const store = useStore();
   const [connection] = useState(() => createConnection(store));
-  const [{ data }, follow] = useLiveEffect(loadSession);
-  useEffect(follow, [follow]);
+  const [{ data }, setLoaded] = useState<Live<Session | null>>(NOT_LOADED);
+  useEffect(() => watchQuery(store, loadSession, setLoaded), [store]);
 
   // Compared as text, so that screens draw again only when the session has really changed.
   const text = JSON.stringify(data ? { ...data, cursor: undefined } : null);

@@ -1,7 +1,19 @@
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type ComponentType, type PropsWithChildren } from 'react';
 
-import { Dialog, type DialogText } from '../components/Dialog';
-import { requiredContext } from './requiredContext';
+import { requiredContext } from '@/src/utils/requiredContext';
+
+interface DialogText {
+  title: string;
+  message: string;
+  confirm: string;
+  /** Null for a dialog that only informs. */
+  cancel?: string | null;
+  destructive?: boolean;
+}
+
+export interface DialogProps extends DialogText {
+  onAnswer(confirmed: boolean): void;
+}
 
 interface Dialogs {
   /** Resolves to whether the user confirmed. */
@@ -13,7 +25,10 @@ const [Context, useDialogs] = requiredContext<Dialogs>('DialogProvider');
 export { useDialogs };
 
 /** Shows dialogs one at a time, in the order in which they were asked for. */
-export function DialogProvider({ children }: PropsWithChildren) {
+export function DialogProvider({
+  Dialog,
+  children,
+}: PropsWithChildren<{ Dialog: ComponentType<DialogProps> }>) {
   const [waiting, setWaiting] = useState<{ text: DialogText; resolve(confirmed: boolean): void }[]>([]);
   const [shown] = waiting;
 

@@ -1,11 +1,11 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
 
-import type { PlanId } from '../../core/plans';
-import type { Billing, Entitlement } from '../services/billing/billing';
-import { createLocalBilling } from '../services/billing/localBilling';
-import { Problem } from '../utils/problem';
+import type { PlanId } from '@/core/plans';
+import type { Billing, Entitlement } from '@/src/services/billing/billing';
+import { createLocalBilling } from '@/src/services/billing/localBilling';
+import { Problem } from '@/src/utils/problem';
+import { requiredContext } from '@/src/utils/requiredContext';
 import { useDialogs } from './DialogContext';
-import { requiredContext } from './requiredContext';
 import { useStore } from './StoreContext';
 
 interface PlanState extends Pick<Billing, 'isTest' | 'getPlans'> {

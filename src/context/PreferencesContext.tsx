@@ -1,15 +1,17 @@
-import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
-import { DEFAULT_PREFERENCES, loadPreferences, type Preferences } from '../services/settings/preferences';
-import { requiredContext } from './requiredContext';
-import { useLiveEffect } from './useLive';
+import { DEFAULT_PREFERENCES, loadPreferences, type Preferences } from '@/src/services/settings/preferences';
+import { NOT_LOADED, watchQuery, type Live } from '@/src/services/store/watchQuery';
+import { requiredContext } from '@/src/utils/requiredContext';
+import { useStore } from './StoreContext';
 
 const [Context, usePreferences] = requiredContext<Preferences>('PreferencesProvider');
 export { usePreferences };
 
 export function PreferencesProvider({ children }: PropsWithChildren) {
-  const [{ data, error }, follow] = useLiveEffect(loadPreferences);
-  useEffect(follow, [follow]);
+  const store = useStore();
+  const [{ data, error }, setLoaded] = useState<Live<Preferences>>(NOT_LOADED);
+  useEffect(() => watchQuery(store, loadPreferences, setLoaded), [store]);
 
   const { units, dateFormat } = data ?? DEFAULT_PREFERENCES;
   const preferences = useMemo(() => ({ units, dateFormat }), [units, dateFormat]);

@@ -1,20 +1,17 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { StampStage } from '../components/StampStage';
-import { colors } from '../config/theme';
-import { LEFT_OUT_OF_CAPTURES } from '../services/device/capture';
-import { tidyAfterLaunch } from '../services/launch';
-import type { ImportOutcome } from '../services/photos/importing';
-import { createStage } from '../services/photos/stage';
-import { createStampQueue, type StampQueue } from '../services/photos/stampQueue';
-import { explain } from '../utils/problem';
-import { counted } from '../utils/words';
+import type { ImportOutcome } from '@/src/services/photos/importing';
+import { createStage, type Stage } from '@/src/services/photos/stage';
+import { createStampQueue, type StampQueue } from '@/src/services/photos/stampQueue';
+import { tidyAfterLaunch } from '@/src/services/store/launch';
+import { explain } from '@/src/utils/problem';
+import { requiredContext } from '@/src/utils/requiredContext';
+import { counted } from '@/src/utils/words';
 import { useDialogs } from './DialogContext';
-import { requiredContext } from './requiredContext';
 import { useStore } from './StoreContext';
 
 interface Stamping extends Pick<StampQueue, 'yieldTo'> {
+  stage: Stage;
   /** Tells the user what an import left out, if anything. */
   reportImport(outcome: ImportOutcome | null): void;
 }
@@ -22,7 +19,7 @@ interface Stamping extends Pick<StampQueue, 'yieldTo'> {
 const [Context, useStamping] = requiredContext<Stamping>('StampProvider');
 export { useStamping };
 
-/** Runs the stamp queue, whose stage lies behind the opaque app. */
+/** Runs the stamp queue. A `StampLayer` must be among its children, to draw the photos. */
 export function StampProvider({ children }: PropsWithChildren) {
   const store = useStore();
   const { tell } = useDialogs();
@@ -37,13 +34,14 @@ export function StampProvider({ children }: PropsWithChildren) {
 
   const stamping = useMemo<Stamping>(
     () => ({
+      stage,
       yieldTo: queue.yieldTo,
       reportImport(outcome) {
         if (outcome?.skipped.length)
           void tell(`${counted(outcome.added, 'photo')} imported`, outcome.skipped.join('\n\n'));
       },
     }),
-    [queue, tell],
+    [queue, stage, tell],
   );
 
   useEffect(() => queue.start(), [queue]);
@@ -53,17 +51,5 @@ export function StampProvider({ children }: PropsWithChildren) {
     );
   }, [stamping, store, tell]);
 
-  return (
-    <View style={styles.root}>
-      <StampStage stage={stage} />
-      <View style={styles.app} {...LEFT_OUT_OF_CAPTURES}>
-        <Context value={stamping}>{children}</Context>
-      </View>
-    </View>
-  );
+  return <Context value={stamping}>{children}</Context>;
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden' },
-  app: { flex: 1, backgroundColor: colors.page },
-});

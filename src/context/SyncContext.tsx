@@ -1,14 +1,13 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
-import { isInForeground, onAppStateChange } from '../services/device/foreground';
-import { syncOnce } from '../services/sync/round';
-import { createScheduler, type SyncStatus } from '../services/sync/scheduler';
-import { hasWork, retryRefused } from '../services/sync/standing';
+import { isInForeground, onAppStateChange } from '@/src/services/device/foreground';
+import { syncOnce } from '@/src/services/sync/round';
+import { createScheduler, type SyncStatus } from '@/src/services/sync/scheduler';
+import { hasWork, retryRefused } from '@/src/services/sync/standing';
+import { requiredContext } from '@/src/utils/requiredContext';
 import { useAccount } from './AccountContext';
-import { requiredContext } from './requiredContext';
 import { useStore } from './StoreContext';
-import { useUploadOffer } from './useUploadOffer';
 
 interface SyncState extends SyncStatus {
   /** Whether a change made now will be on the server in a moment, as far as can be known. */
@@ -39,7 +38,6 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const status = useSyncExternalStore(scheduler.subscribe, scheduler.status);
   const accountId = session && !session.expired ? session.account.userId : null;
   const plan = session?.account.plan;
-  useUploadOffer();
 
   useEffect(() => {
     if (accountId === null) return;

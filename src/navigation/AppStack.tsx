@@ -2,26 +2,27 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
-import { CrashBoundary } from '../components/CrashBoundary';
-import { colors } from '../config/theme';
-import { AccountDetails } from '../screens/account/AccountDetails';
-import { PaymentsSetup } from '../screens/account/PaymentsSetup';
-import { SignIn } from '../screens/account/SignIn';
-import { Upgrade } from '../screens/account/Upgrade';
-import { Versions } from '../screens/account/Versions';
-import { JobEditor } from '../screens/jobs/JobEditor';
-import { JobList } from '../screens/jobs/JobList';
-import { JobCamera } from '../screens/photos/JobCamera';
-import { PhotoViewer } from '../screens/photos/PhotoViewer';
-import { PortalLinkSheet } from '../screens/reports/PortalLinkSheet';
-import { preloadReports } from '../screens/reports/preload';
-import { ReportPreview } from '../screens/reports/ReportPreview';
-import { BusinessProfileEditor } from '../screens/settings/BusinessProfileEditor';
-import { SettingsMenu } from '../screens/settings/SettingsMenu';
-import { StampStyle } from '../screens/settings/StampStyle';
-import { resumeScrolling } from '../services/device/scrolling';
+import { CrashBoundary } from '@/src/components/CrashBoundary';
+import { colors } from '@/src/config/theme';
+import { useUploadOffer } from '@/src/hooks/useUploadOffer';
+import { AccountScreen } from '@/src/screens/account/AccountScreen';
+import { PaymentsSetupScreen } from '@/src/screens/account/PaymentsSetupScreen';
+import { SignInScreen } from '@/src/screens/account/SignInScreen';
+import { UpgradeScreen } from '@/src/screens/account/UpgradeScreen';
+import { VersionsScreen } from '@/src/screens/account/VersionsScreen';
+import { JobEditorScreen } from '@/src/screens/jobs/JobEditorScreen';
+import { JobListScreen } from '@/src/screens/jobs/JobListScreen';
+import { JobCameraScreen } from '@/src/screens/photos/JobCameraScreen';
+import { PhotoViewerScreen } from '@/src/screens/photos/PhotoViewerScreen';
+import { PortalLinkScreen } from '@/src/screens/reports/PortalLinkScreen';
+import { preloadReports } from '@/src/screens/reports/preload';
+import { ReportPreviewScreen } from '@/src/screens/reports/ReportPreviewScreen';
+import { BusinessProfileScreen } from '@/src/screens/settings/BusinessProfileScreen';
+import { SettingsMenuScreen } from '@/src/screens/settings/SettingsMenuScreen';
+import { StampStyleScreen } from '@/src/screens/settings/StampStyleScreen';
+import { resumeScrolling } from '@/src/services/device/scrolling';
+import type { Routes } from '@/src/types/routes';
 import { HeaderButton, headerOptions } from './header';
-import type { Routes } from './routes';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -34,6 +35,7 @@ const THEME = {
 export function AppStack() {
   const container = useNavigationContainerRef<Routes>();
   useSignInOnExpiry(container);
+  useUploadOffer();
   useEffect(preloadReports, []);
   return (
     <NavigationContainer ref={container} theme={THEME} onStateChange={resumeScrolling}>
@@ -47,7 +49,7 @@ export function AppStack() {
       >
         <Stack.Screen
           name="Jobs"
-          component={JobList}
+          component={JobListScreen}
           options={({ navigation }) => ({
             headerRight: () => (
               <HeaderButton
@@ -58,27 +60,31 @@ export function AppStack() {
             ),
           })}
         />
-        <Stack.Screen name="Job" component={JobEditor} />
+        <Stack.Screen name="Job" component={JobEditorScreen} />
         <Stack.Screen
           name="Camera"
-          component={JobCamera}
+          component={JobCameraScreen}
           options={{ headerShown: false, gestureEnabled: false }}
         />
-        <Stack.Screen name="Photo" component={PhotoViewer} />
-        <Stack.Screen name="Report" component={ReportPreview} />
-        <Stack.Screen name="Settings" component={SettingsMenu} />
+        <Stack.Screen name="Photo" component={PhotoViewerScreen} />
+        <Stack.Screen name="Report" component={ReportPreviewScreen} />
+        <Stack.Screen name="Settings" component={SettingsMenuScreen} />
         <Stack.Screen
           name="BusinessProfile"
-          component={BusinessProfileEditor}
+          component={BusinessProfileScreen}
           options={{ title: 'Business profile' }}
         />
-        <Stack.Screen name="StampStyle" component={StampStyle} options={{ title: 'Stamp style' }} />
-        <Stack.Screen name="Upgrade" component={Upgrade} />
-        <Stack.Screen name="SignIn" component={SignIn} options={{ title: 'Sign in' }} />
-        <Stack.Screen name="Account" component={AccountDetails} />
-        <Stack.Screen name="PaymentsSetup" component={PaymentsSetup} options={{ title: 'Payments setup' }} />
-        <Stack.Screen name="Versions" component={Versions} options={{ title: 'Other versions' }} />
-        <Stack.Screen name="PortalLink" component={PortalLinkSheet} options={{ title: 'Portal link' }} />
+        <Stack.Screen name="StampStyle" component={StampStyleScreen} options={{ title: 'Stamp style' }} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen
+          name="PaymentsSetup"
+          component={PaymentsSetupScreen}
+          options={{ title: 'Payments setup' }}
+        />
+        <Stack.Screen name="Versions" component={VersionsScreen} options={{ title: 'Other versions' }} />
+        <Stack.Screen name="PortalLink" component={PortalLinkScreen} options={{ title: 'Portal link' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

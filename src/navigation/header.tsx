@@ -1,9 +1,9 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
-import { Icon, type IconName } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
-import { colors, typeScale } from '../config/theme';
+import { Icon, type IconName } from '@/src/components/Icon';
+import { Touchable } from '@/src/components/Touchable';
+import { colors, typeScale } from '@/src/config/theme';
 
 export function HeaderButton({ label, icon, onPress }: { label: string; icon: IconName; onPress(): void }) {
   return (

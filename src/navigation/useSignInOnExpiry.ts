@@ -1,8 +1,8 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useAccount } from '../context/AccountContext';
-import type { Routes } from './routes';
+import { useAccount } from '@/src/context/AccountContext';
+import type { Routes } from '@/src/types/routes';
 
 /** Opens Sign-in when the server refuses the session, but never over the camera: that waits until it is closed. */
 export function useSignInOnExpiry(container: NavigationContainerRefWithCurrent<Routes>): void {

@@ -1,5 +1,5 @@
-import type { jobs, photos, profiles, reports } from '../services/database/schema';
-import type { publishes, syncRecords, versions } from '../services/database/syncSchema';
+import type { jobs, photos, profiles, reports } from '@/src/services/database/schema';
+import type { publishes, syncRecords, versions } from '@/src/services/database/syncSchema';
 
 export type Job = typeof jobs.$inferSelect;
 export type Photo = typeof photos.$inferSelect;

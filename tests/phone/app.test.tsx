@@ -4,10 +4,10 @@ import { impactAsync } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
 import { Database } from 'node-sqlite3-wasm';
 
-import { readMetadata } from '../../core/exif/read';
-import { layOutBand } from '../../core/stamp/band';
-import * as dataCard from '../../src/screens/settings/DataCard';
-import { MIGRATIONS } from '../../src/services/database/migrations';
+import { readMetadata } from '@/core/exif/read';
+import { layOutBand } from '@/core/stamp/band';
+import * as dataCard from '@/src/screens/settings/DataCard';
+import { MIGRATIONS } from '@/src/services/database/migrations';
 import { lens } from './fakes/camera';
 import { container } from './fakes/container';
 import { clock } from './fakes/hermes';

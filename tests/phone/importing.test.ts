@@ -1,6 +1,6 @@
-import { withExif } from '../../core/exif/write';
-import { tidyAfterLaunch } from '../../src/services/launch';
-import { importFromLibrary } from '../../src/services/photos/importing';
+import { withExif } from '@/core/exif/write';
+import { importFromLibrary } from '@/src/services/photos/importing';
+import { tidyAfterLaunch } from '@/src/services/store/launch';
 import { scene } from '../support/scenes';
 import { container } from './fakes/container';
 import { isIos, phone } from './fakes/phone';

@@ -1,9 +1,9 @@
 // A screen loads a moment after each write, and a tap can come first.
 import { screen } from '@testing-library/react-native/pure';
 
-import { session } from '../../src/services/account/session';
-import { jobs } from '../../src/services/database/schema';
-import { links } from '../../src/services/database/syncSchema';
+import { session } from '@/src/services/account/session';
+import { jobs } from '@/src/services/database/schema';
+import { links } from '@/src/services/database/syncSchema';
 import { phone } from './fakes/phone';
 import { appStore, control, openApp, see, startJob, tap } from './support/app';
 import { holdTime } from './support/waiting';

@@ -1,5 +1,5 @@
-import { placeAt } from '../../core/stamp/fix';
-import { createTracker } from '../../src/services/location/tracker';
+import { placeAt } from '@/core/stamp/fix';
+import { createTracker } from '@/src/services/location/tracker';
 import { setAppState } from './fakes/appState';
 import { failWatches, gps, HARBOUR, moveTo } from './fakes/location';
 import { isIos, phone } from './fakes/phone';

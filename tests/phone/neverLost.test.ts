@@ -1,9 +1,9 @@
-import { explain } from '../../src/utils/problem';
+import { explain } from '@/src/utils/problem';
+import { lens } from './fakes/camera';
 import { container } from './fakes/container';
 import { disk } from './fakes/fileSystem';
 import { memory } from './fakes/manipulator';
 import { phone } from './fakes/phone';
-import { lens } from './fakes/camera';
 import { factsOf, launch, namedJob, quit, shoot, whenIdle } from './support/pipeline';
 import { expectWhole, pathsOf } from './support/pixels';
 import { holdTime } from './support/waiting';

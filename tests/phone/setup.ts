@@ -38,7 +38,7 @@ jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true 
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'AUD', regionCode: 'AU' }] }));
 // The PDF viewer is a web view, and is tested in a browser.
-jest.mock('../../src/screens/reports/preload', () => ({ preloadReports() {} }));
+jest.mock('@/src/screens/reports/preload', () => ({ preloadReports() {} }));
 
 jest.requireActual('./fakes/hermes');
 jest.requireActual('./fakes/appState');

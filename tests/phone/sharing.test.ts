@@ -1,8 +1,8 @@
 import { unzipSync } from 'fflate';
 
-import { shareJobPhotos, shareOnePhoto } from '../../src/services/photos/sharePhotos';
-import { shareArchive } from '../../src/services/sharing';
-import { explain } from '../../src/utils/problem';
+import { shareJobPhotos, shareOnePhoto } from '@/src/services/photos/sharePhotos';
+import { shareArchive } from '@/src/services/sharing/shareFiles';
+import { explain } from '@/src/utils/problem';
 import { findJob } from '../support/jobs';
 import { container } from './fakes/container';
 import { disk } from './fakes/fileSystem';

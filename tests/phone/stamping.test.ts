@@ -1,4 +1,4 @@
-import { retryStamp } from '../../src/services/photos/stampQueue';
+import { retryStamp } from '@/src/services/photos/stampQueue';
 import { setAppState } from './fakes/appState';
 import { lens } from './fakes/camera';
 import { container } from './fakes/container';

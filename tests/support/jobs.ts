@@ -1,3 +1,3 @@
-import { selectJob } from '../../src/services/jobs/jobs';
+import { selectJob } from '@/src/services/jobs/jobs';
 
 export const findJob = ({ database }, id) => database.read((db) => selectJob(db, id));

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Account } from '../../../core/wire/account';
+import type { Account } from '@/core/wire/account';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
 import { accounts } from '../database/schema';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
-import { purchaseRequestSchema } from '../../../core/wire/account';
+import { purchaseRequestSchema } from '@/core/wire/account';
 import { endSession } from '../auth/sessions';
 import type { Backend } from '../backend';
 import { accounts, purchases } from '../database/schema';

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../../core/limits';
-import { PLAN_DAYS, PLAN_IDS } from '../../../core/plans';
+import { DAY_MS } from '@/core/limits';
+import { PLAN_DAYS, PLAN_IDS } from '@/core/plans';
 
 export interface VerifiedPurchase {
   /** The store's id for this one payment. A renewal has its own. */

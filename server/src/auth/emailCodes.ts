@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { TEXT_LIMITS } from '../../../core/limits';
+import { TEXT_LIMITS } from '@/core/limits';
 import type { Backend } from '../backend';
 import { codeCounts, signIns } from '../database/schema';
 import { Refusal } from '../http/refusal';

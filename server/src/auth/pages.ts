@@ -1,4 +1,4 @@
-import { markup } from '../../../core/markup';
+import { markup } from '@/core/markup';
 import { notice, type Page } from '../pages/page';
 import { CODE_MINUTES } from './mailer';
 import type { SignIn } from './signIns';

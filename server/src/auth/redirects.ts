@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 
-import { PHONE_REDIRECT } from '../../../core/wire/account';
+import { PHONE_REDIRECT } from '@/core/wire/account';
 import type { Config } from '../config';
 
 /** Expo's development server, on any port of the machine that the sandbox runs on. */

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { authorizeQuerySchema, tokenRequestSchema, type SignInOptions } from '../../../core/wire/account';
+import { authorizeQuerySchema, tokenRequestSchema, type SignInOptions } from '@/core/wire/account';
 import type { Backend } from '../backend';
 import { publicUrl } from '../http/addresses';
 import { parsed, Refusal } from '../http/refusal';

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
-import { DAY_MS } from '../../../core/limits';
-import type { TokenResponse } from '../../../core/wire/account';
+import { DAY_MS } from '@/core/limits';
+import type { TokenResponse } from '@/core/wire/account';
 import { describeAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';

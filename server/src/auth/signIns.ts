@@ -1,6 +1,6 @@
 import { and, eq, gt, isNull } from 'drizzle-orm';
 
-import type { TokenRequest } from '../../../core/wire/account';
+import type { TokenRequest } from '@/core/wire/account';
 import type { Backend } from '../backend';
 import { signIns } from '../database/schema';
 import { Refusal } from '../http/refusal';

@@ -12,9 +12,9 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { PAYOUT_STATUSES } from '../../../core/wire/account';
-import { PAYMENT_FLAGS, PAYMENT_STATUSES, type LinkLifetime } from '../../../core/wire/portal';
-import { DEVICE_KINDS, SERVER_KINDS } from '../../../core/wire/sync';
+import { PAYOUT_STATUSES } from '@/core/wire/account';
+import { PAYMENT_FLAGS, PAYMENT_STATUSES, type LinkLifetime } from '@/core/wire/portal';
+import { DEVICE_KINDS, SERVER_KINDS } from '@/core/wire/sync';
 
 /** Epoch milliseconds, sizes and revisions. */
 const big = () => bigint({ mode: 'number' });

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import { DAY_MS } from '../../../core/limits';
+import { DAY_MS } from '@/core/limits';
 import type { Config } from '../config';
 
 const HEAD_BYTES = 8;

@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 
-import { mediaTypeOf } from '../../../core/wire/media';
+import { mediaTypeOf } from '@/core/wire/media';
 import { updateAccount, withAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Config } from '../config';

@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { MAX_MEDIA_BYTES } from '../../../core/limits';
-import { MEDIA_KEY, mediaTypeOf } from '../../../core/wire/media';
+import { MAX_MEDIA_BYTES } from '@/core/limits';
+import { MEDIA_KEY, mediaTypeOf } from '@/core/wire/media';
 import { requirePro } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import { parsed, Refusal } from '../http/refusal';

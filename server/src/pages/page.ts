@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 
-import { markup, type Markup } from '../../../core/markup';
+import { markup, type Markup } from '@/core/markup';
 import { PACKAGE_ROOT, type Config } from '../config';
 import { publicUrl } from '../http/addresses';
 import { answerFor } from '../http/errors';

@@ -1,4 +1,4 @@
-import { palette as c } from '../../../core/palette';
+import { palette as c } from '@/core/palette';
 
 export const STYLESHEET = `
 @font-face { font-family: Inter; src: url(Inter-Regular.woff2); font-display: swap; }

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { DataOf } from '../../../core/wire/sync';
+import type { DataOf } from '@/core/wire/sync';
 import type { Backend } from '../backend';
 import { payments, records } from '../database/schema';
 import { recordOutcome } from './payments';

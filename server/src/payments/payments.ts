@@ -1,7 +1,7 @@
 import { and, asc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { paymentSchema, type Payment } from '../../../core/wire/portal';
+import { paymentSchema, type Payment } from '@/core/wire/portal';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
 import { payments } from '../database/schema';

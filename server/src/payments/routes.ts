@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
-import { tipsRequestSchema, type PaymentsStatus } from '../../../core/wire/portal';
+import { tipsRequestSchema, type PaymentsStatus } from '@/core/wire/portal';
 import {
   describeAccount,
   requirePro,

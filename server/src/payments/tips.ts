@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { formatMoney } from '../../../core/money/format';
-import { parseAmount } from '../../../core/money/parse';
-import { percentOf, TIP_PERCENTS } from '../../../core/money/tips';
+import { formatMoney } from '@/core/money/format';
+import { parseAmount } from '@/core/money/parse';
+import { percentOf, TIP_PERCENTS } from '@/core/money/tips';
 import { Refusal } from '../http/refusal';
 
 const field = z.string().max(100).default('');

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
-import { laterStatus } from '../../../core/jobs';
-import { DAY_MS } from '../../../core/limits';
-import { portalMedia } from '../../../core/wire/media';
-import { portalLinkSchema, type PortalLink, type PublishRequest } from '../../../core/wire/portal';
+import { laterStatus } from '@/core/jobs';
+import { DAY_MS } from '@/core/limits';
+import { portalMedia } from '@/core/wire/media';
+import { portalLinkSchema, type PortalLink, type PublishRequest } from '@/core/wire/portal';
 import { requirePro } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import { links } from '../database/schema';

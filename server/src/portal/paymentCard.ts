@@ -1,7 +1,7 @@
-import { markup, tidy, type Markup } from '../../../core/markup';
-import { formatMoney } from '../../../core/money/format';
-import { percentOf, TIP_PERCENTS } from '../../../core/money/tips';
-import type { Payment } from '../../../core/wire/portal';
+import { markup, tidy, type Markup } from '@/core/markup';
+import { formatMoney } from '@/core/money/format';
+import { percentOf, TIP_PERCENTS } from '@/core/money/tips';
+import type { Payment } from '@/core/wire/portal';
 import { notice } from '../pages/page';
 import type { TipChoice } from '../payments/tips';
 import type { Visit } from './visit';

@@ -1,8 +1,8 @@
-import { PHASE_NAMES, PHASES, type Phase } from '../../../core/jobs';
-import { markup, tidy, type Markup } from '../../../core/markup';
-import type { ProfileSnapshot, ShownPhoto } from '../../../core/records';
-import { stampLines } from '../../../core/stamp/text';
-import { photoKey, reportKey } from '../../../core/wire/media';
+import { PHASE_NAMES, PHASES, type Phase } from '@/core/jobs';
+import { markup, tidy, type Markup } from '@/core/markup';
+import type { ProfileSnapshot, ShownPhoto } from '@/core/records';
+import { stampLines } from '@/core/stamp/text';
+import { photoKey, reportKey } from '@/core/wire/media';
 import type { Page } from '../pages/page';
 import { paymentCard, type PaymentState } from './paymentCard';
 import type { Visit } from './visit';

@@ -3,9 +3,9 @@ import contentDisposition from 'content-disposition';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { safeFileName } from '../../../core/fileNames';
-import { portalMedia, reportKey } from '../../../core/wire/media';
-import { publishRequestSchema } from '../../../core/wire/portal';
+import { safeFileName } from '@/core/fileNames';
+import { portalMedia, reportKey } from '@/core/wire/media';
+import { publishRequestSchema } from '@/core/wire/portal';
 import type { Backend } from '../backend';
 import { publicUrl } from '../http/addresses';
 import { answerFor } from '../http/errors';

@@ -1,6 +1,6 @@
 import { LruMap } from 'toad-cache';
 
-import type { ReportSnapshot } from '../../../core/records';
+import type { ReportSnapshot } from '@/core/records';
 import { readSnapshot, type SnapshotReader } from './visit';
 
 /** A snapshot of 100 photos is about 40 kB of JSON. */

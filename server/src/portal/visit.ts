@@ -1,8 +1,8 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import type { ReportSnapshot } from '../../../core/records';
-import { isLive } from '../../../core/wire/portal';
-import type { DataOf } from '../../../core/wire/sync';
+import type { ReportSnapshot } from '@/core/records';
+import { isLive } from '@/core/wire/portal';
+import type { DataOf } from '@/core/wire/sync';
 import { isPro, type AccountRow } from '../accounts/accounts';
 import type { Db } from '../database/database';
 import { accounts, links, records } from '../database/schema';

@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import { jobIdOf, keyOf, type Content, type Kind, type SyncedRecord } from '../../../core/wire/sync';
+import { jobIdOf, keyOf, type Content, type Kind, type SyncedRecord } from '@/core/wire/sync';
 import { updateAccount, withAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';

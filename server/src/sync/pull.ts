@@ -1,7 +1,7 @@
 import { and, asc, eq, gt, gte } from 'drizzle-orm';
 
-import { PULL_PAGE_RECORDS } from '../../../core/limits';
-import type { Gap, PullResponse } from '../../../core/wire/sync';
+import { PULL_PAGE_RECORDS } from '@/core/limits';
+import type { Gap, PullResponse } from '@/core/wire/sync';
 import { describeAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';

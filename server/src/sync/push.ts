@@ -1,6 +1,6 @@
-import { mergeChange } from '../../../core/sync/merge';
-import { mediaOf } from '../../../core/wire/media';
-import { changeSchema, jobIdOf, type Change, type PushResult } from '../../../core/wire/sync';
+import { mergeChange } from '@/core/sync/merge';
+import { mediaOf } from '@/core/wire/media';
+import { changeSchema, jobIdOf, type Change, type PushResult } from '@/core/wire/sync';
 import { requirePro } from '../accounts/accounts';
 import type { Caller } from '../auth/sessions';
 import type { Backend } from '../backend';

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
-import { MAX_PUSH_BYTES } from '../../../core/limits';
-import { pullQuerySchema, pushRequestSchema } from '../../../core/wire/sync';
+import { MAX_PUSH_BYTES } from '@/core/limits';
+import { pullQuerySchema, pushRequestSchema } from '@/core/wire/sync';
 import type { Backend } from '../backend';
 import { parsed } from '../http/refusal';
 import { pullChanges } from './pull';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { NO_PLACE } from '../../../core/stamp/facts';
-import { PROFILE_ID } from '../../../core/wire/sync';
+import { NO_PLACE } from '@/core/stamp/facts';
+import { PROFILE_ID } from '@/core/wire/sync';
 
 // Records as a device would push them.
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
-import { PHONE_REDIRECT } from '../../../core/wire/account';
-import { mediaTypeOf, photoKeys, reportKey } from '../../../core/wire/media';
-import { hashOf } from '../../src/http/secrets';
+import { PHONE_REDIRECT } from '@/core/wire/account';
+import { mediaTypeOf, photoKeys, reportKey } from '@/core/wire/media';
+import { hashOf } from '@/server/src/http/secrets';
 import { bytesFor, jobChange, photoChange, reportChange } from './changes';
 
 const VERIFIER = 'v'.repeat(43);

@@ -6,16 +6,16 @@ import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { Database } from 'node-sqlite3-wasm';
 
-import { photoKeys } from '../../../core/wire/media';
-import { beginSession } from '../../../src/services/account/session';
-import { createHttp } from '../../../src/services/backend/http';
-import { touched } from '../../../src/services/database/changes';
-import { openDatabase } from '../../../src/services/database/database';
-import { photos } from '../../../src/services/database/schema';
-import { mediaPath } from '../../../src/services/paths';
-import { syncOnce } from '../../../src/services/sync/round';
-import { filesIn } from '../../../tests/support/fixtures';
-import { connectionTo } from '../../../tests/support/sqlite';
+import { photoKeys } from '@/core/wire/media';
+import { beginSession } from '@/src/services/account/session';
+import { createHttp } from '@/src/services/backend/http';
+import { touched } from '@/src/services/database/changes';
+import { openDatabase } from '@/src/services/database/database';
+import { photos } from '@/src/services/database/schema';
+import { mediaPath } from '@/src/services/store/paths';
+import { syncOnce } from '@/src/services/sync/round';
+import { filesIn } from '@/tests/support/fixtures';
+import { connectionTo } from '@/tests/support/sqlite';
 import { bytesFor, photoChange } from './changes';
 
 function fileStoreOver(stored) {

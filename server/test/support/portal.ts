@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
-import { startSession } from '../../src/auth/sessions';
-import { createCallbacks } from '../../src/payments/sandbox/callbacks';
-import { createSandboxProvider } from '../../src/payments/sandbox/provider';
+import { startSession } from '@/server/src/auth/sessions';
+import { createCallbacks } from '@/server/src/payments/sandbox/callbacks';
+import { createSandboxProvider } from '@/server/src/payments/sandbox/provider';
 import { clientFor, postForm } from './client';
 import { startStandIn } from './standIn';
 

@@ -7,11 +7,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { PGlite } from '@electric-sql/pglite';
 import { Client } from 'pg';
 
-import { fixtureJson, fixturePath } from '../../../tests/support/fixtures';
-import { buildApp } from '../../src/app';
-import { assembleBackend } from '../../src/assemble';
-import { readConfig } from '../../src/config';
-import { openDatabase, openEmbedded } from '../../src/database/database';
+import { buildApp } from '@/server/src/app';
+import { assembleBackend } from '@/server/src/assemble';
+import { readConfig } from '@/server/src/config';
+import { openDatabase, openEmbedded } from '@/server/src/database/database';
+import { fixtureJson, fixturePath } from '@/tests/support/fixtures';
 
 /** When set, the tests run on this PostgreSQL server, each in a database of its own. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;

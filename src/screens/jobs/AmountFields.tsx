@@ -2,11 +2,11 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatMoney, plainAmount } from '../../../core/money/format';
-import { parseAmount } from '../../../core/money/parse';
-import { Field } from '../../components/Field';
-import { space } from '../../config/theme';
-import type { Job } from '../../types/rows';
+import { formatMoney, plainAmount } from '@/core/money/format';
+import { parseAmount } from '@/core/money/parse';
+import { Field } from '@/src/components/Field';
+import { space } from '@/src/config/theme';
+import type { Job } from '@/src/types/rows';
 import { CurrencyPicker } from './CurrencyPicker';
 
 type Amount = Pick<Job, 'amountDue' | 'amountDraft' | 'currency'>;

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { CURRENCIES } from '../../../core/money/currencies';
-import { foldForSearch } from '../../../core/search';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { inputStyle } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
-import { Touchable } from '../../components/Touchable';
-import { colors, space } from '../../config/theme';
+import { CURRENCIES } from '@/core/money/currencies';
+import { foldForSearch } from '@/core/search';
+import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
+import { inputStyle } from '@/src/components/Field';
+import { Icon } from '@/src/components/Icon';
+import { SearchField } from '@/src/components/SearchField';
+import { Sheet } from '@/src/components/Sheet';
+import { Touchable } from '@/src/components/Touchable';
+import { colors, space } from '@/src/config/theme';
 
 interface Props {
   value: string;

@@ -1,16 +1,16 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { StatusBadge } from '../../components/Badge';
-import { cardStyle } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { StoredImage } from '../../components/StoredImage';
-import { Touchable } from '../../components/Touchable';
-import { colors, radius, space } from '../../config/theme';
-import { usePreferences } from '../../context/PreferencesContext';
-import type { JobSummary } from '../../services/jobs/list';
-import { photoPath } from '../../services/paths';
+import { AppText } from '@/src/components/AppText';
+import { StatusBadge } from '@/src/components/Badge';
+import { cardStyle } from '@/src/components/Card';
+import { Icon } from '@/src/components/Icon';
+import { StoredImage } from '@/src/components/StoredImage';
+import { Touchable } from '@/src/components/Touchable';
+import { colors, radius, space } from '@/src/config/theme';
+import { usePreferences } from '@/src/context/PreferencesContext';
+import type { JobSummary } from '@/src/services/jobs/list';
+import { photoPath } from '@/src/services/store/paths';
 import { useSyncWord } from './useSyncWord';
 
 export function JobCard({ job, onPress }: { job: JobSummary; onPress(): void }) {

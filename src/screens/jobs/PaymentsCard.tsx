@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format';
 import { Fragment } from 'react';
 
-import { formatMoney } from '../../../core/money/format';
-import type { Payment } from '../../../core/wire/portal';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { useAccount } from '../../context/AccountContext';
-import { usePreferences } from '../../context/PreferencesContext';
+import { formatMoney } from '@/core/money/format';
+import type { Payment } from '@/core/wire/portal';
+import { AppText } from '@/src/components/AppText';
+import { Badge } from '@/src/components/Badge';
+import { Banner } from '@/src/components/Banner';
+import { Card } from '@/src/components/Card';
+import { useAccount } from '@/src/context/AccountContext';
+import { usePreferences } from '@/src/context/PreferencesContext';
 
 const FLAGS = {
   paidTwice: 'The client paid a second time. Refund this payment with your payment provider.',

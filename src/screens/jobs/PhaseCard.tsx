@@ -1,20 +1,20 @@
-import { PHASE_NAMES, type Phase } from '../../../core/jobs';
-import { MAX_PHOTOS_PER_JOB } from '../../../core/limits';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
-import { PhotoStrip } from '../../components/PhotoStrip';
-import { useStamping } from '../../context/StampContext';
-import { useStore } from '../../context/StoreContext';
-import { useTask } from '../../context/useTask';
-import type { ScreenProps } from '../../navigation/routes';
-import { importFromLibrary } from '../../services/photos/importing';
-import { JOB_IS_FULL } from '../../services/photos/intake';
-import { inPhase } from '../../services/photos/photos';
-import type { Photo } from '../../types/rows';
-import { counted } from '../../utils/words';
-import { usePhotoActions } from '../photos/usePhotoActions';
+import { PHASE_NAMES, type Phase } from '@/core/jobs';
+import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
+import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
+import { ButtonRow } from '@/src/components/ButtonRow';
+import { Card } from '@/src/components/Card';
+import { PhotoStrip } from '@/src/components/PhotoStrip';
+import { useStamping } from '@/src/context/StampContext';
+import { useStore } from '@/src/context/StoreContext';
+import { usePhotoActions } from '@/src/hooks/usePhotoActions';
+import { useTask } from '@/src/hooks/useTask';
+import { importFromLibrary } from '@/src/services/photos/importing';
+import { JOB_IS_FULL } from '@/src/services/photos/intake';
+import { inPhase } from '@/src/services/photos/photos';
+import type { ScreenProps } from '@/src/types/routes';
+import type { Photo } from '@/src/types/rows';
+import { counted } from '@/src/utils/words';
 
 const THUMB_SIZE = 96;
 

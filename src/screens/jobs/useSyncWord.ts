@@ -1,5 +1,5 @@
-import type { SyncState } from '../../../core/jobs';
-import { useAccount } from '../../context/AccountContext';
+import type { SyncState } from '@/core/jobs';
+import { useAccount } from '@/src/context/AccountContext';
 
 const WORDS: Record<SyncState, string> = {
   localOnly: 'On this device only',

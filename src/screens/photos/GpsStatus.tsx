@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { accuracyText } from '../../../core/stamp/details';
-import type { NoGpsReason, StampPlace } from '../../../core/stamp/facts';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Icon } from '../../components/Icon';
-import { colors, radius, space } from '../../config/theme';
-import { usePreferences } from '../../context/PreferencesContext';
+import { accuracyText } from '@/core/stamp/details';
+import type { NoGpsReason, StampPlace } from '@/core/stamp/facts';
+import { AppText } from '@/src/components/AppText';
+import { Banner } from '@/src/components/Banner';
+import { Icon } from '@/src/components/Icon';
+import { colors, radius, space } from '@/src/config/theme';
+import { usePreferences } from '@/src/context/PreferencesContext';
 import { useSystemSettings } from './useSystemSettings';
 
 const LOCATION_OFF = 'Location off — photos will not carry GPS';

@@ -1,10 +1,10 @@
 import type { FlashMode } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon, type IconName } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { colors, COLUMN, radius, space } from '../../config/theme';
+import { AppText } from '@/src/components/AppText';
+import { Icon, type IconName } from '@/src/components/Icon';
+import { Touchable } from '@/src/components/Touchable';
+import { colors, COLUMN, radius, space } from '@/src/config/theme';
 
 export type Flash = Extract<FlashMode, 'off' | 'auto' | 'on'>;
 

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { stampLines } from '../../../core/stamp/text';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { StoredImage } from '../../components/StoredImage';
-import { colors, COLUMN, space } from '../../config/theme';
-import { shownPath } from '../../services/photos/photos';
-import type { Photo } from '../../types/rows';
-import { usePhotoActions } from './usePhotoActions';
+import { stampLines } from '@/core/stamp/text';
+import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
+import { ButtonRow } from '@/src/components/ButtonRow';
+import { StoredImage } from '@/src/components/StoredImage';
+import { colors, COLUMN, space } from '@/src/config/theme';
+import { usePhotoActions } from '@/src/hooks/usePhotoActions';
+import { shownPath } from '@/src/services/photos/photos';
+import type { Photo } from '@/src/types/rows';
 
 /** Lies over the camera, which stays open beneath it. */
 export function TrayPreview({ photo, name, onClose }: { photo: Photo; name: string; onClose(): void }) {

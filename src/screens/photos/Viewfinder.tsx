@@ -2,16 +2,16 @@ import { CameraView, type FlashMode } from 'expo-camera';
 import { useState, type Ref, type RefObject } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { fitWithin, type Size } from '../../../core/geometry';
-import { MAX_PHOTO_EDGE } from '../../../core/limits';
-import { layOutBand } from '../../../core/stamp/band';
-import { stampLines } from '../../../core/stamp/text';
-import { StampBand } from '../../components/StampBand';
-import { colors } from '../../config/theme';
-import { frameOf } from '../../services/device/viewfinder';
-import { PHONE_FRAME } from '../../services/device/viewfinder.types';
-import type { Tracker } from '../../services/location/tracker';
-import { explain } from '../../utils/problem';
+import { fitWithin, type Size } from '@/core/geometry';
+import { MAX_PHOTO_EDGE } from '@/core/limits';
+import { layOutBand } from '@/core/stamp/band';
+import { stampLines } from '@/core/stamp/text';
+import { StampBand } from '@/src/components/StampBand';
+import { colors } from '@/src/config/theme';
+import { frameOf } from '@/src/services/device/viewfinder';
+import { PHONE_FRAME } from '@/src/services/device/viewfinder.types';
+import type { Tracker } from '@/src/services/location/tracker';
+import { explain } from '@/src/utils/problem';
 import { GpsStatus } from './GpsStatus';
 import { useLiveFacts } from './useLiveFacts';
 

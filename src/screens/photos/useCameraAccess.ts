@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
 import { useEffect, useState } from 'react';
 
-import { isInForeground, onAppStateChange } from '../../services/device/foreground';
+import { isInForeground, onAppStateChange } from '@/src/services/device/foreground';
 
 // A browser that cannot say counts as not having granted it.
 const isGranted = () =>

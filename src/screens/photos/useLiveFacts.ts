@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { StampFacts } from '../../../core/stamp/facts';
-import { freezeFacts } from '../../../core/stamp/freeze';
-import { usePreferences } from '../../context/PreferencesContext';
-import type { Tracker } from '../../services/location/tracker';
+import type { StampFacts } from '@/core/stamp/facts';
+import { freezeFacts } from '@/core/stamp/freeze';
+import { usePreferences } from '@/src/context/PreferencesContext';
+import type { Tracker } from '@/src/services/location/tracker';
 
 /** What a shot taken now would be stamped with, renewed on each second of the clock and on each fix. */
 export function useLiveFacts(tracker: Tracker): StampFacts {

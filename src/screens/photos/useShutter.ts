@@ -4,15 +4,15 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import { Animated, type View } from 'react-native';
 
-import { freezeFacts } from '../../../core/stamp/freeze';
-import { usePreferences } from '../../context/PreferencesContext';
-import { useStamping } from '../../context/StampContext';
-import { useStore } from '../../context/StoreContext';
-import { useTask } from '../../context/useTask';
-import type { Tracker } from '../../services/location/tracker';
-import { expose } from '../../services/photos/exposure';
-import { admitPhoto } from '../../services/photos/intake';
-import type { Strip } from '../../services/photos/pendingImport';
+import { freezeFacts } from '@/core/stamp/freeze';
+import { usePreferences } from '@/src/context/PreferencesContext';
+import { useStamping } from '@/src/context/StampContext';
+import { useStore } from '@/src/context/StoreContext';
+import { useTask } from '@/src/hooks/useTask';
+import type { Tracker } from '@/src/services/location/tracker';
+import { expose } from '@/src/services/photos/exposure';
+import { admitPhoto } from '@/src/services/photos/intake';
+import type { Strip } from '@/src/services/photos/pendingImport';
 
 const BLINK_MS = 90;
 /** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */

@@ -1,6 +1,6 @@
-import { useDialogs } from '../../context/DialogContext';
-import { useTask } from '../../context/useTask';
-import { openSystemSettings } from '../../services/device/systemSettings';
+import { useDialogs } from '@/src/context/DialogContext';
+import { useTask } from '@/src/hooks/useTask';
+import { openSystemSettings } from '@/src/services/device/systemSettings';
 
 /** Takes the user to where permissions are changed, or tells them the way. */
 export function useSystemSettings(): () => Promise<void> {

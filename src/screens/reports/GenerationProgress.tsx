@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { colors, radius, space } from '../../config/theme';
-import type { ReportProgress } from '../../services/reports/generate';
+import { EmptyState } from '@/src/components/EmptyState';
+import { colors, radius, space } from '@/src/config/theme';
+import type { ReportProgress } from '@/src/services/reports/generate';
 
 function hintFor(progress: ReportProgress): string {
   if (progress.step === 'printing') return 'Laying out the pages';

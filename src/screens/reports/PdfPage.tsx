@@ -1,7 +1,7 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type RefObject } from 'react';
 
-import { cardShadow, colors } from '../../config/theme';
+import { cardShadow, colors } from '@/src/config/theme';
 import { showPage } from './pdfEngine';
 
 interface Props {

@@ -3,7 +3,7 @@
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type CSSProperties } from 'react';
 
-import { colors, COLUMN, space } from '../../config/theme';
+import { colors, COLUMN, space } from '@/src/config/theme';
 import { openPdf, type OpenedPdf, type ReadPiece } from './pdfEngine';
 import { PdfPage } from './PdfPage';
 

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { FailureView } from '../../components/FailureView';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { colors, radius, space } from '../../config/theme';
-import { useStore } from '../../context/StoreContext';
-import { readPdfBase64 } from '../../services/reports/reports';
-import { explain } from '../../utils/problem';
+import { FailureView } from '@/src/components/FailureView';
+import { Icon } from '@/src/components/Icon';
+import { Touchable } from '@/src/components/Touchable';
+import { colors, radius, space } from '@/src/config/theme';
+import { useStore } from '@/src/context/StoreContext';
+import { readPdfBase64 } from '@/src/services/reports/reports';
+import { explain } from '@/src/utils/problem';
 import { loadPdfPages } from './preload';
 
 /** A web view is sent each answer as a script, so the file crosses in pieces rather than as one of 10 MB. */

@@ -1,5 +1,5 @@
-import { prepareToPrint } from '../../services/reports/generate';
-import { failToLoad } from '../../utils/problem';
+import { prepareToPrint } from '@/src/services/reports/generate';
+import { failToLoad } from '@/src/utils/problem';
 
 export const loadPdfPages = async () => (await import('./PdfPages').catch(failToLoad)).default;
 

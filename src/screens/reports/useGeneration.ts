@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useStore } from '../../context/StoreContext';
-import { generateReport, type ReportProgress } from '../../services/reports/generate';
-import { explain } from '../../utils/problem';
+import { useStore } from '@/src/context/StoreContext';
+import { generateReport, type ReportProgress } from '@/src/services/reports/generate';
+import { explain } from '@/src/utils/problem';
 
 export interface Generation {
   /** Null unless a report is being made. */

@@ -1,13 +1,13 @@
-import { Card } from '../../components/Card';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useAccount } from '../../context/AccountContext';
-import { useDialogs } from '../../context/DialogContext';
-import { useStore } from '../../context/StoreContext';
-import { useTask } from '../../context/useTask';
-import { loadSession } from '../../services/account/session';
-import { exportEverything } from '../../services/settings/exporting';
-import { explain } from '../../utils/problem';
-import { counted } from '../../utils/words';
+import { Card } from '@/src/components/Card';
+import { SettingsRow } from '@/src/components/SettingsRow';
+import { useAccount } from '@/src/context/AccountContext';
+import { useDialogs } from '@/src/context/DialogContext';
+import { useStore } from '@/src/context/StoreContext';
+import { useTask } from '@/src/hooks/useTask';
+import { loadSession } from '@/src/services/account/session';
+import { exportEverything } from '@/src/services/settings/exporting';
+import { explain } from '@/src/utils/problem';
+import { counted } from '@/src/utils/words';
 
 export function DataCard({ onErased }: { onErased(): void }) {
   const store = useStore();

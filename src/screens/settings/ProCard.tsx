@@ -1,12 +1,12 @@
-import { Card } from '../../components/Card';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useAccount } from '../../context/AccountContext';
-import { usePlan } from '../../context/PlanContext';
-import { useLive } from '../../context/useLive';
-import { useAttempt } from '../../context/useTask';
-import type { Navigator } from '../../navigation/routes';
-import { loadStanding } from '../../services/sync/standing';
-import { useProGate } from '../account/useProGate';
+import { Card } from '@/src/components/Card';
+import { SettingsRow } from '@/src/components/SettingsRow';
+import { useAccount } from '@/src/context/AccountContext';
+import { usePlan } from '@/src/context/PlanContext';
+import { useLive } from '@/src/hooks/useLive';
+import { useProGate } from '@/src/hooks/useProGate';
+import { useAttempt } from '@/src/hooks/useTask';
+import { loadStanding } from '@/src/services/sync/standing';
+import type { Navigator } from '@/src/types/routes';
 
 export function ProCard({ navigation }: { navigation: Navigator }) {
   const { session } = useAccount();

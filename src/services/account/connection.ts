@@ -1,12 +1,12 @@
-import type { SignInMethod } from '../../../core/wire/account';
-import { BACKEND_URL } from '../../config/backend';
-import { createQueue } from '../../utils/async';
-import { createSignal, type Signal } from '../../utils/signal';
+import type { SignInMethod } from '@/core/wire/account';
+import { BACKEND_URL } from '@/src/config/backend';
+import { createQueue } from '@/src/utils/async';
+import { createSignal, type Signal } from '@/src/utils/signal';
 import { closeSession, eraseAccount, sendReceipt } from '../backend/accounts';
 import { createHttp, type Http } from '../backend/http';
 import { readSecret, writeSecret } from '../device/secrets';
 import { eraseDevice } from '../settings/erase';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { beginSession, loadSession, session, updateSession, type Channel } from './session';
 import { signInThroughBrowser } from './signIn';
 

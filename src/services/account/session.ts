@@ -1,8 +1,8 @@
-import type { Account } from '../../../core/wire/account';
+import type { Account } from '@/core/wire/account';
 import type { Http } from '../backend/http';
 import type { Sql } from '../database/database';
 import { defineSetting } from '../settings/settings';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 
 export interface Session {
   /** As the server last described it. */

@@ -1,7 +1,7 @@
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 
-import { PHONE_REDIRECT, type SignInMethod, type TokenResponse } from '../../../core/wire/account';
-import { Problem } from '../../utils/problem';
+import { PHONE_REDIRECT, type SignInMethod, type TokenResponse } from '@/core/wire/account';
+import { Problem } from '@/src/utils/problem';
 import { exchangeGrant } from '../backend/accounts';
 import type { Http } from '../backend/http';
 

@@ -3,7 +3,7 @@ import {
   signInOptionsSchema,
   tokenResponseSchema,
   type TokenRequest,
-} from '../../../core/wire/account';
+} from '@/core/wire/account';
 import type { Http } from './http';
 
 export const fetchSignInOptions = async (http: Http) =>

@@ -1,8 +1,8 @@
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 
-import { refusalSchema } from '../../../core/wire/account';
-import { REQUEST_TIMEOUT_MS } from '../../config/limits';
-import { Problem } from '../../utils/problem';
+import { refusalSchema } from '@/core/wire/account';
+import { REQUEST_TIMEOUT_MS } from '@/src/config/limits';
+import { Problem } from '@/src/utils/problem';
 
 export type Http = AxiosInstance;
 

@@ -1,10 +1,10 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 
-import { mediaTypeOf } from '../../../core/wire/media';
-import { TRANSFER_TIMEOUT_MS } from '../../config/limits';
-import { withTimeout } from '../../utils/async';
+import { mediaTypeOf } from '@/core/wire/media';
+import { TRANSFER_TIMEOUT_MS } from '@/src/config/limits';
+import { withTimeout } from '@/src/utils/async';
 import type { FileStore } from '../device/files.types';
-import { mediaPath } from '../paths';
+import { mediaPath } from '../store/paths';
 import { BackendError, type Http } from './http';
 
 /** Has the system stream the body from the file, while axios still adds the token and reads the answer. */

@@ -1,4 +1,4 @@
-import { onboardingResponseSchema, paymentsStatusSchema } from '../../../core/wire/portal';
+import { onboardingResponseSchema, paymentsStatusSchema } from '@/core/wire/portal';
 import type { Http } from './http';
 
 export const fetchPaymentsStatus = async (http: Http) =>

@@ -1,4 +1,4 @@
-import { portalLinkSchema, type PublishRequest } from '../../../core/wire/portal';
+import { portalLinkSchema, type PublishRequest } from '@/core/wire/portal';
 import type { Http } from './http';
 
 export const createLink = async (http: Http, request: PublishRequest) =>

@@ -1,4 +1,4 @@
-import { pullResponseSchema, pushResponseSchema, type Change } from '../../../core/wire/sync';
+import { pullResponseSchema, pushResponseSchema, type Change } from '@/core/wire/sync';
 import type { Http } from './http';
 
 export const sendChanges = async (http: Http, changes: Change[]) =>

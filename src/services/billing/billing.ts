@@ -1,4 +1,4 @@
-import type { PlanId } from '../../../core/plans';
+import type { PlanId } from '@/core/plans';
 
 export interface Plan {
   id: PlanId;

@@ -1,9 +1,9 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { createQueue } from '../../utils/async';
-import { Problem } from '../../utils/problem';
-import { createSignal } from '../../utils/signal';
+import { createQueue } from '@/src/utils/async';
+import { Problem } from '@/src/utils/problem';
+import { createSignal } from '@/src/utils/signal';
 import { MIGRATIONS } from './migrations';
 import { createQuery, type Query } from './statements';
 

@@ -1,8 +1,8 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { JOB_STATUSES, PHASES, SYNC_STATES } from '../../../core/jobs';
-import type { ProfileSnapshot, ReportSnapshot } from '../../../core/records';
-import { DATE_FORMATS, NO_GPS_REASONS, PHOTO_SOURCES } from '../../../core/stamp/facts';
+import { JOB_STATUSES, PHASES, SYNC_STATES } from '@/core/jobs';
+import type { ProfileSnapshot, ReportSnapshot } from '@/core/records';
+import { DATE_FORMATS, NO_GPS_REASONS, PHOTO_SOURCES } from '@/core/stamp/facts';
 
 // The tables as they stand after the last migration. Every `…Uri` is relative to the app's files.
 

@@ -1,8 +1,8 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { DeviceContent } from '../../../core/sync/merge';
-import type { LinkLifetime, Payment, PortalLink } from '../../../core/wire/portal';
-import { DEVICE_KINDS } from '../../../core/wire/sync';
+import type { DeviceContent } from '@/core/sync/merge';
+import type { LinkLifetime, Payment, PortalLink } from '@/core/wire/portal';
+import { DEVICE_KINDS } from '@/core/wire/sync';
 
 /** A row for each record that belongs to an account. It outlives the purge, as the record's tombstone. */
 export const syncRecords = sqliteTable('syncRecords', {

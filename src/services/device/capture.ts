@@ -1,8 +1,8 @@
 import { Platform, type View } from 'react-native';
 import { captureRef, type CaptureOptions } from 'react-native-view-shot';
 
-import type { Size } from '../../../core/geometry';
-import { FULL_SIZE_QUALITY } from '../../../core/photoCopies';
+import type { Size } from '@/core/geometry';
+import { FULL_SIZE_QUALITY } from '@/core/photoCopies';
 
 /** Props for the rest of the app. A browser's capture would otherwise copy the whole page, live video included. */
 export const LEFT_OUT_OF_CAPTURES = Platform.select<object>({

@@ -1,9 +1,9 @@
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
-import { mediaTypeOf } from '../../../core/wire/media';
-import { withTimeout } from '../../utils/async';
-import { blobOf } from './blobs';
+import { mediaTypeOf } from '@/core/wire/media';
+import { withTimeout } from '@/src/utils/async';
 import type { Bytes, FileStore } from './files.types';
+import { blobOf } from './web/blobs';
 
 /** Long enough for a page that is being reloaded to let go. */
 const CLAIM_WAIT_MS = 2000;

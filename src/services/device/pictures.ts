@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-import type { Rect, Size } from '../../../core/geometry';
+import type { Rect, Size } from '@/core/geometry';
 import { requireWhole } from './encoded';
 import { deviceFiles } from './files';
 import type { OpenPicture, Picture } from './pictures.types';

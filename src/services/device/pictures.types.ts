@@ -1,4 +1,4 @@
-import type { Rect, Size } from '../../../core/geometry';
+import type { Rect, Size } from '@/core/geometry';
 import type { Bytes } from './files.types';
 
 export type PictureFormat = 'jpeg' | 'png';

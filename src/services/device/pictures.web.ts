@@ -1,7 +1,7 @@
-import { readMetadata } from '../../../core/exif/read';
-import type { Size } from '../../../core/geometry';
-import { blobOf } from './blobs';
+import { readMetadata } from '@/core/exif/read';
+import type { Size } from '@/core/geometry';
 import type { OpenPicture, Picture } from './pictures.types';
+import { blobOf } from './web/blobs';
 
 // expo-image-manipulator's browser version resamples in JavaScript, and encodes a PNG on every render
 // that it never frees, so the canvas is used directly.

@@ -1,7 +1,7 @@
 import type { Printer } from './print.types';
 
 // In a browser expo-print only opens the print dialog, so the file is written here.
-const loadWriter = () => import('./pdf/writePdf');
+const loadWriter = () => import('./web/pdf/writePdf');
 
 export const printer: Printer = {
   setsMargins: false,

@@ -1,4 +1,4 @@
-import type { Fix } from '../../../core/stamp/fix';
+import type { Fix } from '@/core/stamp/fix';
 
 interface Position {
   coords: { latitude: number; longitude: number; accuracy: number | null };

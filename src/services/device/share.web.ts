@@ -1,5 +1,5 @@
-import { blobOf } from './blobs';
 import type { OpenShareSheet } from './share.types';
+import { blobOf } from './web/blobs';
 
 /** Where the browser has no share sheet, or refuses this file, the file is downloaded. */
 export const openShareSheet: OpenShareSheet = async ({ uri, name, mimeType }) => {

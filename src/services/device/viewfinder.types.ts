@@ -1,7 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import type { View } from 'react-native';
 
-import type { Size } from '../../../core/geometry';
+import type { Size } from '@/core/geometry';
 
 /** iOS crops each shot to the live view, so on a phone that has the sensor's own 3:4. */
 export const PHONE_FRAME: Size = { width: 1920, height: 2560 };

@@ -1,11 +1,11 @@
 import type { View } from 'react-native';
 
-import { nextFrame } from '../../utils/async';
-import type { JpegRequest } from './jpegWorker';
+import { nextFrame } from '@/src/utils/async';
 import { SHOT_QUALITY, type FrameOf, type Snap } from './viewfinder.types';
+import type { JpegRequest } from './web/jpegWorker';
 
 /** Started with the app, while there is still a network to fetch it from. */
-const encoder = new Worker(new URL('./jpegWorker', window.location.href));
+const encoder = new Worker(new URL('./web/jpegWorker', window.location.href));
 
 const videoIn = (viewfinder: View) => (viewfinder as unknown as HTMLElement).querySelector('video');
 const canShoot = (video: HTMLVideoElement) => video.readyState === video.HAVE_ENOUGH_DATA;

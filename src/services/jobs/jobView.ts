@@ -1,10 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import type { Job, Photo } from '../../types/rows';
+import type { Job, Photo } from '@/src/types/rows';
 import { reports } from '../database/schema';
 import { selectPhotos } from '../photos/photos';
 import { selectPortal, type PortalState } from '../portal/portal';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { selectJob } from './jobs';
 
 export interface JobView {

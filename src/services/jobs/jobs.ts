@@ -1,15 +1,15 @@
 import { and, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 
-import { laterStatus, type JobStatus } from '../../../core/jobs';
-import type { JobDetails } from '../../../core/records';
-import type { Job } from '../../types/rows';
-import { alters } from '../../utils/alters';
+import { laterStatus, type JobStatus } from '@/core/jobs';
+import type { JobDetails } from '@/core/records';
+import type { Job } from '@/src/types/rows';
+import { alters } from '@/src/utils/alters';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { jobs, photos } from '../database/schema';
 import { pendingImport } from '../photos/pendingImport';
 import { revokeLinksOf } from '../portal/revoking';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { keepIfUnseen } from '../sync/keeping';
 import { searchTextOf } from './searchText';
 

@@ -1,10 +1,10 @@
 import { and, asc, desc, eq, isNull, sql } from 'drizzle-orm';
 
-import type { JobStatus, Phase } from '../../../core/jobs';
-import { searchWords } from '../../../core/search';
-import type { Job } from '../../types/rows';
+import type { JobStatus, Phase } from '@/core/jobs';
+import { searchWords } from '@/core/search';
+import type { Job } from '@/src/types/rows';
 import { jobs } from '../database/schema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 
 export interface JobFilter {
   search: string;

@@ -1,5 +1,5 @@
-import { foldForSearch } from '../../../core/search';
-import type { Job } from '../../types/rows';
+import { foldForSearch } from '@/core/search';
+import type { Job } from '@/src/types/rows';
 
 export const searchTextOf = (job: Pick<Job, 'clientName' | 'address'>): string =>
   foldForSearch(`${job.clientName} ${job.address}`);

@@ -10,9 +10,9 @@ import {
   type Fix,
   type LocationBlock,
   type ReceiverState,
-} from '../../../core/stamp/fix';
-import { coalesce, withTimeout } from '../../utils/async';
-import { createSignal } from '../../utils/signal';
+} from '@/core/stamp/fix';
+import { coalesce, withTimeout } from '@/src/utils/async';
+import { createSignal } from '@/src/utils/signal';
 import { isInForeground, onAppStateChange } from '../device/foreground';
 import { receiver } from '../device/receiver';
 

@@ -1,5 +1,5 @@
-import { fitWithin, longEdge } from '../../../core/geometry';
-import { createQueue } from '../../utils/async';
+import { fitWithin, longEdge } from '@/core/geometry';
+import { createQueue } from '@/src/utils/async';
 import type { Bytes } from '../device/files.types';
 import type { Picture, PictureFormat } from '../device/pictures.types';
 

@@ -1,5 +1,5 @@
-import { withTimeout } from '../../utils/async';
-import { Problem } from '../../utils/problem';
+import { withTimeout } from '@/src/utils/async';
+import { Problem } from '@/src/utils/problem';
 import { snap } from '../device/viewfinder';
 
 const EXPOSURE_TIMEOUT_MS = 15_000;

@@ -1,12 +1,12 @@
 import { getPendingResultAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import type { StampFacts } from '../../../core/stamp/facts';
-import { MAX_IMPORTS_AT_ONCE } from '../../config/limits';
-import { explain, Problem } from '../../utils/problem';
-import { counted } from '../../utils/words';
+import type { StampFacts } from '@/core/stamp/facts';
+import { MAX_IMPORTS_AT_ONCE } from '@/src/config/limits';
+import { explain, Problem } from '@/src/utils/problem';
+import { counted } from '@/src/utils/words';
 import { loadPreferences } from '../settings/preferences';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { admitPhoto, JOB_IS_FULL, roomInJob } from './intake';
 import { pendingImport, type Strip } from './pendingImport';
 import { pickerRefused, pickFiles, withPickedFile, type PickedFile } from './picking';

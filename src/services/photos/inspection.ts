@@ -1,9 +1,9 @@
 import UPNG from 'upng-js';
 
-import type { Rect, Size } from '../../../core/geometry';
-import type { BandLayout } from '../../../core/stamp/band';
-import { looksAlike, SAMPLE_EDGE, showsTwoLines, toSample, type Sample } from '../../../core/stamp/likeness';
-import { Problem } from '../../utils/problem';
+import type { Rect, Size } from '@/core/geometry';
+import type { BandLayout } from '@/core/stamp/band';
+import { looksAlike, SAMPLE_EDGE, showsTwoLines, toSample, type Sample } from '@/core/stamp/likeness';
+import { Problem } from '@/src/utils/problem';
 import type { Picture } from '../device/pictures.types';
 import { withPicture } from './bitmaps';
 

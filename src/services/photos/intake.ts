@@ -1,12 +1,12 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 
-import { MAX_PHOTOS_PER_JOB } from '../../../core/limits';
-import type { StampFacts } from '../../../core/stamp/facts';
-import { explain, Problem } from '../../utils/problem';
+import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
+import type { StampFacts } from '@/core/stamp/facts';
+import { explain, Problem } from '@/src/utils/problem';
 import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
-import { incomingPath } from '../paths';
-import type { Store } from '../store';
+import { incomingPath } from '../store/paths';
+import type { Store } from '../store/store';
 import type { Strip } from './pendingImport';
 import { lastInJob } from './photos';
 

@@ -1,4 +1,4 @@
-import type { Phase } from '../../../core/jobs';
+import type { Phase } from '@/core/jobs';
 import { defineSetting } from '../settings/settings';
 
 export interface Strip {

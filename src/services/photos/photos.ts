@@ -1,15 +1,15 @@
 import { and, asc, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
-import { PHASE_NAMES, type Phase } from '../../../core/jobs';
-import type { PhotoCopy } from '../../../core/photoCopies';
-import type { Photo } from '../../types/rows';
-import { groupBy } from '../../utils/groupBy';
+import { PHASE_NAMES, type Phase } from '@/core/jobs';
+import type { PhotoCopy } from '@/core/photoCopies';
+import type { Photo } from '@/src/types/rows';
+import { groupBy } from '@/src/utils/groupBy';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
-import { photoPath } from '../paths';
-import type { Store } from '../store';
+import { photoPath } from '../store/paths';
+import type { Store } from '../store/store';
 import { keepIfUnseen } from '../sync/keeping';
 
 const isShown = and(isNull(photos.deletedAt), ne(photos.state, 'pending'));

@@ -5,9 +5,9 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { readMetadata, type PhotoMetadata } from '../../../core/exif/read';
-import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_MEGAPIXELS } from '../../config/limits';
-import { explain, Problem } from '../../utils/problem';
+import { readMetadata, type PhotoMetadata } from '@/core/exif/read';
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_MEGAPIXELS } from '@/src/config/limits';
+import { explain, Problem } from '@/src/utils/problem';
 import type { FileStore } from '../device/files.types';
 import { openPicture } from '../device/pictures';
 import type { Picture } from '../device/pictures.types';

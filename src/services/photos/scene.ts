@@ -1,6 +1,6 @@
-import type { Rect, Size } from '../../../core/geometry';
-import type { BandLayout } from '../../../core/stamp/band';
-import type { StampLines } from '../../../core/stamp/text';
+import type { Rect, Size } from '@/core/geometry';
+import type { BandLayout } from '@/core/stamp/band';
+import type { StampLines } from '@/core/stamp/text';
 
 /** An image on a white canvas, with or without the band. Measures are in pixels. */
 export interface Scene {

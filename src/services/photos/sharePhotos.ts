@@ -1,9 +1,9 @@
-import { photoFileName } from '../../../core/fileNames';
-import type { Job, Photo } from '../../types/rows';
+import { photoFileName } from '@/core/fileNames';
+import type { Job, Photo } from '@/src/types/rows';
 import { markShared } from '../jobs/jobs';
-import { photoPath } from '../paths';
-import { shareArchive, shareFile, type ArchiveEntry } from '../sharing';
-import type { Store } from '../store';
+import { shareArchive, shareFile, type ArchiveEntry } from '../sharing/shareFiles';
+import { photoPath } from '../store/paths';
+import type { Store } from '../store/store';
 import { photoName, stripIndex } from './photos';
 import { requireCopies, whenStamped } from './stamped';
 

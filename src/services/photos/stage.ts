@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 
-import { nextFrame, withTimeout } from '../../utils/async';
-import { createSignal } from '../../utils/signal';
+import { nextFrame, withTimeout } from '@/src/utils/async';
+import { createSignal } from '@/src/utils/signal';
 import { captureView } from '../device/capture';
 import type { CaptureScene, Scene } from './scene';
 

@@ -1,15 +1,15 @@
 import { and, asc, eq, isNull, lt } from 'drizzle-orm';
 import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
-import type { Photo } from '../../types/rows';
-import { coalesce } from '../../utils/async';
-import { explain } from '../../utils/problem';
+import type { Photo } from '@/src/types/rows';
+import { coalesce } from '@/src/utils/async';
+import { explain } from '@/src/utils/problem';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
 import { isInForeground, onAppStateChange } from '../device/foreground';
-import { photoPath } from '../paths';
-import type { Store } from '../store';
+import { photoPath } from '../store/paths';
+import type { Store } from '../store/store';
 import { inBitmapTurn } from './bitmaps';
 import { developPhoto } from './develop';
 import type { CaptureScene } from './scene';

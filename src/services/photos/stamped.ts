@@ -1,8 +1,8 @@
-import type { PhotoCopy } from '../../../core/photoCopies';
-import type { Photo } from '../../types/rows';
-import { Problem } from '../../utils/problem';
-import { photoPath } from '../paths';
-import type { Store } from '../store';
+import type { PhotoCopy } from '@/core/photoCopies';
+import type { Photo } from '@/src/types/rows';
+import { Problem } from '@/src/utils/problem';
+import { photoPath } from '../store/paths';
+import type { Store } from '../store/store';
 import { listPhotos, photoName, stripIndex } from './photos';
 
 const namesOf = (some: Photo[], all: Photo[]) =>

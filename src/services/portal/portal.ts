@@ -6,13 +6,13 @@ import {
   type LinkLifetime,
   type Payment,
   type PortalLink,
-} from '../../../core/wire/portal';
-import type { Photo, QueuedPublish } from '../../types/rows';
-import { Problem } from '../../utils/problem';
+} from '@/core/wire/portal';
+import type { Photo, QueuedPublish } from '@/src/types/rows';
+import { Problem } from '@/src/utils/problem';
 import type { Sql } from '../database/database';
 import { jobs, reports } from '../database/schema';
 import { links, payments, publishes, revocations, syncRecords } from '../database/syncSchema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { isRow } from '../sync/adopting';
 import { enrolJobs } from '../sync/enrolling';
 

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Sql } from '../database/database';
 import { links, publishes, revocations } from '../database/syncSchema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 
 /** Drops a queued publish, and queues the revocation of the job's link. */
 export function queueRevocation({ database }: Store, jobId: string): Promise<void> {

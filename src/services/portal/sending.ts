@@ -1,8 +1,8 @@
 import { and, eq, isNull, ne } from 'drizzle-orm';
 
-import { portalMedia } from '../../../core/wire/media';
-import type { PortalLink } from '../../../core/wire/portal';
-import type { QueuedPublish } from '../../types/rows';
+import { portalMedia } from '@/core/wire/media';
+import type { PortalLink } from '@/core/wire/portal';
+import type { QueuedPublish } from '@/src/types/rows';
 import type { Channel } from '../account/session';
 import { isRefusal } from '../backend/http';
 import { uploadMedia } from '../backend/media';
@@ -10,7 +10,7 @@ import { createLink, revokeLink } from '../backend/portal';
 import type { Sql } from '../database/database';
 import { reports } from '../database/schema';
 import { publishes, revocations, syncRecords } from '../database/syncSchema';
-import { mediaPath } from '../paths';
+import { mediaPath } from '../store/paths';
 import { storeServerRecord } from '../sync/pull';
 import { isRevoking, revokeLinksOf } from './revoking';
 

@@ -15,8 +15,8 @@ async function base64Of(fontFile: number): Promise<string> {
 export async function loadReportFonts(): Promise<ReportFonts> {
   if (loaded) return loaded;
   const [regular, semibold] = await Promise.all([
-    base64Of(require('../../../assets/fonts/InterReport-Regular.ttf')),
-    base64Of(require('../../../assets/fonts/InterReport-SemiBold.ttf')),
+    base64Of(require('@/assets/fonts/InterReport-Regular.ttf')),
+    base64Of(require('@/assets/fonts/InterReport-SemiBold.ttf')),
   ]);
   return (loaded = { regular, semibold });
 }

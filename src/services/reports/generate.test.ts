@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { printToFileAsync } from 'expo-print';
 import { Database as Sqlite } from 'node-sqlite3-wasm';
 
-import { findJob } from '../../../tests/support/jobs';
-import { connectionTo } from '../../../tests/support/sqlite';
+import { findJob } from '@/tests/support/jobs';
+import { connectionTo } from '@/tests/support/sqlite';
 import { openDatabase } from '../database/database';
 import { photos, reports } from '../database/schema';
 import { createJob, deleteJob, updateJob } from '../jobs/jobs';

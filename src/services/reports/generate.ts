@@ -1,17 +1,17 @@
 import { getLocales } from 'expo-localization';
 
-import { missingForReport } from '../../../core/jobs';
-import type { ReportSnapshot } from '../../../core/records';
-import { createQueue, withTimeout } from '../../utils/async';
-import { failToLoad, Problem } from '../../utils/problem';
+import { missingForReport } from '@/core/jobs';
+import type { ReportSnapshot } from '@/core/records';
+import { createQueue, withTimeout } from '@/src/utils/async';
+import { failToLoad, Problem } from '@/src/utils/problem';
 import { touched } from '../database/changes';
 import { reports } from '../database/schema';
 import { printer } from '../device/print';
 import { advanceStatus, selectJob } from '../jobs/jobs';
-import { reportPath } from '../paths';
 import { whenStamped } from '../photos/stamped';
-import { purge } from '../purge';
-import type { Store } from '../store';
+import { reportPath } from '../store/paths';
+import { purge } from '../store/purge';
+import type { Store } from '../store/store';
 import { loadReportFonts } from './fonts';
 import { loadImages } from './images';
 import { paperFor } from './paper';

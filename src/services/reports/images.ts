@@ -1,8 +1,8 @@
-import type { PhotoCopy } from '../../../core/photoCopies';
-import { Problem } from '../../utils/problem';
-import { photoPath } from '../paths';
+import type { PhotoCopy } from '@/core/photoCopies';
+import { Problem } from '@/src/utils/problem';
 import { requireCopies } from '../photos/stamped';
-import type { Store } from '../store';
+import { photoPath } from '../store/paths';
+import type { Store } from '../store/store';
 import type { ReportSubject } from './snapshot';
 import type { ReportImages } from './template/template';
 

@@ -1,12 +1,12 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 
-import { businessDetailsSchema } from '../../../core/records';
-import type { BusinessProfile, Report } from '../../types/rows';
-import { Problem } from '../../utils/problem';
+import { businessDetailsSchema } from '@/core/records';
+import type { BusinessProfile, Report } from '@/src/types/rows';
+import { Problem } from '@/src/utils/problem';
 import { reports } from '../database/schema';
 import { markShared } from '../jobs/jobs';
-import { shareFile } from '../sharing';
-import type { Store } from '../store';
+import { shareFile } from '../sharing/shareFiles';
+import type { Store } from '../store/store';
 import { isStale, selectSubject } from './snapshot';
 
 export interface ReportState {

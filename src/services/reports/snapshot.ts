@@ -1,11 +1,11 @@
-import { PHASES } from '../../../core/jobs';
-import { reportSnapshotSchema, type ReportSnapshot } from '../../../core/records';
-import type { BusinessProfile, Job, Photo } from '../../types/rows';
+import { PHASES } from '@/core/jobs';
+import { reportSnapshotSchema, type ReportSnapshot } from '@/core/records';
+import type { BusinessProfile, Job, Photo } from '@/src/types/rows';
 import type { Sql } from '../database/database';
 import { selectJob } from '../jobs/jobs';
-import { nameOf } from '../paths';
 import { inPhase, selectPhotos } from '../photos/photos';
 import { selectProfile } from '../settings/profile';
+import { nameOf } from '../store/paths';
 
 /** The rows that a report is made from. */
 export interface ReportSubject {

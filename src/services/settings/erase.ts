@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import { jobs, profiles, settings } from '../database/schema';
 import { links, payments, revocations, syncRecords, versions } from '../database/syncSchema';
-import { FOLDERS } from '../paths';
 import { inBitmapTurn } from '../photos/bitmaps';
-import type { Store } from '../store';
+import { FOLDERS } from '../store/paths';
+import type { Store } from '../store/store';
 import { defineSetting } from './settings';
 
 /** Set while files remain whose records are gone. */

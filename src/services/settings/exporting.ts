@@ -1,19 +1,19 @@
 import { format } from 'date-fns/format';
 import { asc, isNull } from 'drizzle-orm';
 
-import { safeFileName } from '../../../core/fileNames';
-import { stampLines } from '../../../core/stamp/text';
-import type { Payment } from '../../../core/wire/portal';
-import type { Job, Photo, Report } from '../../types/rows';
-import { groupBy } from '../../utils/groupBy';
+import { safeFileName } from '@/core/fileNames';
+import { stampLines } from '@/core/stamp/text';
+import type { Payment } from '@/core/wire/portal';
+import type { Job, Photo, Report } from '@/src/types/rows';
+import { groupBy } from '@/src/utils/groupBy';
 import { jobs, reports } from '../database/schema';
 import { payments } from '../database/syncSchema';
-import { nameOf } from '../paths';
 import { inBitmapTurn } from '../photos/bitmaps';
 import { selectPhotosByJob } from '../photos/photos';
 import { photoEntries } from '../photos/sharePhotos';
-import { shareArchive } from '../sharing';
-import type { Store } from '../store';
+import { shareArchive } from '../sharing/shareFiles';
+import { nameOf } from '../store/paths';
+import type { Store } from '../store/store';
 import { selectProfile } from './profile';
 
 const EXPORT_FORMAT = 1;

@@ -1,9 +1,9 @@
-import { fitWithin } from '../../../core/geometry';
-import { LOGO_BUDGET } from '../../../core/photoCopies';
-import { logoPath } from '../paths';
+import { fitWithin } from '@/core/geometry';
+import { LOGO_BUDGET } from '@/core/photoCopies';
 import { encodeWithin, mayBeTransparent, withPicture } from '../photos/bitmaps';
 import { pickFiles, withPickedFile } from '../photos/picking';
-import type { Store } from '../store';
+import { logoPath } from '../store/paths';
+import type { Store } from '../store/store';
 import { updateProfile } from './profile';
 
 /** Lets the user pick a logo, and stores it small and with its transparency. The purge removes the last one. */

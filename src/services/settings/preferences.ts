@@ -1,6 +1,6 @@
-import type { Units } from '../../../core/stamp/details';
-import { DATE_FORMATS, type DateFormat } from '../../../core/stamp/facts';
-import type { Store } from '../store';
+import type { Units } from '@/core/stamp/details';
+import { DATE_FORMATS, type DateFormat } from '@/core/stamp/facts';
+import type { Store } from '../store/store';
 import { defineSetting } from './settings';
 
 export interface Preferences {

@@ -1,10 +1,10 @@
-import { PROFILE_ID } from '../../../core/wire/sync';
-import type { BusinessProfile } from '../../types/rows';
-import { alters } from '../../utils/alters';
+import { PROFILE_ID } from '@/core/wire/sync';
+import type { BusinessProfile } from '@/src/types/rows';
+import { alters } from '@/src/utils/alters';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { profiles } from '../database/schema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { keepIfUnseen } from '../sync/keeping';
 
 export type ProfileChanges = Partial<Omit<BusinessProfile, 'id' | 'updatedAt'>>;

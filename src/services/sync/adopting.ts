@@ -1,15 +1,15 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import { fingerprint } from '../../../core/sync/merge';
-import { mediaOf } from '../../../core/wire/media';
-import { jobIdOf, keyOf, type DeviceKind, type SyncedRecord } from '../../../core/wire/sync';
-import type { SyncRow, Version } from '../../types/rows';
+import { fingerprint } from '@/core/sync/merge';
+import { mediaOf } from '@/core/wire/media';
+import { jobIdOf, keyOf, type DeviceKind, type SyncedRecord } from '@/core/wire/sync';
+import type { SyncRow, Version } from '@/src/types/rows';
 import type { Channel } from '../account/session';
 import { replacing } from '../database/changes';
 import type { Sql } from '../database/database';
 import { syncRecords, versions } from '../database/syncSchema';
 import { defineSetting } from '../settings/settings';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { readContents, writeContents, type Key } from './contents';
 import { keepVersion } from './keeping';
 

@@ -1,13 +1,13 @@
 import { inArray, sql } from 'drizzle-orm';
 
-import type { DeviceContent } from '../../../core/sync/merge';
-import { photoKey, reportKey } from '../../../core/wire/media';
-import { DATA_SCHEMAS, keyOf, type DataOf, type DeviceKind } from '../../../core/wire/sync';
+import type { DeviceContent } from '@/core/sync/merge';
+import { photoKey, reportKey } from '@/core/wire/media';
+import { DATA_SCHEMAS, keyOf, type DataOf, type DeviceKind } from '@/core/wire/sync';
 import { replacing } from '../database/changes';
 import type { Sql } from '../database/database';
 import { jobs, photos, profiles, reports } from '../database/schema';
 import { searchTextOf } from '../jobs/searchText';
-import { logoPath, nameOf, photoPath, reportPath } from '../paths';
+import { logoPath, nameOf, photoPath, reportPath } from '../store/paths';
 
 // Between this device's rows and the records that all devices share.
 

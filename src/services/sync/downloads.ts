@@ -1,12 +1,12 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { mediaOf } from '../../../core/wire/media';
-import { allFinished } from '../../utils/async';
+import { mediaOf } from '@/core/wire/media';
+import { allFinished } from '@/src/utils/async';
 import type { Channel } from '../account/session';
 import { isRefusal } from '../backend/http';
 import { downloadMedia } from '../backend/media';
 import { syncRecords } from '../database/syncSchema';
-import { mediaPath } from '../paths';
+import { mediaPath } from '../store/paths';
 import { isRow } from './adopting';
 import { readContents, type Key } from './contents';
 

@@ -2,7 +2,7 @@ import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 
 const isUnowned = and(
   isNull(jobs.deletedAt),

@@ -1,9 +1,9 @@
-import type { DeviceContent } from '../../../core/sync/merge';
-import { jobIdOf, keyOf } from '../../../core/wire/sync';
-import type { Version } from '../../types/rows';
+import type { DeviceContent } from '@/core/sync/merge';
+import { jobIdOf, keyOf } from '@/core/wire/sync';
+import type { Version } from '@/src/types/rows';
 import type { Sql } from '../database/database';
 import { versions } from '../database/syncSchema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { readContents, type Key } from './contents';
 
 export async function keepVersion(

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { DEVICE_KINDS, keyOf, type Change, type DeviceKind } from '../../../core/wire/sync';
+import { DEVICE_KINDS, keyOf, type Change, type DeviceKind } from '@/core/wire/sync';
 import type { Channel } from '../account/session';
 import type { Sql } from '../database/database';
 import { readSyncRows } from './adopting';

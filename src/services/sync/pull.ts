@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { keyOf, type PullResponse, type SyncedRecord } from '../../../core/wire/sync';
+import { keyOf, type PullResponse, type SyncedRecord } from '@/core/wire/sync';
 import { changeSession, loadSession, type Channel } from '../account/session';
 import { fetchChanges } from '../backend/records';
 import type { Sql } from '../database/database';

@@ -1,8 +1,8 @@
-import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '../../../core/limits';
-import { fingerprint } from '../../../core/sync/merge';
-import { mediaOf } from '../../../core/wire/media';
-import { keyOf, type Change, type PushResult } from '../../../core/wire/sync';
-import { allFinished } from '../../utils/async';
+import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '@/core/limits';
+import { fingerprint } from '@/core/sync/merge';
+import { mediaOf } from '@/core/wire/media';
+import { keyOf, type Change, type PushResult } from '@/core/wire/sync';
+import { allFinished } from '@/src/utils/async';
 import type { Channel } from '../account/session';
 import { isRefusal } from '../backend/http';
 import { uploadMedia } from '../backend/media';

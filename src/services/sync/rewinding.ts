@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 
-import { isLive } from '../../../core/wire/portal';
-import type { Gap } from '../../../core/wire/sync';
+import { isLive } from '@/core/wire/portal';
+import type { Gap } from '@/core/wire/sync';
 import { changeSession, type Channel } from '../account/session';
 import type { Sql } from '../database/database';
 import { links, payments, revocations, syncRecords } from '../database/syncSchema';

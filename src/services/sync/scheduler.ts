@@ -1,6 +1,6 @@
-import { coalesce } from '../../utils/async';
-import { explain } from '../../utils/problem';
-import { createSignal } from '../../utils/signal';
+import { coalesce } from '@/src/utils/async';
+import { explain } from '@/src/utils/problem';
+import { createSignal } from '@/src/utils/signal';
 import { BackendError } from '../backend/http';
 
 const MAX_TRIES = 5;

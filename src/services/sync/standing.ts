@@ -2,7 +2,7 @@ import { and, count, eq, sql } from 'drizzle-orm';
 
 import { session } from '../account/session';
 import { syncRecords, versions } from '../database/syncSchema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 
 export interface Standing {
   conflicts: number;

@@ -1,12 +1,12 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import { fingerprint, type DeviceContent } from '../../../core/sync/merge';
-import { keyOf } from '../../../core/wire/sync';
-import type { Version } from '../../types/rows';
+import { fingerprint, type DeviceContent } from '@/core/sync/merge';
+import { keyOf } from '@/core/wire/sync';
+import type { Version } from '@/src/types/rows';
 import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
 import { syncRecords, versions } from '../database/syncSchema';
-import type { Store } from '../store';
+import type { Store } from '../store/store';
 import { adopt, isRow, readSyncRows, type DeviceRecord } from './adopting';
 import { readContents, writeContents } from './contents';
 import { keepVersion } from './keeping';

@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import sharp from 'sharp';
 
-import { scene } from '../../support/scenes';
+import { scene } from '@/tests/support/scenes';
 import { showPermissionPrompt } from './appState';
 import { container, uriOf } from './container';
 import { run } from './imaging';

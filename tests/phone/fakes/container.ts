@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { filesIn } from '../../support/fixtures';
+import { filesIn } from '@/tests/support/fixtures';
 import { phone } from './phone';
 
 const home = join(tmpdir(), `phone-${randomUUID()}`);

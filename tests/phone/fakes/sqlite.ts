@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { Database } from 'node-sqlite3-wasm';
 
-import { connectionTo } from '../../support/sqlite';
+import { connectionTo } from '@/tests/support/sqlite';
 import { container } from './container';
 import { phone } from './phone';
 

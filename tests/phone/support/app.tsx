@@ -1,8 +1,8 @@
 // The whole app, driven by its controls.
 import { fireEvent, render, screen } from '@testing-library/react-native/pure';
 
-import { App } from '../../../App';
-import * as launching from '../../../src/services/launch';
+import { App } from '@/App';
+import * as launching from '@/src/services/store/launch';
 import { phone } from '../fakes/phone';
 import { idleRows } from './pipeline';
 import { pass, until } from './waiting';

@@ -1,8 +1,8 @@
-import { loadJobView } from '../../../src/services/jobs/jobView';
-import { listJobs } from '../../../src/services/jobs/list';
-import { loadReportState } from '../../../src/services/reports/reports';
-import { loadPreferences } from '../../../src/services/settings/preferences';
-import { loadProfile } from '../../../src/services/settings/profile';
+import { loadJobView } from '@/src/services/jobs/jobView';
+import { listJobs } from '@/src/services/jobs/list';
+import { loadReportState } from '@/src/services/reports/reports';
+import { loadPreferences } from '@/src/services/settings/preferences';
+import { loadProfile } from '@/src/services/settings/profile';
 
 /** All that the screens can show, as the services give it. */
 export async function readEverything(store) {

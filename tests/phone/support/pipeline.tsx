@@ -2,15 +2,15 @@
 import { cleanupAsync, render } from '@testing-library/react-native/pure';
 import { CameraView } from 'expo-camera';
 
-import { freezeFacts } from '../../../core/stamp/freeze';
-import { StampStage } from '../../../src/components/StampStage';
-import { photos } from '../../../src/services/database/schema';
-import { createJob, updateJob } from '../../../src/services/jobs/jobs';
-import { openStore } from '../../../src/services/launch';
-import { expose } from '../../../src/services/photos/exposure';
-import { admitPhoto } from '../../../src/services/photos/intake';
-import { createStage } from '../../../src/services/photos/stage';
-import { createStampQueue } from '../../../src/services/photos/stampQueue';
+import { freezeFacts } from '@/core/stamp/freeze';
+import { StampStage } from '@/src/components/StampStage';
+import { photos } from '@/src/services/database/schema';
+import { createJob, updateJob } from '@/src/services/jobs/jobs';
+import { expose } from '@/src/services/photos/exposure';
+import { admitPhoto } from '@/src/services/photos/intake';
+import { createStage } from '@/src/services/photos/stage';
+import { createStampQueue } from '@/src/services/photos/stampQueue';
+import { openStore } from '@/src/services/store/launch';
 import { phone } from '../fakes/phone';
 import { until } from './waiting';
 

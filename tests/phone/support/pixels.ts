@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import sharp from 'sharp';
 
-import { readMetadata } from '../../../core/exif/read';
-import { PHOTO_COPIES } from '../../../core/photoCopies';
-import { photoPath } from '../../../src/services/paths';
+import { readMetadata } from '@/core/exif/read';
+import { PHOTO_COPIES } from '@/core/photoCopies';
+import { photoPath } from '@/src/services/store/paths';
 import { container } from '../fakes/container';
 import { run } from '../fakes/imaging';
 

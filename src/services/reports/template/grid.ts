@@ -1,9 +1,9 @@
-import type { Size } from '../../../../core/geometry';
-import { PHASE_NAMES, type Phase } from '../../../../core/jobs';
-import type { ShownPhoto } from '../../../../core/records';
-import { stampLines } from '../../../../core/stamp/text';
-import { counted } from '../../../utils/words';
-import { markup, tidy, type Markup } from '../../../../core/markup';
+import type { Size } from '@/core/geometry';
+import { PHASE_NAMES, type Phase } from '@/core/jobs';
+import { markup, tidy, type Markup } from '@/core/markup';
+import type { ShownPhoto } from '@/core/records';
+import { stampLines } from '@/core/stamp/text';
+import { counted } from '@/src/utils/words';
 
 // Lengths here are shares of a column's width.
 

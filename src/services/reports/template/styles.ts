@@ -1,6 +1,6 @@
-import { palette } from '../../../../core/palette';
-import type { Paper } from '../../device/print.types';
-import { Markup } from '../../../../core/markup';
+import { Markup } from '@/core/markup';
+import { palette } from '@/core/palette';
+import type { Paper } from '@/src/services/device/print.types';
 
 /** TrueType files, as base64. */
 export interface ReportFonts {

@@ -1,4 +1,4 @@
-import { NO_PLACE, NO_TIME } from '../../../../core/stamp/facts';
+import { NO_PLACE, NO_TIME } from '@/core/stamp/facts';
 import { A4, LETTER, paperFor } from '../paper';
 import { renderReport } from './template';
 

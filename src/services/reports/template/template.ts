@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 
-import { PHASES } from '../../../../core/jobs';
-import { formatMoney } from '../../../../core/money/format';
-import type { ReportSnapshot } from '../../../../core/records';
-import type { Paper } from '../../device/print.types';
+import { PHASES } from '@/core/jobs';
+import { markup, tidy, type Markup } from '@/core/markup';
+import { formatMoney } from '@/core/money/format';
+import type { ReportSnapshot } from '@/core/records';
+import type { Paper } from '@/src/services/device/print.types';
 import { photoGrid } from './grid';
-import { markup, tidy, type Markup } from '../../../../core/markup';
 import { styleSheet, type ReportFonts } from './styles';
 
 /** Data URIs, since neither phone lets a printed page load a file. Photos are keyed by id. */

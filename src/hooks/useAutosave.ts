@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+
+import { useDialogs } from '@/src/context/DialogContext';
+import { onAppStateChange } from '@/src/services/device/foreground';
+import { createDraft, type Save } from '@/src/services/forms/draft';
+
+export interface Autosave<T> {
+  values: T;
+  change(changes: Partial<T>): void;
+  /** Resolves to whether everything typed is now saved. */
+  flush(): Promise<boolean>;
+  error: string | null;
+}
+
+/** A form over a stored record. It saves as the user types, on leaving and on going to the background. */
+export function useAutosave<T extends object>(stored: T, save: Save<T>): Autosave<T> {
+  const navigation = useNavigation();
+  const { ask } = useDialogs();
+  const [draft] = useState(() => createDraft(save));
+  const { edits, error } = useSyncExternalStore(draft.subscribe, draft.state);
+
+  useEffect(() => draft.catchUp(stored), [draft, stored]);
+
+  useEffect(() => {
+    const stops = [
+      onAppStateChange(draft.flush),
+      navigation.addListener('blur', draft.flush),
+      navigation.addListener('beforeRemove', draft.flush),
+    ];
+    const saveOrGiveUp = async () => {
+      while (!(await draft.flush())) {
+        const question = { title: 'Your last changes are not saved', message: draft.state().error ?? '' };
+        if (!(await ask({ ...question, confirm: 'Try again', cancel: 'Discard them' }))) return;
+      }
+    };
+    return () => {
+      stops.forEach((stop) => stop());
+      void saveOrGiveUp();
+    };
+  }, [ask, draft, navigation]);
+
+  return { values: { ...stored, ...edits }, change: draft.change, flush: draft.flush, error };
+}

@@ -1,0 +1,164 @@
+import { useCallback } from 'react';
+
+import { missingForReport, PHASES } from '@/core/jobs';
+import { TEXT_LIMITS } from '@/core/limits';
+import { AppText } from '@/src/components/AppText';
+import { StatusBadge } from '@/src/components/Badge';
+import { Button } from '@/src/components/Button';
+import { ButtonRow } from '@/src/components/ButtonRow';
+import { Card } from '@/src/components/Card';
+import { Field } from '@/src/components/Field';
+import { Loaded } from '@/src/components/Loaded';
+import { Page } from '@/src/components/Page';
+import { SaveFailure } from '@/src/components/SaveFailure';
+import { SyncBanner } from '@/src/components/SyncBanner';
+import { useDialogs } from '@/src/context/DialogContext';
+import { useStore } from '@/src/context/StoreContext';
+import { useSync } from '@/src/context/SyncContext';
+import { useAutosave } from '@/src/hooks/useAutosave';
+import { useLive } from '@/src/hooks/useLive';
+import { useTask } from '@/src/hooks/useTask';
+import { useWarmTracker } from '@/src/hooks/useWarmTracker';
+import { deleteJob, updateJob } from '@/src/services/jobs/jobs';
+import { loadJobView, type JobView } from '@/src/services/jobs/jobView';
+import { shareJobPhotos } from '@/src/services/photos/sharePhotos';
+import { loadPortal } from '@/src/services/portal/portal';
+import type { Store } from '@/src/services/store/store';
+import type { ScreenProps } from '@/src/types/routes';
+import { AmountFields } from './AmountFields';
+import { PaymentsCard } from './PaymentsCard';
+import { PhaseCard } from './PhaseCard';
+import { useSyncWord } from './useSyncWord';
+
+function JobForm({
+  navigation,
+  job: stored,
+  photos,
+  hasReport,
+  portal,
+}: JobView & Pick<ScreenProps<'Job'>, 'navigation'>) {
+  const store = useStore();
+  const { ask } = useDialogs();
+  const { reachesServer } = useSync();
+  const syncWord = useSyncWord(stored.syncState);
+  const sharing = useTask('The photos could not be shared');
+  const deleting = useTask('The job could not be deleted');
+  const jobId = stored.id;
+  const form = useAutosave(stored, (changes, typedOver) => updateJob(store, jobId, changes, typedOver));
+  const job = form.values;
+  const missing = missingForReport({
+    clientName: job.clientName,
+    amountIsValid: job.amountDraft === null,
+    photoCount: photos.length,
+  });
+
+  const textOf = (key: 'clientName' | 'clientPhone' | 'clientEmail' | 'address' | 'notes') => ({
+    value: job[key],
+    onChange: (text: string) => form.change({ [key]: text }),
+  });
+
+  const openReport = async (generate: boolean) => {
+    if (await form.flush()) navigation.navigate('Report', { jobId, generate });
+  };
+
+  const linkNote = reachesServer
+    ? ' Its link stops working.'
+    : ' Its link stays live until this device reconnects.';
+  const confirmDelete = () =>
+    deleting.run(async () => {
+      // Just after coming back to this screen, `portal` is still as it was on leaving.
+      const { link } = await loadPortal(store, jobId);
+      const question = {
+        title: 'Delete this job?',
+        message: `Its photos and reports are deleted with it.${link ? linkNote : ''}`,
+      };
+      if (!(await ask({ ...question, confirm: 'Delete', destructive: true }))) return;
+      await deleteJob(store, jobId);
+      navigation.goBack();
+    });
+
+  const footer = (
+    <>
+      <SaveFailure form={form} />
+      {missing !== null && (
+        <AppText kind="fine" centred>
+          {missing}
+        </AppText>
+      )}
+      <Button
+        label="Generate report"
+        icon="document-text-outline"
+        disabled={missing !== null}
+        onPress={() => openReport(true)}
+      />
+    </>
+  );
+
+  return (
+    <Page footer={footer}>
+      {job.syncState !== 'localOnly' && <SyncBanner navigation={navigation} />}
+      <PaymentsCard payments={portal.payments} />
+      <Card
+        title="Client"
+        aside={
+          <>
+            {syncWord !== null && <AppText kind="fine">{syncWord}</AppText>}
+            <StatusBadge status={job.status} />
+          </>
+        }
+      >
+        <Field label="Client name" kind="name" limit={TEXT_LIMITS.name} {...textOf('clientName')} />
+        <Field label="Job address" kind="name" lines={2} limit={TEXT_LIMITS.address} {...textOf('address')} />
+      </Card>
+      {PHASES.map((phase) => (
+        <PhaseCard key={phase} navigation={navigation} jobId={jobId} phase={phase} photos={photos} />
+      ))}
+      <Card title="Details">
+        <Field
+          label="Notes"
+          lines={5}
+          hint="Shown to your client"
+          limit={TEXT_LIMITS.notes}
+          {...textOf('notes')}
+        />
+        <AmountFields job={job} onChange={form.change} />
+        <Field label="Phone" kind="phone" limit={TEXT_LIMITS.phone} {...textOf('clientPhone')} />
+        <Field label="Email" kind="email" limit={TEXT_LIMITS.email} {...textOf('clientEmail')} />
+      </Card>
+      <ButtonRow>
+        {(portal.link || portal.queued || portal.revoking) && (
+          <Button
+            label="Portal link"
+            icon="link-outline"
+            look="secondary"
+            onPress={() => navigation.navigate('PortalLink', { jobId })}
+          />
+        )}
+        {hasReport && (
+          <Button label="View report" icon="eye-outline" look="secondary" onPress={() => openReport(false)} />
+        )}
+        <Button
+          label="Share photos"
+          icon="share-outline"
+          look="secondary"
+          disabled={photos.length === 0}
+          busy={sharing.busy}
+          progress={sharing.progress}
+          onPress={() => sharing.run((onProgress) => shareJobPhotos(store, job, onProgress))}
+        />
+      </ButtonRow>
+      <Button label="Delete job" icon="trash-outline" look="quietDanger" onPress={confirmDelete} />
+    </Page>
+  );
+}
+
+export function JobEditorScreen({ navigation, route }: ScreenProps<'Job'>) {
+  const { jobId } = route.params;
+  const live = useLive(useCallback((store: Store) => loadJobView(store, jobId), [jobId]));
+  useWarmTracker();
+  return (
+    <Loaded live={live} subject="job">
+      {(view) => <JobForm navigation={navigation} {...view} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,126 @@
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
+import { Banner } from '@/src/components/Banner';
+import { Button } from '@/src/components/Button';
+import { EmptyState } from '@/src/components/EmptyState';
+import { PhasePills } from '@/src/components/PhasePills';
+import { colors, space } from '@/src/config/theme';
+import { useLive } from '@/src/hooks/useLive';
+import { useWarmTracker } from '@/src/hooks/useWarmTracker';
+import { JOB_IS_FULL } from '@/src/services/photos/intake';
+import { inPhase, listPhotos, photoName } from '@/src/services/photos/photos';
+import type { Store } from '@/src/services/store/store';
+import type { ScreenProps } from '@/src/types/routes';
+import { ShutterBar, type Flash } from './ShutterBar';
+import { Tray } from './Tray';
+import { TrayPreview } from './TrayPreview';
+import { useCameraAccess } from './useCameraAccess';
+import { useShutter } from './useShutter';
+import { useSystemSettings } from './useSystemSettings';
+import { Viewfinder } from './Viewfinder';
+
+function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
+  const { jobId } = route.params;
+  const tracker = useWarmTracker();
+  const [phase, setPhase] = useState(route.params.phase);
+  const [flash, setFlash] = useState<Flash>('off');
+  const [ready, setReady] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [previewId, setPreviewId] = useState<string | null>(null);
+  const { camera, view, blink, shoot, busy } = useShutter(tracker, { jobId, phase });
+  const { data: photos = [] } = useLive(useCallback((store: Store) => listPhotos(store, jobId), [jobId]));
+
+  useEffect(() => {
+    void tracker.askPermission();
+  }, [tracker]);
+
+  const tray = inPhase(photos, phase);
+  const preview = tray.find(({ id }) => id === previewId);
+  const isFull = photos.length >= MAX_PHOTOS_PER_JOB;
+  const fail = (message: string) => {
+    setReady(false);
+    setFailure(`The camera could not start. ${message}`);
+  };
+
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.top, preview && styles.covered]}>
+        <PhasePills look="camera" value={phase} onChange={setPhase} />
+      </View>
+      {failure === null ? (
+        <Viewfinder
+          camera={camera}
+          view={view}
+          tracker={tracker}
+          flash={flash}
+          blink={blink}
+          covered={preview !== undefined}
+          onReady={() => setReady(true)}
+          onFailed={fail}
+        />
+      ) : (
+        <View style={styles.failure}>
+          <Banner
+            tone="danger"
+            message={failure}
+            action={{ label: 'Try again', onPress: () => setFailure(null) }}
+          />
+        </View>
+      )}
+      <View style={[styles.bottom, preview && styles.covered]}>
+        {isFull && <Banner tone="warning" message={JOB_IS_FULL} />}
+        <Tray photos={photos} phase={phase} onOpen={setPreviewId} />
+        <ShutterBar
+          flash={flash}
+          canShoot={ready && !busy && !isFull}
+          onFlash={setFlash}
+          onShoot={shoot}
+          onDone={navigation.goBack}
+        />
+      </View>
+      {preview && (
+        <TrayPreview
+          photo={preview}
+          name={photoName(phase, tray.indexOf(preview))}
+          onClose={() => setPreviewId(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function JobCameraScreen(props: ScreenProps<'Camera'>) {
+  const access = useCameraAccess();
+  const openSettings = useSystemSettings();
+  return (
+    <SafeAreaView style={styles.screen}>
+      {access === 'granted' ? (
+        <LiveCamera {...props} />
+      ) : (
+        access === 'denied' && (
+          <EmptyState
+            icon="camera-outline"
+            title="The camera is not allowed"
+            hint="Allow the camera to take stamped photos of this job. You can still import photos from your library."
+          >
+            <Button label="Open settings" onPress={openSettings} />
+            <Button label="Done" look="quiet" onPress={props.navigation.goBack} />
+          </EmptyState>
+        )
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.black },
+  fill: { flex: 1 },
+  // Out of the way of screen readers and the Tab key while the preview is in front.
+  covered: { display: 'none' },
+  top: { alignItems: 'center', paddingVertical: space.sm },
+  failure: { flex: 1, justifyContent: 'center', padding: space.lg },
+  bottom: { gap: space.md, padding: space.md, backgroundColor: colors.cameraBar },
+});

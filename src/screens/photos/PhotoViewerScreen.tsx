@@ -1,0 +1,145 @@
+import { useCallback } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TEXT_LIMITS } from '@/core/limits';
+import { stampDetails } from '@/core/stamp/details';
+import { stampLines } from '@/core/stamp/text';
+import { AppText } from '@/src/components/AppText';
+import { Banner } from '@/src/components/Banner';
+import { Button } from '@/src/components/Button';
+import { ButtonRow } from '@/src/components/ButtonRow';
+import { Card } from '@/src/components/Card';
+import { Field } from '@/src/components/Field';
+import { Loaded } from '@/src/components/Loaded';
+import { Page } from '@/src/components/Page';
+import { PhasePills } from '@/src/components/PhasePills';
+import { SaveFailure } from '@/src/components/SaveFailure';
+import { StoredImage } from '@/src/components/StoredImage';
+import { colors, radius, space } from '@/src/config/theme';
+import { usePreferences } from '@/src/context/PreferencesContext';
+import { useStore } from '@/src/context/StoreContext';
+import { useAutosave } from '@/src/hooks/useAutosave';
+import { useLive } from '@/src/hooks/useLive';
+import { usePhotoActions } from '@/src/hooks/usePhotoActions';
+import { useAttempt, useTask } from '@/src/hooks/useTask';
+import { loadJobView } from '@/src/services/jobs/jobView';
+import { photoName, setCaption, setPhase, shownPath, stripIndex } from '@/src/services/photos/photos';
+import { shareOnePhoto } from '@/src/services/photos/sharePhotos';
+import type { Store } from '@/src/services/store/store';
+import type { ScreenProps } from '@/src/types/routes';
+import type { Job, Photo } from '@/src/types/rows';
+
+const MAX_SHARE_OF_SCREEN = 0.6;
+
+interface Props {
+  job: Job;
+  photo: Photo;
+  index: number;
+  onDeleted(): void;
+}
+
+function PhotoDetails({ job, photo, index, onDeleted }: Props) {
+  const store = useStore();
+  const { units } = usePreferences();
+  const { height } = useWindowDimensions();
+  const { retry, confirmDelete } = usePhotoActions();
+  const sharing = useTask('The photo could not be shared');
+  const attemptMove = useAttempt('The photo could not be moved');
+  const form = useAutosave(photo, ({ caption = '' }, typedOver) =>
+    setCaption(store, photo.id, caption, typedOver),
+  );
+  const name = photoName(photo.phase, index);
+  const isReady = photo.state === 'ready';
+  const shape = {
+    aspectRatio: isReady ? photo.width / photo.height : 1,
+    maxHeight: height * MAX_SHARE_OF_SCREEN,
+  };
+
+  return (
+    <Page>
+      <StoredImage
+        path={shownPath(photo, 'stamped')}
+        fit="contain"
+        label={name}
+        style={[styles.photo, shape]}
+      />
+      {photo.state === 'queued' && <Banner tone="info" message="The stamp is being burned in." />}
+      {photo.state === 'failed' && (
+        <Banner
+          tone="danger"
+          message={`The photo is kept, but not yet stamped. ${photo.failure ?? ''}`}
+          action={{ label: 'Retry', onPress: () => retry(photo) }}
+        />
+      )}
+      <SaveFailure form={form} />
+      <Card
+        title={name}
+        aside={
+          <PhasePills
+            value={photo.phase}
+            onChange={(phase) => attemptMove(() => setPhase(store, photo, phase))}
+          />
+        }
+      >
+        <Field
+          label="Caption"
+          lines={2}
+          limit={TEXT_LIMITS.caption}
+          value={form.values.caption}
+          onChange={(caption) => form.change({ caption })}
+        />
+      </Card>
+      <Card title="Stamp">
+        <AppText kind="strong" selectable>
+          {stampLines(photo).join('\n')}
+        </AppText>
+        {stampDetails(photo, units).map(([label, value]) => (
+          <View key={label} style={styles.detail}>
+            <AppText kind="hint">{label}</AppText>
+            <AppText kind="label">{value}</AppText>
+          </View>
+        ))}
+      </Card>
+      <ButtonRow>
+        <Button
+          label="Share photo"
+          icon="share-outline"
+          look="secondary"
+          disabled={!isReady}
+          busy={sharing.busy}
+          onPress={() => sharing.run(() => shareOnePhoto(store, job, photo, index))}
+        />
+        <Button
+          label="Delete photo"
+          icon="trash-outline"
+          look="quietDanger"
+          onPress={() => confirmDelete(photo, name, onDeleted)}
+        />
+      </ButtonRow>
+    </Page>
+  );
+}
+
+export function PhotoViewerScreen({ navigation, route }: ScreenProps<'Photo'>) {
+  const { jobId, photoId } = route.params;
+  const live = useLive(
+    useCallback(
+      async (store: Store) => {
+        const view = await loadJobView(store, jobId);
+        const photo = view?.photos.find(({ id }) => id === photoId);
+        return view && photo ? { job: view.job, photo, index: stripIndex(photo, view.photos) } : null;
+      },
+      [jobId, photoId],
+    ),
+  );
+  return (
+    <Loaded live={live} subject="photo">
+      {(found) => <PhotoDetails {...found} onDeleted={navigation.goBack} />}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', borderRadius: radius.control, backgroundColor: colors.cameraBar },
+  detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+});

@@ -1,0 +1,61 @@
+import { makeZip } from 'client-zip';
+import { format } from 'date-fns/format';
+
+import { safeFileName } from '@/core/fileNames';
+import { MEDIA_TYPES } from '@/core/wire/media';
+import { openShareSheet } from '../device/share';
+import { scratchPath } from '../store/paths';
+import type { Store } from '../store/store';
+
+/** Reading a file is mostly waiting, so several are read together. */
+const ENTRIES_AT_ONCE = 8;
+
+/** The parts of a name such as `Harbour Cafe 2027-01-06 photos.zip`. */
+export interface ShareName {
+  subject: string;
+  date: number;
+  suffix: string;
+  extension: keyof typeof MEDIA_TYPES;
+}
+
+export type ArchiveEntry = { name: string } & ({ path: string } | { text: string });
+
+/** The sheet shows a file under its name on disk. The copy stays until the next launch, as its receiver may read it late. */
+async function share(
+  { files }: Store,
+  parts: ShareName,
+  make: (path: string) => Promise<void>,
+): Promise<void> {
+  const name = `${safeFileName(parts.subject)} ${format(parts.date, 'yyyy-MM-dd')} ${parts.suffix}.${parts.extension}`;
+  const path = scratchPath(name);
+  await make(path);
+  const uri = await files.uriOf(path);
+  if (uri === null) throw new Error(`${name} could not be written.`);
+  await openShareSheet({ uri, name, mimeType: MEDIA_TYPES[parts.extension] });
+}
+
+export function shareFile(store: Store, path: string, name: ShareName): Promise<void> {
+  return share(store, name, (target) => store.files.copy(path, target));
+}
+
+/** Shares a ZIP, holding only a few entries in memory at a time. */
+export function shareArchive(
+  store: Store,
+  entries: ArchiveEntry[],
+  name: Omit<ShareName, 'extension'>,
+  onProgress?: (share: number) => void,
+): Promise<void> {
+  const read = async (entry: ArchiveEntry) => ({
+    name: entry.name,
+    input: 'text' in entry ? entry.text : await store.files.read(entry.path),
+  });
+  async function* contents() {
+    for (let first = 0; first < entries.length; first += ENTRIES_AT_ONCE) {
+      onProgress?.(first / entries.length);
+      yield* await Promise.all(entries.slice(first, first + ENTRIES_AT_ONCE).map(read));
+    }
+  }
+  return share(store, { ...name, extension: 'zip' }, (target) =>
+    store.files.writeStream(target, makeZip(contents())),
+  );
+}
