@@ -28,7 +28,7 @@ export function markup(literals: TemplateStringsArray, ...parts: Part[]): Markup
 }
 
 /** Typed text with its line breaks, but never enough empty lines in a row to fill a page. */
-export function tidy(text: string): string {
+export function cleanText(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')

@@ -92,7 +92,7 @@ test('a photo whose file is missing is named, and no report is made', async ({ a
   await expect(app.text('Draft')).toBeVisible();
 });
 
-test('a report whose file is missing says so, and Regenerate mends it', async ({ app }) => {
+test('a report whose file is missing says so, and Regenerate replaces it', async ({ app }) => {
   await reportedJob(app);
   await app.back();
   await app.loseFile((await app.storedPaths('reports'))[0]);

@@ -141,19 +141,19 @@ describe('writing', () => {
       ...gps('1/1 0/1 0/1', 'N', '2/1 0/1 0/1', 'E'),
     };
     const source = await blank().withExif(exif).jpeg().toBuffer();
-    const { kept } = readMetadata(source);
+    const { cameraTags } = readMetadata(source);
     const written = withExif(
       source,
       { ...shot, localTime: '2027-01-06T14:03:27', offsetMinutes: 0 },
       SIZE,
-      kept,
+      cameraTags,
     );
     expect(readMetadata(written)).toMatchObject({
       time: { localTime: '2027-01-06T14:03:27' },
       place: NO_PLACE,
-      kept: { ...kept, gps: [] },
+      cameraTags: { ...cameraTags, gps: [] },
     });
-    expect(kept.image).toHaveLength(1);
+    expect(cameraTags.image).toHaveLength(1);
     expect(await sharp(written).metadata()).toMatchObject({ ...SIZE, orientation: 1 });
   });
 });

@@ -2,7 +2,7 @@ import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { loadView, type ExpandedTags } from 'exifreader';
 
 import type { StampPlace, StampTime } from '../stamp/facts';
-import { keptFields, rawNumbers, rawText, type RawTags } from './kept';
+import { readCameraTags, rawNumbers, rawText, type RawTags } from './cameraTags';
 import { capturePlace } from './places';
 import type { Directories } from './tiff';
 import { captureTime } from './times';
@@ -16,7 +16,7 @@ export interface PhotoMetadata {
   exifBlocks: { start: number; end: number }[];
   time: StampTime;
   place: StampPlace;
-  kept: Directories;
+  cameraTags: Directories;
 }
 
 function loadTags(bytes: Uint8Array): ExpandedTags | null {
@@ -54,6 +54,6 @@ export function readMetadata(bytes: Uint8Array): PhotoMetadata | null {
       xmpMirrored: rawText(xmp.DateCreated?.value),
     }),
     place: capturePlace(exif, xmp),
-    kept: keptFields(exif),
+    cameraTags: readCameraTags(exif),
   };
 }

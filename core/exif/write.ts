@@ -31,7 +31,7 @@ const APP0 = 0xe0;
 const APP1 = 0xe1;
 const APP15 = 0xef;
 const MICRO = 1_000_000;
-const NOTHING_KEPT: Directories = { image: [], exif: [], gps: [] };
+const NO_CAMERA_TAGS: Directories = { image: [], exif: [], gps: [] };
 
 /** What the standard requires of every JPEG. Stored pixels are always upright. */
 const IMAGE_FIELDS: Field[] = [
@@ -70,10 +70,10 @@ function sexagesimal(tag: number, degrees: number): Field {
   };
 }
 
-function gpsFields({ lat, lng, accuracyM }: StampFacts, kept: Field[]): Field[] {
+function gpsFields({ lat, lng, accuracyM }: StampFacts, cameraTags: Field[]): Field[] {
   if (lat === null || lng === null) return [];
   const fields: Field[] = [
-    ...kept,
+    ...cameraTags,
     { tag: TAG.gpsVersion, type: 'byte', numbers: [2, 3, 0, 0] },
     textField(TAG.gpsLatitudeRef, lat < 0 ? 'S' : 'N'),
     sexagesimal(TAG.gpsLatitude, lat),
@@ -85,16 +85,16 @@ function gpsFields({ lat, lng, accuracyM }: StampFacts, kept: Field[]): Field[] 
   return fields;
 }
 
-function exifSegment(facts: StampFacts, size: Size, kept: Directories): Uint8Array {
+function exifSegment(facts: StampFacts, size: Size, cameraTags: Directories): Uint8Array {
   // A shot's time and place are those of the tap, so the camera's own must not be mixed into them.
   const imported = facts.source === 'library';
   const tiff = encodeTiff({
-    image: [...IMAGE_FIELDS, ...kept.image],
+    image: [...IMAGE_FIELDS, ...cameraTags.image],
     exif: [
       ...exifFields(facts, size),
-      ...kept.exif.filter(({ tag }) => imported || tag !== TAG.subSecTimeOriginal),
+      ...cameraTags.exif.filter(({ tag }) => imported || tag !== TAG.subSecTimeOriginal),
     ],
-    gps: gpsFields(facts, imported ? kept.gps : []),
+    gps: gpsFields(facts, imported ? cameraTags.gps : []),
   });
   const length = tiff.length + 8;
   return Uint8Array.from([0xff, APP1, length >> 8, length & 0xff, ...bytesOf('Exif\0\0'), ...tiff]);
@@ -105,12 +105,12 @@ export function withExif(
   jpeg: Uint8Array,
   facts: StampFacts,
   size: Size,
-  kept = NOTHING_KEPT,
+  cameraTags = NO_CAMERA_TAGS,
 ): Uint8Array<ArrayBuffer> {
   const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.byteLength);
   if (jpeg.length < 4 || view.getUint16(0) !== 0xffd8) throw new Error('The image is not a JPEG.');
 
-  const parts = [jpeg.subarray(0, 2), exifSegment(facts, size, kept)];
+  const parts = [jpeg.subarray(0, 2), exifSegment(facts, size, cameraTags)];
   let at = 2;
   for (
     let marker = view.getUint8(at + 1);

@@ -27,7 +27,7 @@ const MAX_TYPED_LENGTH = 40;
 const refuse = (message: string): ParsedAmount => ({ ok: false, message });
 const NOT_AN_AMOUNT = refuse('Enter an amount such as 80 or 1,250.00.');
 
-function tidy(text: string): string {
+function normalize(text: string): string {
   return text
     .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
     .replace(INVISIBLE, '')
@@ -62,7 +62,7 @@ function toMinorUnits(whole: string, cents: string): ParsedAmount {
 /** Reads an amount as people type or paste it, from digits straight to whole minor units. */
 export function parseAmount(typed: string, { currency, groupingMark }: AmountContext): ParsedAmount {
   if (typed.length > MAX_TYPED_LENGTH) return NOT_AN_AMOUNT;
-  const text = tidy(typed);
+  const text = normalize(typed);
   if (text === '') return { ok: true, minorUnits: null };
 
   // A point after letters ends an abbreviation ("kr. 80"); elsewhere it starts the number (".50").

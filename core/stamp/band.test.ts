@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { BAND_EMS, layOutBand } from './band';
-import { looksAlike, SAMPLE_EDGE, showsTwoLines, toSample } from './likeness';
+import { looksAlike, SAMPLE_EDGE, showsTwoLines, toSample } from './pixelChecks';
 
 /** `-33.86882, -151.20930 · Imported`, in the stamp's font. */
 const LONGEST_LINE_EMS = 17.41;
@@ -64,7 +64,7 @@ describe('looking at a capture', () => {
     expect(looksAlike(scene, [])).toBe(false);
   });
 
-  test('a band needs its ground and ink on both lines', () => {
+  test('a band needs its background and text on both lines', () => {
     expect(showsTwoLines(sample((x) => (x % 4 ? 40 : 240)))).toBe(true);
     expect(showsTwoLines(sample((x, y) => (x % 4 || y > 31 ? 40 : 240)))).toBe(false);
     expect(showsTwoLines(sample(() => 255))).toBe(false);

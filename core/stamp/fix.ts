@@ -9,7 +9,7 @@ export interface Fix {
   lat: number;
   lng: number;
   accuracyM: number | null;
-  /** When the receiver made the fix, not when the app heard of it. */
+  /** When the receiver made the fix, not when the app received it. */
   timestamp: number;
   mocked: boolean;
 }

@@ -52,5 +52,5 @@ export type TokenResponse = z.infer<typeof tokenResponseSchema>;
 
 export const purchaseRequestSchema = z.object({ receipt: z.string().max(20_000) });
 
-/** The body of every refusal. */
-export const refusalSchema = z.object({ message: z.string() });
+/** The body of every error response. */
+export const errorResponseSchema = z.object({ message: z.string() });

@@ -11,16 +11,16 @@ const LINE_HEIGHT_PX = 48;
 /** Every character that a band can hold. */
 const ALPHABET = '0123456789+-:/.,· UTC No GPS time Imported';
 
-/** The rows of a picture that hold the band's two lines: the last two runs of bright ink on a dark ground. */
+/** The rows of a picture that hold the band's two lines: the last two runs of bright text on a dark background. */
 async function linesOfBand(jpeg) {
   const { data, info } = await sharp(jpeg).greyscale().raw().toBuffer({ resolveWithObject: true });
-  const hasInk = (y) =>
+  const hasText = (y) =>
     data.subarray(y * info.width + 4, (y + 1) * info.width - 4).some((value) => value > 150);
   const runs = [];
   for (let y = info.height - 3; runs.length < 2 && y >= 0; y--) {
-    if (!hasInk(y)) continue;
+    if (!hasText(y)) continue;
     const bottom = y;
-    while (y >= 0 && hasInk(y)) y--;
+    while (y >= 0 && hasText(y)) y--;
     runs.unshift({ left: 4, width: info.width - 8, top: Math.max(0, y - 1), height: bottom - y + 4 });
   }
   return Promise.all(

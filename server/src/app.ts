@@ -8,7 +8,7 @@ import { accountRoutes } from './accounts/routes';
 import { authRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
 import type { Backend } from './backend';
-import { answerFor } from './http/errors';
+import { toErrorResponse } from './http/errors';
 import { mediaRoutes } from './media/routes';
 import { assetRoutes } from './pages/page';
 import { paymentRoutes, providerRoutes } from './payments/routes';
@@ -19,7 +19,7 @@ const BODY_LIMIT = 64_000;
 /** Long enough for the largest upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 600_000;
 
-const PRIVATE = {
+const PRIVATE_HEADERS = {
   'cache-control': 'no-store',
   'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex, nofollow',
@@ -44,10 +44,10 @@ export async function buildApp(
     },
   });
 
-  app.addHook('onRequest', async (_request, reply) => void reply.headers(PRIVATE));
+  app.addHook('onRequest', async (_request, reply) => void reply.headers(PRIVATE_HEADERS));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, message } = answerFor(error, request);
-    // Closing on a caller that is still sending would reset the connection and hide the refusal's cause.
+    const { status, message } = toErrorResponse(error, request);
+    // Closing on a caller that is still sending would reset the connection and hide the error's cause.
     return reply.removeHeader('connection').code(status).send({ message });
   });
   app.setNotFoundHandler((_request, reply) =>

@@ -6,10 +6,10 @@ import { updateAccount, withAccount } from './accounts/accounts';
 import type { Backend } from './backend';
 import type { Db } from './database/database';
 import { codeCounts, links, media, records, sessions, signIns } from './database/schema';
-import { mediaPath, removeFile, sweepIncoming } from './media/disk';
+import { mediaPath, removeFile, removeAbandonedUploads } from './media/disk';
 import { isMedia, missingMedia } from './media/media';
 import { isLiveAt } from './portal/links';
-import { toEntry } from './sync/ledger';
+import { toStoredRecord } from './sync/accountRecords';
 
 const KEYS_PER_DELETE = 1000;
 
@@ -39,7 +39,7 @@ async function purgeRecords(tx: Db, accountId: string, now: number): Promise<voi
 }
 
 /** The files that no record needs. Recent ones are left, since a file is uploaded before its record. */
-async function spareMedia(tx: Db, accountId: string, now: number) {
+async function unusedMedia(tx: Db, accountId: string, now: number) {
   const holders = await tx
     .select()
     .from(records)
@@ -52,11 +52,11 @@ async function spareMedia(tx: Db, accountId: string, now: number) {
     );
   const needed = new Set(
     holders
-      .map(toEntry)
-      .flatMap((entry) =>
-        entry.kind === 'report' && entry.data
-          ? portalMedia(entry.id, entry.data.snapshot)
-          : mediaOf({ ...entry, deleted: false }),
+      .map(toStoredRecord)
+      .flatMap((record) =>
+        record.kind === 'report' && record.data
+          ? portalMedia(record.id, record.data.snapshot)
+          : mediaOf({ ...record, deleted: false }),
       ),
   );
   const old = await tx
@@ -69,13 +69,13 @@ async function spareMedia(tx: Db, accountId: string, now: number) {
 async function purgeAccount({ config, db, now }: Backend, accountId: string): Promise<void> {
   const batches = await withAccount(db, accountId, async (tx, account) => {
     await purgeRecords(tx, accountId, now());
-    const spare = await spareMedia(tx, accountId, now());
-    const keys = Array.from({ length: Math.ceil(spare.length / KEYS_PER_DELETE) }, (_, at) =>
-      spare.slice(at * KEYS_PER_DELETE, (at + 1) * KEYS_PER_DELETE).map(({ key }) => key),
+    const unused = await unusedMedia(tx, accountId, now());
+    const keys = Array.from({ length: Math.ceil(unused.length / KEYS_PER_DELETE) }, (_, at) =>
+      unused.slice(at * KEYS_PER_DELETE, (at + 1) * KEYS_PER_DELETE).map(({ key }) => key),
     );
     for (const batch of keys) await tx.delete(media).where(isMedia(accountId, batch));
     await updateAccount(tx, account, {
-      storedBytes: spare.reduce((left, { bytes }) => left - bytes, account.storedBytes),
+      storedBytes: unused.reduce((left, { bytes }) => left - bytes, account.storedBytes),
     });
     return keys;
   });
@@ -103,7 +103,7 @@ export async function purge(backend: Backend): Promise<void> {
   await db.delete(signIns).where(lte(signIns.expiresAt, now));
   await db.delete(sessions).where(lte(sessions.expiresAt, now));
   await db.delete(codeCounts).where(lte(codeCounts.resetsAt, now));
-  await sweepIncoming(config, now);
+  await removeAbandonedUploads(config, now);
   // One account's fault does not hold up the others.
   if (failures.length > 0) throw failures[0];
 }

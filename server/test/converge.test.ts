@@ -180,7 +180,7 @@ for (let seed = 1; seed <= SEEDS; seed++) {
       if (chance < 0.5) await users.act(device);
       else if (chance < 0.85) await roughSync(device, users, random, echoes);
       else if (chance < 0.92) await (await echoes.shift()?.())?.arrayBuffer();
-      else if (chance < 0.96) device.clockError = users.pick([0, 3000, -3_600_000, 86_400_000]);
+      else if (chance < 0.96) device.clockSkewMs = users.pick([0, 3000, -3_600_000, 86_400_000]);
       else await device.restart();
     }
     await settle(devices, users);

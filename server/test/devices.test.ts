@@ -7,8 +7,8 @@ import { listPhotos } from '@/src/services/photos/photos';
 import { loadProfile, updateProfile } from '@/src/services/settings/profile';
 import { photoPath } from '@/src/services/store/paths';
 import { purge as purgeDevice } from '@/src/services/store/purge';
-import { uploadLocalJobs } from '@/src/services/sync/enrolling';
-import { loadStanding } from '@/src/services/sync/standing';
+import { uploadLocalJobs } from '@/src/services/sync/addToAccount';
+import { loadSyncSummary } from '@/src/services/sync/summary';
 import { listVersions, restoreVersion } from '@/src/services/sync/versions';
 import { findJob } from '@/tests/support/jobs';
 import { purge as purgeServer } from '../src/purge';
@@ -45,7 +45,7 @@ async function pair() {
 
 test('the later edit wins by the true time, whatever the clocks say, and the loser stays on its device', async () => {
   const { a, b, jobId } = await pair();
-  a.clockError = DAY_MS;
+  a.clockSkewMs = DAY_MS;
   await updateJob(a.store, jobId, { notes: 'earlier' });
   pass(20_000);
   await updateJob(b.store, jobId, { notes: 'later' });
@@ -60,7 +60,7 @@ test('a device whose clock is slow does not lose its later edit', async () => {
   await updateJob(a.store, jobId, { notes: 'earlier' });
   await a.sync();
   pass(20_000);
-  b.clockError = -DAY_MS;
+  b.clockSkewMs = -DAY_MS;
   await updateJob(b.store, jobId, { notes: 'later' });
   await syncAll(b, a);
   assert.deepEqual([await notesOn(a, jobId), await keptOn(a)], ['later', [['replaced', 'earlier']]]);
@@ -114,7 +114,7 @@ test('photos taken for a job that another device deleted come back with it', asy
   assert.deepEqual([await notesOn(a, jobId), (await listPhotos(a.store, jobId)).length], ['start', 1]);
 });
 
-test('a job that a new device first hears of as deleted is synced there once it is restored', async () => {
+test('a job that a new device first pulls as deleted is synced there once it is restored', async () => {
   const { a, b, jobId, client } = await pair();
   await deleteJob(a.store, jobId);
   const late = await newDevice();
@@ -164,7 +164,7 @@ test('sync drops no photo to meet the cap, and one with a lost file holds up no 
     [(await listPhotos(a.store, jobId)).length, (await listPhotos(b.store, jobId)).length],
     [103, 102],
   );
-  assert.match((await loadStanding(a.store)).refusal, /missing from this device/);
+  assert.match((await loadSyncSummary(a.store)).failure, /missing from this device/);
 });
 
 test('records are never pushed to another account', async () => {

@@ -45,7 +45,7 @@ async function charged(...links) {
 }
 
 /** What a device sees: the job's status, then each payment as `[status, amount, tip, flag]`. */
-async function books(client) {
+async function paymentState(client) {
   const payments = (await pulled(client, 'payment')).sort((a, b) => a.createdAt - b.createdAt);
   const [job] = await pulled(client, 'job');
   return [
@@ -56,7 +56,7 @@ async function books(client) {
 const paidOnce = (tip = 0) => ['paid', ['succeeded', 8000, tip, null]];
 
 /** Pays at a new checkout, and gives the callback, which has not arrived. */
-async function payUnheard(link, fields) {
+async function payWithHeldCallback(link, fields) {
   const checkout = await checkOut(link, fields);
   const [event] = await server.hold(() => press(checkout, 'pay'));
   return { checkout, event };
@@ -86,9 +86,9 @@ test('80.00 with a 15 % tip is recorded, and the receipt replaces all that asks 
   const { client, link } = await payableJob(server, { profile: { paymentInstructions: 'Pay in 7 days' } });
   const checkout = await checkOut(link, { tip: '15' });
   assert.doesNotMatch((await visit(checkout)).html, /<input/);
-  assert.deepEqual(await books(client), ['shared']);
+  assert.deepEqual(await paymentState(client), ['shared']);
   assert.equal((await press(checkout, 'pay')).headers.get('location'), link.url);
-  assert.deepEqual([await books(client), await charged(link)], [paidOnce(1200), [9200]]);
+  assert.deepEqual([await paymentState(client), await charged(link)], [paidOnce(1200), [9200]]);
   assert.equal((await pulled(client, 'job'))[0].amountDue, 8000);
   assert.match(await pageOf(link), /Receipt[^]*\$80\.00[^]*\$12\.00[^]*\$92\.00/);
   assert.doesNotMatch(await pageOf(link), /Amount due|Pay in 7 days|<form/);
@@ -100,7 +100,7 @@ test('a double tap, on the portal and on the checkout, charges once', async () =
   const checkouts = await Promise.all([1, 2, 3, 4, 5].map(() => checkOut(link, { tip: '10' })));
   assert.equal(new Set(checkouts).size, 1);
   await Promise.all(checkouts.map((checkout) => press(checkout, 'pay')));
-  assert.deepEqual([await books(client), await charged(link)], [paidOnce(800), [8800]]);
+  assert.deepEqual([await paymentState(client), await charged(link)], [paidOnce(800), [8800]]);
 });
 
 test('a second tab with another tip cancels the first tab’s checkout', async () => {
@@ -108,7 +108,7 @@ test('a second tab with another tip cancels the first tab’s checkout', async (
   const [first, second] = [await checkOut(link, { tip: '10' }), await checkOut(link, { tip: '20' })];
   assert.match(await (await press(first, 'pay')).text(), /cancelled/);
   await press(second, 'pay');
-  assert.deepEqual([await books(client), await charged(link)], [paidOnce(1600), [9600]]);
+  assert.deepEqual([await paymentState(client), await charged(link)], [paidOnce(1600), [9600]]);
 });
 
 test('tabs that race with different tips charge once', async () => {
@@ -122,7 +122,7 @@ test('tabs that race with different tips charge once', async () => {
     await Promise.all(['none', '10', '15', '20'].map(tab));
     await tab('none');
     const [total, ...more] = await charged(link);
-    assert.deepEqual([await books(client), more], [paidOnce(total - 8000), []]);
+    assert.deepEqual([await paymentState(client), more], [paidOnce(total - 8000), []]);
   }
 });
 
@@ -135,7 +135,7 @@ test('two links to one job charge once', async () => {
   const second = await checkOut(newLink);
   await Promise.all([press(first, 'pay'), press(second, 'pay')]);
   assert.deepEqual(
-    [await books(client), await charged(link), await charged(newLink)],
+    [await paymentState(client), await charged(link), await charged(newLink)],
     [paidOnce(), [], [8000]],
   );
 });
@@ -144,10 +144,10 @@ test('a decline and an abandoned checkout leave the job payable', async () => {
   const { client, link } = await payableJob(server);
   assert.match(await (await press(await checkOut(link), 'decline')).text(), /declined/);
   const abandoned = await checkOut(link);
-  assert.deepEqual(await books(client), ['shared']);
+  assert.deepEqual(await paymentState(client), ['shared']);
   assert.equal(await checkOut(link), abandoned);
   await press(abandoned, 'pay');
-  assert.deepEqual(await books(client), paidOnce());
+  assert.deepEqual(await paymentState(client), paidOnce());
 });
 
 test('while the provider cannot be reached, no second checkout opens', async (t) => {
@@ -158,7 +158,7 @@ test('while the provider cannot be reached, no second checkout opens', async (t)
   t.mock.method(server.backend.provider, 'cancelCheckout', () => Promise.reject(new Error('Unreachable')));
   await assertRefused(link, { tip: '10' }, 500, /Try again[^]*Pay by Card/);
   await press(first, 'pay');
-  assert.deepEqual([await books(client), await charged(link)], [paidOnce(), [8000]]);
+  assert.deepEqual([await paymentState(client), await charged(link)], [paidOnce(), [8000]]);
 });
 
 test('a changed amount or currency, or a deletion, cancels the open checkout', async () => {
@@ -173,7 +173,7 @@ test('a changed amount or currency, or a deletion, cancels the open checkout', a
     await press(checkout, 'pay');
     assert.doesNotMatch(await pageOf(link), /Pay by Card/);
     assert.notEqual((await submit(link)).status, 303);
-    assert.deepEqual([await books(client), await charged(link)], [['shared'], []]);
+    assert.deepEqual([await paymentState(client), await charged(link)], [['shared'], []]);
   }
 });
 
@@ -182,15 +182,15 @@ test('another edit leaves the checkout open', async () => {
   const checkout = await checkOut(link);
   await client.push(edited(job, { notes: 'Gate code changed' }));
   await press(checkout, 'pay');
-  assert.deepEqual(await books(client), paidOnce());
+  assert.deepEqual(await paymentState(client), paidOnce());
 });
 
 test('money taken while the amount changed makes the job Paid at that amount, with a flag', async () => {
   const { client, link, job } = await payableJob(server);
-  const { event } = await payUnheard(link);
+  const { event } = await payWithHeldCallback(link);
   await client.push(edited(job, { amountDue: 9000 }));
   await server.deliver(event);
-  assert.deepEqual(await books(client), ['paid', ['succeeded', 8000, 0, 'amountChanged']]);
+  assert.deepEqual(await paymentState(client), ['paid', ['succeeded', 8000, 0, 'amountChanged']]);
   assert.equal((await pulled(client, 'job'))[0].amountDue, 8000);
 });
 
@@ -252,7 +252,7 @@ test('with Tips off, the page offers none and the server takes none', async () =
 
 test('only a callback with the provider’s signature marks success', async () => {
   const { client, link } = await payableJob(server);
-  const { event } = await payUnheard(link);
+  const { event } = await payWithHeldCallback(link);
   const { body } = server.signed(event);
   const forgeries = [
     {},
@@ -265,7 +265,7 @@ test('only a callback with the provider’s signature marks success', async () =
       (await visit(`${server.url}/payments/callback`, { method: 'POST', ...forgery })).status,
       400,
     );
-  assert.deepEqual(await books(client), ['shared']);
+  assert.deepEqual(await paymentState(client), ['shared']);
   assert.doesNotMatch(await pageOf(link), /Receipt/);
 });
 
@@ -274,18 +274,18 @@ test('a genuine callback about something else is acknowledged and changes nothin
   await server.deliver({ type: 'other' });
   for (const paymentId of [randomUUID(), 'not-ours'])
     await server.deliver({ type: 'succeeded', paymentId, ref: 'a' });
-  assert.deepEqual(await books(client), ['shared']);
+  assert.deepEqual(await paymentState(client), ['shared']);
 });
 
 test('until a late callback comes the client cannot pay again, and repeats of it change nothing', async () => {
   const { client, link } = await payableJob(server);
-  const { event } = await payUnheard(link);
+  const { event } = await payWithHeldCallback(link);
   for (const tip of ['', '10']) await assertRefused(link, { tip }, 409, /already on its way/);
   await Promise.all([1, 2, 3].map(() => server.deliver(event)));
   const records = await client.pullAll();
   await server.deliver(event);
   assert.deepEqual(await client.pullAll(), records);
-  assert.deepEqual([await books(client), await charged(link)], [paidOnce(), [8000]]);
+  assert.deepEqual([await paymentState(client), await charged(link)], [paidOnce(), [8000]]);
 });
 
 test('callbacks end in the same state in any order', async () => {
@@ -297,9 +297,9 @@ test('callbacks end in the same state in any order', async () => {
     ['succeeded refunded succeeded failed', refunded],
   ]) {
     const { client, link } = await payableJob(server);
-    const { event } = await payUnheard(link);
+    const { event } = await payWithHeldCallback(link);
     for (const type of order.split(' ')) await server.deliver({ ...event, type });
-    assert.deepEqual(await books(client), expected, order);
+    assert.deepEqual(await paymentState(client), expected, order);
   }
 });
 
@@ -310,37 +310,37 @@ test('money is recorded after a revocation, a deletion or a lapse', async () => 
     () => (server.switches.clockAhead = 32 * DAY_MS),
   ]) {
     const published = await payableJob(server);
-    const { event } = await payUnheard(published.link);
+    const { event } = await payWithHeldCallback(published.link);
     await end(published);
     await server.deliver(event);
-    assert.deepEqual(await books(published.client), paidOnce());
+    assert.deepEqual(await paymentState(published.client), paidOnce());
     assert.equal((await visit(published.link.url)).status, 404);
   }
 });
 
 test('a success that follows its own failure cancels the checkout opened in between', async () => {
   const { client, link } = await payableJob(server);
-  const { event } = await payUnheard(link);
+  const { event } = await payWithHeldCallback(link);
   await server.deliver({ ...event, type: 'failed' });
   const second = await checkOut(link);
   await server.deliver(event);
   await press(second, 'pay');
-  assert.deepEqual([await books(client), await charged(link)], [paidOnce(), [8000]]);
+  assert.deepEqual([await paymentState(client), await charged(link)], [paidOnce(), [8000]]);
 });
 
 test('a second success is flagged until either payment is refunded', async () => {
   for (const refundedAt of [0, 1]) {
     const { client, link } = await payableJob(server);
-    const first = await payUnheard(link);
+    const first = await payWithHeldCallback(link);
     await server.deliver({ ...first.event, type: 'failed' });
-    const both = [first, await payUnheard(link)];
+    const both = [first, await payWithHeldCallback(link)];
     for (const { event } of both) await server.deliver(event);
-    assert.deepEqual(await books(client), [...paidOnce(), ['succeeded', 8000, 0, 'paidTwice']]);
+    assert.deepEqual(await paymentState(client), [...paidOnce(), ['succeeded', 8000, 0, 'paidTwice']]);
     assert.ok((await pageOf(link)).includes(first.event.ref));
 
     await press(both[refundedAt].checkout, 'refund');
     const payments = [0, 1].map((at) => [at === refundedAt ? 'refunded' : 'succeeded', 8000, 0, null]);
-    assert.deepEqual(await books(client), ['paid', ...payments]);
+    assert.deepEqual(await paymentState(client), ['paid', ...payments]);
   }
 });
 
@@ -352,7 +352,7 @@ test('a stale device cannot undo Paid or change the amount, and keeps its other 
     edited(job, { notes: 'Offline', amountDue: 1, currency: 'EUR', status: 'draft' }),
   );
   assert.deepEqual(record.data, { ...job.data, notes: 'Offline', status: 'paid' });
-  assert.deepEqual(await books(client), paidOnce());
+  assert.deepEqual(await paymentState(client), paidOnce());
 });
 
 test('a refund returns the job to Shared, which no device can turn back, and it can be paid again', async () => {
@@ -361,9 +361,9 @@ test('a refund returns the job to Shared, which no device can turn back, and it 
   for (const action of ['pay', 'refund']) await press(checkout, action);
   await client.push(edited(job, { notes: 'Offline', status: 'paid' }));
   const refund = ['refunded', 8000, 0, null];
-  assert.deepEqual(await books(client), ['shared', refund]);
+  assert.deepEqual(await paymentState(client), ['shared', refund]);
   await press(await checkOut(link), 'pay');
-  assert.deepEqual(await books(client), ['paid', refund, paidOnce()[1]]);
+  assert.deepEqual(await paymentState(client), ['paid', refund, paidOnce()[1]]);
 });
 
 test('with no provider, payout status is none and nothing can be paid', async (t) => {

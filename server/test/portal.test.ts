@@ -8,7 +8,7 @@ import { symbols } from 'pino';
 import { DAY_MS } from '@/core/limits';
 import { photoKey, reportKey } from '@/core/wire/media';
 import { loadPortal, queuePublish } from '@/src/services/portal/portal';
-import { queueRevocation } from '@/src/services/portal/revoking';
+import { queueRevocation } from '@/src/services/portal/revocations';
 import { purge } from '../src/purge';
 import { bytesFor, deleted, edited, photoChange, reportChange } from './support/changes';
 import { clientFor, postForm, signIn, signInAsPro } from './support/client';

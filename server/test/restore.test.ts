@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 
 import { deleteJob, updateJob } from '@/src/services/jobs/jobs';
 import { loadPortal, queuePublish } from '@/src/services/portal/portal';
-import { queueRevocation } from '@/src/services/portal/revoking';
+import { queueRevocation } from '@/src/services/portal/revocations';
 import { photoPath } from '@/src/services/store/paths';
 import { listVersions } from '@/src/services/sync/versions';
 import { findJob } from '@/tests/support/jobs';

@@ -13,7 +13,7 @@ const STATUS_TONES: Record<JobStatus, Tone> = {
 
 export function Badge({ label, tone }: { label: string; tone: Tone }) {
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
+    <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
       <AppText kind="badge" color={tones[tone].text}>
         {label}
       </AppText>

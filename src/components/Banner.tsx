@@ -11,9 +11,9 @@ interface Props {
 }
 
 export function Banner({ tone, message, action }: Props) {
-  const { text, ground } = tones[tone];
+  const { text, background } = tones[tone];
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: ground }]}>
+    <View role="alert" style={[styles.banner, { backgroundColor: background }]}>
       <AppText kind="label" color={text} style={styles.message}>
         {message}
       </AppText>

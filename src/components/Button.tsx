@@ -6,12 +6,12 @@ import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LOOKS = {
-  primary: { ground: colors.deep, ink: colors.white },
-  secondary: { ground: colors.tint, ink: colors.deep },
-  danger: { ground: colors.dangerText, ink: colors.white },
-  quiet: { ground: 'transparent', ink: colors.deep },
-  quietDanger: { ground: 'transparent', ink: colors.dangerText },
-  camera: { ground: colors.cameraControl, ink: colors.white },
+  primary: { background: colors.deep, textColor: colors.white },
+  secondary: { background: colors.tint, textColor: colors.deep },
+  danger: { background: colors.dangerText, textColor: colors.white },
+  quiet: { background: 'transparent', textColor: colors.deep },
+  quietDanger: { background: 'transparent', textColor: colors.dangerText },
+  camera: { background: colors.cameraControl, textColor: colors.white },
 } as const;
 
 interface Props extends TouchableProps {
@@ -24,21 +24,21 @@ interface Props extends TouchableProps {
 }
 
 export function Button({ label, look = 'primary', icon, busy, progress, disabled, style, ...rest }: Props) {
-  const { ground, ink } = LOOKS[look];
+  const { background, textColor } = LOOKS[look];
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, { backgroundColor: ground }, style]}
+      style={[styles.button, { backgroundColor: background }, style]}
       {...rest}
     >
       {busy ? (
-        <ActivityIndicator color={ink} aria-hidden />
+        <ActivityIndicator color={textColor} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={ink} size={20} />
+        icon && <Icon name={icon} color={textColor} size={20} />
       )}
-      <AppText kind="strong" color={ink} centred>
+      <AppText kind="strong" color={textColor} centred>
         {busy && typeof progress === 'number' ? `${Math.round(progress * 100)} %` : label}
       </AppText>
     </Touchable>

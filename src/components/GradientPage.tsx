@@ -15,7 +15,7 @@ export function GradientPage({
   children,
 }: PropsWithChildren<{ icon: IconName; title: string }>) {
   return (
-    <LinearGradient colors={upgradeGradient} style={styles.ground}>
+    <LinearGradient colors={upgradeGradient} style={styles.background}>
       <Page>
         <View style={styles.emblem}>
           <Icon name={icon} color={colors.deep} size={36} />
@@ -32,7 +32,7 @@ export function GradientPage({
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1 },
+  background: { flex: 1 },
   emblem: {
     alignSelf: 'center',
     marginVertical: space.sm,

@@ -39,7 +39,7 @@ export function PhotoStrip({ photos, size, startAtEnd, ...actions }: Props) {
       windowSize={startAtEnd ? 2 : 11}
       initialNumToRender={6}
       keyboardShouldPersistTaps="handled"
-      style={[styles.strip, { height: size }]}
+      style={[styles.jobPhase, { height: size }]}
       showsHorizontalScrollIndicator={false}
       renderItem={({ item, index }) => (
         <View style={{ width: step }}>
@@ -51,5 +51,5 @@ export function PhotoStrip({ photos, size, startAtEnd, ...actions }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
+  jobPhase: { flexGrow: 0 },
 });

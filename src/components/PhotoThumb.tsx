@@ -5,7 +5,7 @@ import { IMPORTED_MARK } from '@/core/stamp/text';
 import { colors, radius, space } from '@/src/config/theme';
 import { photoName, shownPath } from '@/src/services/photos/photos';
 import type { Photo } from '@/src/types/rows';
-import { alters } from '@/src/utils/alters';
+import { hasChanges } from '@/src/utils/hasChanges';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { StoredImage } from './StoredImage';
@@ -24,14 +24,14 @@ interface Props extends ThumbActions {
   size: number;
 }
 
-function Tag({ label, ground }: { label: string; ground: string }) {
+function Tag({ label, background }: { label: string; background: string }) {
   return (
     <AppText
       kind="badge"
       color={colors.white}
       centred
       allowFontScaling={false}
-      style={[styles.tag, { backgroundColor: ground }]}
+      style={[styles.tag, { backgroundColor: background }]}
     >
       {label}
     </AppText>
@@ -60,11 +60,11 @@ function Thumb({ photo, index, size, onOpen, onRetry, onDelete }: Props) {
             <Icon name="hourglass-outline" color={colors.white} size={16} />
           </View>
         )}
-        {imported && <Tag label={IMPORTED_MARK} ground={colors.cameraBar} />}
+        {imported && <Tag label={IMPORTED_MARK} background={colors.cameraBar} />}
       </Touchable>
       {photo.state === 'failed' && (
         <Touchable aria-label={`Retry ${name}`} onPress={() => onRetry(photo)} style={styles.retry}>
-          <Tag label="Retry" ground={colors.dangerText} />
+          <Tag label="Retry" background={colors.dangerText} />
         </Touchable>
       )}
       {onDelete && (
@@ -81,7 +81,7 @@ function Thumb({ photo, index, size, onOpen, onRetry, onDelete }: Props) {
 /** Every load gives new rows, so they are compared by value: a new photo does not draw its neighbours again. */
 export const PhotoThumb = memo(
   Thumb,
-  ({ photo: was, ...before }, { photo, ...now }) => !alters(was, photo) && !alters(before, now),
+  ({ photo: was, ...before }, { photo, ...now }) => !hasChanges(was, photo) && !hasChanges(before, now),
 );
 
 const styles = StyleSheet.create({

@@ -23,16 +23,16 @@ export function Pills<T>({ label, options, value, onChange, look = 'page' }: Pro
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => {
         const chosen = option.value === value;
-        const [ground, ink] = LOOKS[look][chosen ? 'on' : 'off'];
+        const [background, textColor] = LOOKS[look][chosen ? 'on' : 'off'];
         return (
           <Touchable
             key={option.label}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, { backgroundColor: ground }]}
+            style={[styles.pill, { backgroundColor: background }]}
           >
-            <AppText kind="label" color={ink}>
+            <AppText kind="label" color={textColor}>
               {option.label}
             </AppText>
           </Touchable>

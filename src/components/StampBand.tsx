@@ -6,7 +6,7 @@ import type { StampLines } from '@/core/stamp/text';
 import { colors, fonts, LEFT_TO_RIGHT } from '@/src/config/theme';
 
 /** Keeps white text above a contrast of 12 over a white scene. */
-const GROUND_OPACITY = 0.8;
+const BACKGROUND_OPACITY = 0.8;
 
 interface Props {
   layout: BandLayout;
@@ -20,13 +20,13 @@ export function StampBand({ layout: { band, fontSize }, lines, scale }: Props) {
   const em = fontSize * scale;
   const size = { width: band.width * scale, height: band.height * scale };
   // On a phone an Svg drops the fraction of its size, which would leave a bright line at the band's edge.
-  const ground = { width: Math.ceil(size.width), height: Math.ceil(size.height) };
+  const background = { width: Math.ceil(size.width), height: Math.ceil(size.height) };
   const type = { fontSize: em, lineHeight: em * BAND_EMS.line };
   return (
     <View style={[styles.band, size, { paddingTop: em * BAND_EMS.above, paddingLeft: em * BAND_EMS.side }]}>
-      <View style={styles.ground}>
-        <Svg {...ground}>
-          <Rect {...ground} fill={colors.black} fillOpacity={GROUND_OPACITY} />
+      <View style={styles.background}>
+        <Svg {...background}>
+          <Rect {...background} fill={colors.black} fillOpacity={BACKGROUND_OPACITY} />
         </Svg>
       </View>
       {lines.map((line, index) => (
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     overflow: 'hidden',
   },
-  ground: { position: 'absolute', left: 0, top: 0 },
+  background: { position: 'absolute', left: 0, top: 0 },
   line: { color: colors.white, fontFamily: fonts.stamp, writingDirection: 'ltr', includeFontPadding: false },
 });

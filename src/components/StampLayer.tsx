@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/src/config/theme';
 import { useStamping } from '@/src/context/StampContext';
 import { LEFT_OUT_OF_CAPTURES } from '@/src/services/device/capture';
-import { StampStage } from './StampStage';
+import { StampCanvas } from './StampCanvas';
 
 /** Lays the opaque app over the photo that is being stamped. */
 export function StampLayer({ children }: PropsWithChildren) {
-  const { stage } = useStamping();
+  const { renderer } = useStamping();
   return (
     <View style={styles.root}>
-      <StampStage stage={stage} />
+      <StampCanvas renderer={renderer} />
       <View style={styles.app} {...LEFT_OUT_OF_CAPTURES}>
         {children}
       </View>

@@ -8,7 +8,7 @@ import { StoreProvider } from '@/src/context/StoreContext';
 import { offlineFontSource } from '@/src/services/device/fontSource';
 import { openStore } from '@/src/services/store/launch';
 import type { Store } from '@/src/services/store/store';
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 import { FailureView } from './FailureView';
 import { iconFont } from './Icon';
 
@@ -46,7 +46,7 @@ export function StartupGate({ children }: PropsWithChildren) {
   return (
     <FailureView
       title="Your jobs could not be opened"
-      message={`${explain(opened.error)} Nothing has been deleted.`}
+      message={`${errorMessage(opened.error)} Nothing has been deleted.`}
       action="Try again"
       onAction={() => setOpened(null)}
     />

@@ -12,13 +12,13 @@ export const colors = {
   scrim: 'rgba(0, 0, 0, 0.5)',
 } as const;
 
-/** Text on a tinted ground, for badges and banners. */
+/** Text on a tinted background, for badges and banners. */
 export const tones = {
-  neutral: { text: colors.secondary, ground: colors.neutralTint },
-  info: { text: colors.deep, ground: colors.tint },
-  success: { text: colors.successText, ground: colors.successTint },
-  warning: { text: colors.warningText, ground: colors.warningTint },
-  danger: { text: colors.dangerText, ground: colors.dangerTint },
+  neutral: { text: colors.secondary, background: colors.neutralTint },
+  info: { text: colors.deep, background: colors.tint },
+  success: { text: colors.successText, background: colors.successTint },
+  warning: { text: colors.warningText, background: colors.warningTint },
+  danger: { text: colors.dangerText, background: colors.dangerTint },
 } as const;
 export type Tone = keyof typeof tones;
 

@@ -17,8 +17,8 @@ export interface DialogProps extends DialogText {
 
 interface Dialogs {
   /** Resolves to whether the user confirmed. */
-  ask(question: DialogText): Promise<boolean>;
-  tell(title: string, message: string): Promise<unknown>;
+  showConfirm(question: DialogText): Promise<boolean>;
+  showAlert(title: string, message: string): Promise<unknown>;
 }
 
 const [Context, useDialogs] = requiredContext<Dialogs>('DialogProvider');
@@ -33,9 +33,12 @@ export function DialogProvider({
   const [shown] = waiting;
 
   const dialogs = useMemo<Dialogs>(() => {
-    const ask = (text: DialogText) =>
+    const showConfirm = (text: DialogText) =>
       new Promise<boolean>((resolve) => setWaiting((all) => [...all, { text, resolve }]));
-    return { ask, tell: (title, message) => ask({ title, message, confirm: 'OK', cancel: null }) };
+    return {
+      showConfirm,
+      showAlert: (title, message) => showConfirm({ title, message, confirm: 'OK', cancel: null }),
+    };
   }, []);
 
   const answer = (confirmed: boolean) => {

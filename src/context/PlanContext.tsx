@@ -3,7 +3,7 @@ import { useMemo, useState, type PropsWithChildren } from 'react';
 import type { PlanId } from '@/core/plans';
 import type { Billing, Entitlement } from '@/src/services/billing/billing';
 import { createLocalBilling } from '@/src/services/billing/localBilling';
-import { Problem } from '@/src/utils/problem';
+import { UserError } from '@/src/utils/errors';
 import { requiredContext } from '@/src/utils/requiredContext';
 import { useDialogs } from './DialogContext';
 import { useStore } from './StoreContext';
@@ -20,11 +20,11 @@ export { usePlan };
 
 export function PlanProvider({ children }: PropsWithChildren) {
   const store = useStore();
-  const { ask } = useDialogs();
+  const { showConfirm } = useDialogs();
   const [entitlement, setEntitlement] = useState<Entitlement | null>(null);
   const [billing] = useState(() =>
     createLocalBilling(store, ({ title }) =>
-      ask({
+      showConfirm({
         title: 'Test purchase',
         message: `Get Pro (${title}) as a test? No money moves.`,
         confirm: 'Confirm purchase',
@@ -39,13 +39,13 @@ export function PlanProvider({ children }: PropsWithChildren) {
       getPlans: billing.getPlans,
       async purchase(planId) {
         const result = await billing.purchase(planId);
-        if (result.outcome === 'failed') throw new Problem(result.message);
+        if (result.outcome === 'failed') throw new UserError(result.message);
         setEntitlement(await billing.getEntitlement());
         return result.outcome === 'purchased' ? result.entitlement : null;
       },
       async restore() {
         const restored = await billing.restore();
-        if (!restored) throw new Problem('No purchase was found.');
+        if (!restored) throw new UserError('No purchase was found.');
         setEntitlement(restored);
         return restored;
       },

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { DEFAULT_PREFERENCES, loadPreferences, type Preferences } from '@/src/services/settings/preferences';
-import { NOT_LOADED, watchQuery, type Live } from '@/src/services/store/watchQuery';
+import { NOT_LOADED, watchQuery, type QueryState } from '@/src/services/store/watchQuery';
 import { requiredContext } from '@/src/utils/requiredContext';
 import { useStore } from './StoreContext';
 
@@ -10,7 +10,7 @@ export { usePreferences };
 
 export function PreferencesProvider({ children }: PropsWithChildren) {
   const store = useStore();
-  const [{ data, error }, setLoaded] = useState<Live<Preferences>>(NOT_LOADED);
+  const [{ data, error }, setLoaded] = useState<QueryState<Preferences>>(NOT_LOADED);
   useEffect(() => watchQuery(store, loadPreferences, setLoaded), [store]);
 
   const { units, dateFormat } = data ?? DEFAULT_PREFERENCES;

@@ -1,17 +1,17 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
-import type { ImportOutcome } from '@/src/services/photos/importing';
-import { createStage, type Stage } from '@/src/services/photos/stage';
+import type { ImportOutcome } from '@/src/services/photos/importPhotos';
+import { createStampRenderer, type StampRenderer } from '@/src/services/photos/stampRenderer';
 import { createStampQueue, type StampQueue } from '@/src/services/photos/stampQueue';
-import { tidyAfterLaunch } from '@/src/services/store/launch';
-import { explain } from '@/src/utils/problem';
+import { finishLaunch } from '@/src/services/store/launch';
+import { errorMessage } from '@/src/utils/errors';
 import { requiredContext } from '@/src/utils/requiredContext';
-import { counted } from '@/src/utils/words';
+import { pluralize } from '@/src/utils/pluralize';
 import { useDialogs } from './DialogContext';
 import { useStore } from './StoreContext';
 
-interface Stamping extends Pick<StampQueue, 'yieldTo'> {
-  stage: Stage;
+interface Stamping extends Pick<StampQueue, 'pauseDuring'> {
+  renderer: StampRenderer;
   /** Tells the user what an import left out, if anything. */
   reportImport(outcome: ImportOutcome | null): void;
 }
@@ -22,34 +22,34 @@ export { useStamping };
 /** Runs the stamp queue. A `StampLayer` must be among its children, to draw the photos. */
 export function StampProvider({ children }: PropsWithChildren) {
   const store = useStore();
-  const { tell } = useDialogs();
-  const [stage] = useState(createStage);
+  const { showAlert } = useDialogs();
+  const [renderer] = useState(createStampRenderer);
   const [queue] = useState(() =>
     createStampQueue(
       store,
-      stage.capture,
-      (error) => void tell('Stamping is paused', `${explain(error)} Your photos are kept.`),
+      renderer.capture,
+      (error) => void showAlert('Stamping is paused', `${errorMessage(error)} Your photos are kept.`),
     ),
   );
 
   const stamping = useMemo<Stamping>(
     () => ({
-      stage,
-      yieldTo: queue.yieldTo,
+      renderer,
+      pauseDuring: queue.pauseDuring,
       reportImport(outcome) {
         if (outcome?.skipped.length)
-          void tell(`${counted(outcome.added, 'photo')} imported`, outcome.skipped.join('\n\n'));
+          void showAlert(`${pluralize(outcome.added, 'photo')} imported`, outcome.skipped.join('\n\n'));
       },
     }),
-    [queue, stage, tell],
+    [queue, renderer, showAlert],
   );
 
   useEffect(() => queue.start(), [queue]);
   useEffect(() => {
-    tidyAfterLaunch(store).then(stamping.reportImport, (error: unknown) =>
-      tell('The photos were not imported', explain(error)),
+    finishLaunch(store).then(stamping.reportImport, (error: unknown) =>
+      showAlert('The photos were not imported', errorMessage(error)),
     );
-  }, [stamping, store, tell]);
+  }, [stamping, store, showAlert]);
 
   return <Context value={stamping}>{children}</Context>;
 }

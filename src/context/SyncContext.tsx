@@ -2,9 +2,9 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
 import { isInForeground, onAppStateChange } from '@/src/services/device/foreground';
-import { syncOnce } from '@/src/services/sync/round';
+import { syncOnce } from '@/src/services/sync/syncOnce';
 import { createScheduler, type SyncStatus } from '@/src/services/sync/scheduler';
-import { hasWork, retryRefused } from '@/src/services/sync/standing';
+import { hasPendingWork, retryRefused } from '@/src/services/sync/summary';
 import { requiredContext } from '@/src/utils/requiredContext';
 import { useAccount } from './AccountContext';
 import { useStore } from './StoreContext';
@@ -29,8 +29,8 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const { session, connection } = useAccount();
   const [scheduler] = useState(() =>
     createScheduler({
-      round: () => connection.withChannel(syncOnce),
-      hasWork: () => hasWork(store),
+      round: () => connection.withSyncSession(syncOnce),
+      hasPendingWork: () => hasPendingWork(store),
       isOffline,
       isInForeground,
     }),
@@ -45,7 +45,7 @@ export function SyncProvider({ children }: PropsWithChildren) {
     const stops = [
       () => network.remove(),
       onAppStateChange(() => isInForeground() && scheduler.restart()),
-      store.database.subscribe(scheduler.noteWrite),
+      store.database.subscribe(scheduler.onWrite),
       scheduler.stop,
     ];
     scheduler.restart();

@@ -16,11 +16,11 @@ export interface Autosave<T> {
 /** A form over a stored record. It saves as the user types, on leaving and on going to the background. */
 export function useAutosave<T extends object>(stored: T, save: Save<T>): Autosave<T> {
   const navigation = useNavigation();
-  const { ask } = useDialogs();
+  const { showConfirm } = useDialogs();
   const [draft] = useState(() => createDraft(save));
   const { edits, error } = useSyncExternalStore(draft.subscribe, draft.state);
 
-  useEffect(() => draft.catchUp(stored), [draft, stored]);
+  useEffect(() => draft.setStored(stored), [draft, stored]);
 
   useEffect(() => {
     const stops = [
@@ -31,14 +31,14 @@ export function useAutosave<T extends object>(stored: T, save: Save<T>): Autosav
     const saveOrGiveUp = async () => {
       while (!(await draft.flush())) {
         const question = { title: 'Your last changes are not saved', message: draft.state().error ?? '' };
-        if (!(await ask({ ...question, confirm: 'Try again', cancel: 'Discard them' }))) return;
+        if (!(await showConfirm({ ...question, confirm: 'Try again', cancel: 'Discard them' }))) return;
       }
     };
     return () => {
       stops.forEach((stop) => stop());
       void saveOrGiveUp();
     };
-  }, [ask, draft, navigation]);
+  }, [showConfirm, draft, navigation]);
 
   return { values: { ...stored, ...edits }, change: draft.change, flush: draft.flush, error };
 }

@@ -11,7 +11,7 @@ import { useTask } from './useTask';
 /** What the strips, the tray and the viewer can all do to a photo. */
 export function usePhotoActions() {
   const store = useStore();
-  const { ask } = useDialogs();
+  const { showConfirm } = useDialogs();
   const { run } = useTask('The photo could not be changed');
   return {
     retry: useCallback(({ id }: Photo) => run(() => retryStamp(store, id)), [run, store]),
@@ -24,7 +24,7 @@ export function usePhotoActions() {
           title: `Delete ${name}?`,
           message: `It is removed from this job and from its next report.${published}`,
         };
-        if (!(await ask({ ...question, confirm: 'Delete', destructive: true }))) return;
+        if (!(await showConfirm({ ...question, confirm: 'Delete', destructive: true }))) return;
         await deletePhoto(store, photo.id);
         onDeleted?.();
       }),

@@ -1,14 +1,14 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { useDialogs } from '@/src/context/DialogContext';
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 
 /** Each step renders the whole screen again, which takes longer than a file takes to zip. */
 const PROGRESS_STEPS = 20;
 
 export interface Task {
   /** Does nothing while the last run is still going. A failure is shown under `failureTitle`. */
-  run(work: (onProgress: (share: number) => void) => Promise<unknown>): Promise<void>;
+  run(work: (onProgress: (fraction: number) => void) => Promise<unknown>): Promise<void>;
   busy: boolean;
   /** From 0 to 1, once the work has reported any. */
   progress: number | null;
@@ -16,16 +16,16 @@ export interface Task {
 
 /** Runs quick work of which no tap may be dropped. A failure is shown under `failureTitle`. */
 export function useAttempt(failureTitle: string): (work: () => Promise<unknown>) => Promise<void> {
-  const { tell } = useDialogs();
+  const { showAlert } = useDialogs();
   return useCallback(
     async (work) => {
       try {
         await work();
       } catch (error) {
-        void tell(failureTitle, explain(error));
+        void showAlert(failureTitle, errorMessage(error));
       }
     },
-    [failureTitle, tell],
+    [failureTitle, showAlert],
   );
 }
 
@@ -41,7 +41,9 @@ export function useTask(failureTitle: string): Task {
       if (running.current) return;
       running.current = true;
       setBusy(true);
-      await attempt(() => work((share) => setProgress(Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS)));
+      await attempt(() =>
+        work((fraction) => setProgress(Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS)),
+      );
       running.current = false;
       setBusy(false);
       setProgress(null);

@@ -1,4 +1,4 @@
-import { Problem } from './problem';
+import { UserError } from './errors';
 
 /** A function that runs the tasks given to it one at a time, in order. */
 export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
@@ -13,7 +13,7 @@ export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
 /** Some native calls never settle, so each of those is given a time limit. */
 export function withTimeout<T>(work: Promise<T>, ms: number, message: string): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Problem(message)), ms);
+    const timer = setTimeout(() => reject(new UserError(message)), ms);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

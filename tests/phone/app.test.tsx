@@ -43,7 +43,7 @@ describe('the camera', () => {
     const size = { width: 1920, height: 2560 };
     await expectWhole(photo, { ...AT_HARBOUR, ...size, accuracyM: 8 });
     expect(captures.texts).toEqual([lines]);
-    expect(readMetadata(copyOf(photo, 'original')).kept.image).not.toEqual([]);
+    expect(readMetadata(copyOf(photo, 'original')).cameraTags.image).not.toEqual([]);
 
     const [original, stamped] = await Promise.all(
       ['original', 'stamped'].map((copy) => decode(copyOf(photo, copy))),
@@ -106,7 +106,7 @@ describe('the camera', () => {
   });
 
   test.each(['no uri', 'hang'])(
-    'a failed exposure (%s) is reported, leaves no row and frees the shutter',
+    'a failed shot (%s) is reported, leaves no row and frees the shutter',
     async (flaw) => {
       lens.flaws = [flaw];
       await atCamera();

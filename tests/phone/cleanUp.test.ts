@@ -4,7 +4,7 @@ import { deleteJob } from '@/src/services/jobs/jobs';
 import { deletePhoto } from '@/src/services/photos/photos';
 import { eraseDevice } from '@/src/services/settings/erase';
 import { loadProfile, updateProfile } from '@/src/services/settings/profile';
-import { openStore, tidyAfterLaunch } from '@/src/services/store/launch';
+import { openStore, finishLaunch } from '@/src/services/store/launch';
 import { incomingPath, logoPath, reportPath, scratchPath } from '@/src/services/store/paths';
 import { purge } from '@/src/services/store/purge';
 import { container } from './fakes/container';
@@ -87,7 +87,7 @@ test('a launch removes temporary files and unused logos, and never a shot', asyn
 
   await quit();
   jest.setSystemTime(Date.now() + 12 * DELETED_RETENTION_MS);
-  await tidyAfterLaunch(await openStore());
+  await finishLaunch(await openStore());
   expect(files()).toEqual(needed);
   expect(container.filesIn(container.cache())).toEqual([expect.stringMatching(/^Camera/)]);
 });

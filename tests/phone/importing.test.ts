@@ -1,6 +1,6 @@
 import { withExif } from '@/core/exif/write';
-import { importFromLibrary } from '@/src/services/photos/importing';
-import { tidyAfterLaunch } from '@/src/services/store/launch';
+import { importFromLibrary } from '@/src/services/photos/importPhotos';
+import { finishLaunch } from '@/src/services/store/launch';
 import { scene } from '../support/scenes';
 import { container } from './fakes/container';
 import { isIos, phone } from './fakes/phone';
@@ -94,8 +94,8 @@ test('a selection that outlived the app on Android joins its strip, once', async
 
   library.pending = [await takenAt({ lat: 1, lng: 2 })];
   const store = await launch();
-  await tidyAfterLaunch(store);
-  expect(await tidyAfterLaunch(store)).toBeNull();
+  await finishLaunch(store);
+  expect(await finishLaunch(store)).toBeNull();
   expect(await whenIdle(store)).toMatchObject(
     isIos ? [] : [{ jobId, phase: 'after', state: 'ready', lat: 1 }],
   );
@@ -104,6 +104,6 @@ test('a selection that outlived the app on Android joins its strip, once', async
 test('the tidying after launch leaves alone what a picker has just handed over', async () => {
   const store = await launch();
   container.temporary('ImagePicker', 'jpeg', 'picked');
-  await tidyAfterLaunch(store);
+  await finishLaunch(store);
   expect(container.filesIn(container.cache())).toHaveLength(1);
 });

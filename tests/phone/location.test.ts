@@ -64,7 +64,7 @@ test.each([
   ['permissionDenied', { permission: 'denied' }],
   ['approximateOnly', { permission: 'approximate' }],
   ['servicesOff', { servicesOn: false }],
-])('gives the reason %s at once, and recovers when the setting is mended', async (reason, setting) => {
+])('gives the reason %s at once, and recovers when the setting is put right', async (reason, setting) => {
   await hold();
   Object.assign(gps, setting);
   await pass(1500);

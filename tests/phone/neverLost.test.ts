@@ -1,4 +1,4 @@
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 import { lens } from './fakes/camera';
 import { container } from './fakes/container';
 import { disk } from './fakes/fileSystem';
@@ -19,22 +19,22 @@ async function shootWith(fault, step) {
 
   phone.steps = [];
   phone.fault = (_name, index) => index === step && fault;
-  const refusal = await shoot(store, jobId).then(() => null, explain);
+  const failure = await shoot(store, jobId).then(() => null, errorMessage);
   await phone.rest();
-  return { refusal, steps: phone.steps };
+  return { failure, steps: phone.steps };
 }
 
 async function expectRecovery(fault, step) {
-  const { refusal } = await shootWith(fault, step);
+  const { failure } = await shootWith(fault, step);
   if (fault === 'full') {
     expect([memory.held.size, disk.openHandles]).toEqual([0, 0]);
-    if (refusal !== null) expect(refusal).toMatch(/storage is full/);
+    if (failure !== null) expect(failure).toMatch(/storage is full/);
   }
-  const acknowledged = refusal === null || refusal.includes('The photo is kept');
+  const acknowledged = failure === null || failure.includes('The photo is kept');
 
   await quit();
   const rows = await whenIdle(await launch());
-  // A crash may come after the file is in place and before the shutter hears of it.
+  // A crash may come after the file is in place and before the shutter is told.
   expect(rows.length).toBeGreaterThanOrEqual(acknowledged ? 1 : 0);
   expect(rows.length).toBeLessThanOrEqual(acknowledged || fault === 'crash' ? 1 : 0);
   for (const photo of rows) await expectWhole(photo, factsOf());

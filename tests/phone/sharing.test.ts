@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { shareJobPhotos, shareOnePhoto } from '@/src/services/photos/sharePhotos';
 import { shareArchive } from '@/src/services/sharing/shareFiles';
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 import { findJob } from '../support/jobs';
 import { container } from './fakes/container';
 import { disk } from './fakes/fileSystem';
@@ -68,7 +68,7 @@ test('a disk that fills up mid-archive says so, and leaves no part behind', asyn
   const { store, jobId } = await launchWithPhoto();
   let writes = 0;
   phone.fault = (name) => name.startsWith('write') && ++writes > 3 && 'full';
-  expect(await shareAll(store, jobId).catch(explain)).toMatch(/storage is full/);
+  expect(await shareAll(store, jobId).catch(errorMessage)).toMatch(/storage is full/);
   expect([sheet.shared, container.filesIn(container.document('scratch')), disk.openHandles]).toEqual([
     [],
     [],

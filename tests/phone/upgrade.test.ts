@@ -6,8 +6,8 @@ import { stampFactsSchema } from '@/core/records';
 import { loadSession } from '@/src/services/account/session';
 import { listJobs } from '@/src/services/jobs/list';
 import { shareReport } from '@/src/services/reports/reports';
-import { exportEverything } from '@/src/services/settings/exporting';
-import { openStore, tidyAfterLaunch } from '@/src/services/store/launch';
+import { exportEverything } from '@/src/services/settings/exportData';
+import { openStore, finishLaunch } from '@/src/services/store/launch';
 import { listVersions } from '@/src/services/sync/versions';
 import { fixtureJson, fixturePath } from '../support/fixtures';
 import { container } from './fakes/container';
@@ -23,7 +23,7 @@ async function openFixture(name) {
   holdTime(fixtureJson(name, 'contents.json').savedAt);
   fs.cpSync(fixturePath(name, 'documents'), container.document(), { recursive: true });
   store = await openStore();
-  await tidyAfterLaunch(store);
+  await finishLaunch(store);
 }
 
 describe.each([

@@ -1,4 +1,4 @@
-/** expo-sqlite's asynchronous calls over a node-sqlite3-wasm database. `before` hears each statement, and may rewrite or fail it. */
+/** expo-sqlite's asynchronous calls over a node-sqlite3-wasm database. `before` is given each statement, and may rewrite or fail it. */
 export const connectionTo = (database, before = (text) => text) => ({
   execAsync: async (text) => database.exec(before(text)),
   prepareAsync: async (text) => ({

@@ -4,7 +4,7 @@ import type { Account } from '@/core/wire/account';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
 import { accounts } from '../database/schema';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 
 export type AccountRow = typeof accounts.$inferSelect;
 
@@ -12,7 +12,7 @@ export const isPro = ({ proExpiresAt }: Pick<AccountRow, 'proExpiresAt'>, now: n
   proExpiresAt !== null && proExpiresAt > now;
 
 export function requirePro(account: AccountRow, now: number): void {
-  if (!isPro(account, now)) throw new Refusal(402, 'This needs a Pro plan.');
+  if (!isPro(account, now)) throw new HttpError(402, 'This needs a Pro plan.');
 }
 
 export function describeAccount({ config, now, provider }: Backend, account: AccountRow): Account {
@@ -36,7 +36,7 @@ export function withAccount<T>(
 ): Promise<T> {
   return db.transaction(async (tx) => {
     const [account] = await tx.select().from(accounts).where(eq(accounts.id, accountId)).for('no key update');
-    if (!account) throw new Refusal(401, 'This account no longer exists.');
+    if (!account) throw new HttpError(401, 'This account no longer exists.');
     return work(tx, account);
   });
 }

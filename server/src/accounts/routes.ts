@@ -5,19 +5,19 @@ import { purchaseRequestSchema } from '@/core/wire/account';
 import { endSession } from '../auth/sessions';
 import type { Backend } from '../backend';
 import { accounts, purchases } from '../database/schema';
-import { parsed, Refusal } from '../http/refusal';
+import { parseInput, HttpError } from '../http/httpError';
 import { removeAccountFiles } from '../media/disk';
-import { closeCheckouts } from '../payments/closing';
+import { closeCheckouts } from '../payments/closeCheckouts';
 import { describeAccount, updateAccount, withAccount, type AccountRow } from './accounts';
 
 async function redeem({ db, verifier }: Backend, accountId: string, receipt: string): Promise<AccountRow> {
   if (!verifier)
-    throw new Refusal(
+    throw new HttpError(
       403,
       'This server does not accept test purchases, and no app store is connected to it.',
     );
   const purchase = await verifier(receipt);
-  if (!purchase) throw new Refusal(403, 'The store does not know this purchase.');
+  if (!purchase) throw new HttpError(403, 'The store does not know this purchase.');
 
   return withAccount(db, accountId, async (tx, account) => {
     // A receipt that is sent again keeps its first expiry and its first account.
@@ -26,14 +26,14 @@ async function redeem({ db, verifier }: Backend, accountId: string, receipt: str
       .values({ ...purchase, accountId })
       .onConflictDoNothing();
     const [known] = await tx.select().from(purchases).where(eq(purchases.id, purchase.id));
-    if (known?.accountId !== accountId) throw new Refusal(409, 'This purchase belongs to another account.');
+    if (known?.accountId !== accountId) throw new HttpError(409, 'This purchase belongs to another account.');
     return updateAccount(tx, account, { proExpiresAt: Math.max(account.proExpiresAt ?? 0, known.expiresAt) });
   });
 }
 
 export function accountRoutes(api: FastifyInstance, backend: Backend): void {
   api.post('/account/purchase', async ({ caller, body }) => {
-    const { receipt } = parsed(purchaseRequestSchema, body);
+    const { receipt } = parseInput(purchaseRequestSchema, body);
     return describeAccount(backend, await redeem(backend, caller.account.id, receipt));
   });
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { TEXT_LIMITS } from '@/core/limits';
 import type { Backend } from '../backend';
 import { codeCounts, signIns } from '../database/schema';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { hashOf } from '../http/secrets';
 import { isOpen, SIGN_IN_MS, signInExpired } from './signIns';
 
@@ -38,12 +38,12 @@ async function countCode({ db, now }: Backend, email: string): Promise<void> {
     .onConflictDoUpdate({ target: codeCounts.emailHash, set: { sent: sql`${codeCounts.sent} + 1` } })
     .returning();
   if (!count || count.sent > CODES_PER_HOUR)
-    throw new Refusal(429, 'Too many codes were sent to this address. Try again in an hour');
+    throw new HttpError(429, 'Too many codes were sent to this address. Try again in an hour');
 }
 
 export async function sendCode(backend: Backend, signInId: string, email: string): Promise<void> {
   const { db, now, mailer } = backend;
-  if (!mailer) throw new Refusal(404, 'This server has no email sign-in');
+  if (!mailer) throw new HttpError(404, 'This server has no email sign-in');
   await countCode(backend, email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await db
@@ -65,7 +65,7 @@ export async function checkCode(
     .where(isOpen(signInId, now()))
     .returning();
   if (!signIn?.email) throw signInExpired();
-  if (signIn.guesses > GUESSES_PER_CODE) throw new Refusal(429, 'Too many wrong codes');
+  if (signIn.guesses > GUESSES_PER_CODE) throw new HttpError(429, 'Too many wrong codes');
   const digits = typed.normalize('NFKC').replace(/\D/g, '');
   return { email: signIn.email, isRight: signIn.codeHash === hashOf(signInId + digits) };
 }

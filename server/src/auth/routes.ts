@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { authorizeQuerySchema, tokenRequestSchema, type SignInOptions } from '@/core/wire/account';
 import type { Backend } from '../backend';
 import { publicUrl } from '../http/addresses';
-import { parsed, Refusal } from '../http/refusal';
+import { parseInput, HttpError } from '../http/httpError';
 import { randomToken } from '../http/secrets';
-import { refuseWithPages, sendPage } from '../pages/page';
+import { sendErrorsAsPages, sendPage } from '../pages/page';
 import { checkCode, normalEmail, sendCode } from './emailCodes';
 import { codePage, emailPage } from './pages';
 import { isAllowedRedirect } from './redirects';
@@ -14,7 +14,7 @@ import { startSession } from './sessions';
 import { beginSignIn, findSignIn, grantSignIn, redeemGrant, signInExpired } from './signIns';
 import { createSocialSignIn } from './social';
 
-const SLOWLY = { config: { rateLimit: { max: 30, timeWindow: 60_000 } } };
+const RATE_LIMITED = { config: { rateLimit: { max: 30, timeWindow: 60_000 } } };
 
 const signInId = z.string().regex(/^[\w-]{32}$/);
 const formSchema = z.object({
@@ -28,33 +28,33 @@ function browserRoutes(pages: FastifyInstance, backend: Backend): void {
   const social = config.oidc && createSocialSignIn(config.oidc);
   const isPrinted = config.smtp === null;
   const callbackUrl = (request: FastifyRequest) => `${publicUrl(config, request)}/auth/social/callback`;
-  refuseWithPages(pages, config, 'Close this page and sign in again from the app.');
+  sendErrorsAsPages(pages, config, 'Close this page and sign in again from the app.');
 
   async function readForm(request: FastifyRequest) {
-    const { id, ...typed } = parsed(formSchema, request.body);
+    const { id, ...typed } = parseInput(formSchema, request.body);
     return { ...typed, baseUrl: publicUrl(config, request), signIn: await findSignIn(backend, id) };
   }
 
-  pages.get('/auth/authorize', SLOWLY, async (request, reply) => {
+  pages.get('/auth/authorize', RATE_LIMITED, async (request, reply) => {
     const {
       redirect_uri: redirectUri,
       state,
       code_challenge: challenge,
       method,
-    } = parsed(authorizeQuerySchema, request.query);
+    } = parseInput(authorizeQuerySchema, request.query);
     if (!isAllowedRedirect(config, redirectUri))
-      throw new Refusal(400, 'This app’s address is not in the server’s APP_URLS');
+      throw new HttpError(400, 'This app’s address is not in the server’s APP_URLS');
     if (method === 'email') {
       const signIn = await beginSignIn(backend, { redirectUri, state, challenge, socialVerifier: null });
       return sendPage(config, reply, emailPage({ baseUrl: publicUrl(config, request), signIn, email: '' }));
     }
-    if (!social) throw new Refusal(404, 'This server has no social sign-in');
+    if (!social) throw new HttpError(404, 'This server has no social sign-in');
     const socialVerifier = randomToken(256);
     const { id } = await beginSignIn(backend, { redirectUri, state, challenge, socialVerifier });
     return reply.redirect(await social.addressFor(callbackUrl(request), id, socialVerifier));
   });
 
-  pages.post('/auth/email', SLOWLY, async (request, reply) => {
+  pages.post('/auth/email', RATE_LIMITED, async (request, reply) => {
     const step = await readForm(request);
     const email = normalEmail(step.email);
     if (email === null)
@@ -67,7 +67,7 @@ function browserRoutes(pages: FastifyInstance, backend: Backend): void {
     return sendPage(config, reply, codePage({ ...step, email }, isPrinted));
   });
 
-  pages.post('/auth/code', SLOWLY, async (request, reply) => {
+  pages.post('/auth/code', RATE_LIMITED, async (request, reply) => {
     const step = await readForm(request);
     const { email, isRight } = await checkCode(backend, step.signIn.id, step.code);
     if (isRight) return reply.redirect(await grantSignIn(backend, step.signIn, email), 303);
@@ -78,12 +78,12 @@ function browserRoutes(pages: FastifyInstance, backend: Backend): void {
     );
   });
 
-  pages.get('/auth/social/callback', SLOWLY, async (request, reply) => {
-    const signIn = await findSignIn(backend, parsed(z.object({ state: signInId }), request.query).state);
+  pages.get('/auth/social/callback', RATE_LIMITED, async (request, reply) => {
+    const signIn = await findSignIn(backend, parseInput(z.object({ state: signInId }), request.query).state);
     if (!social || signIn.socialVerifier === null) throw signInExpired();
     const callback = new URL(callbackUrl(request));
     callback.search = new URL(request.url, callback).search;
-    const email = await social.provenEmail(callback, signIn.id, signIn.socialVerifier);
+    const email = await social.verifiedEmail(callback, signIn.id, signIn.socialVerifier);
     return reply.redirect(await grantSignIn(backend, signIn, email));
   });
 }
@@ -95,8 +95,8 @@ export function authRoutes(app: FastifyInstance, backend: Backend): void {
     social: config.oidc?.name ?? null,
     isTest: config.sandbox,
   }));
-  app.post('/auth/token', SLOWLY, async ({ body }) =>
-    startSession(backend, await redeemGrant(backend, parsed(tokenRequestSchema, body))),
+  app.post('/auth/token', RATE_LIMITED, async ({ body }) =>
+    startSession(backend, await redeemGrant(backend, parseInput(tokenRequestSchema, body))),
   );
   void app.register(async (pages) => browserRoutes(pages, backend));
 }

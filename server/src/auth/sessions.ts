@@ -9,7 +9,7 @@ import { describeAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
 import { accounts, sessions } from '../database/schema';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { hashOf, randomToken } from '../http/secrets';
 
 const SESSION_MS = 180 * DAY_MS;
@@ -52,7 +52,7 @@ export async function endSession(db: Db, sessionId: string): Promise<void> {
 /** Refuses any request to `scope` that has no live session, before its body is read. */
 export function requireSession(scope: FastifyInstance, { db, now }: Backend): void {
   scope.decorateRequest('caller');
-  // Later than `onRequest`, so that the rate limit counts these refusals too.
+  // Later than `onRequest`, so that the rate limit counts these 401s too.
   scope.addHook('preParsing', async (request) => {
     const [, token = ''] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
     const [caller] = await db
@@ -60,7 +60,7 @@ export function requireSession(scope: FastifyInstance, { db, now }: Backend): vo
       .from(sessions)
       .innerJoin(accounts, eq(accounts.id, sessions.accountId))
       .where(and(eq(sessions.tokenHash, hashOf(token)), gt(sessions.expiresAt, now())));
-    if (!caller) throw new Refusal(401, 'Sign in again.');
+    if (!caller) throw new HttpError(401, 'Sign in again.');
     request.caller = caller;
   });
 }

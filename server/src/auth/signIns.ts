@@ -3,7 +3,7 @@ import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { TokenRequest } from '@/core/wire/account';
 import type { Backend } from '../backend';
 import { signIns } from '../database/schema';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { hashOf, randomToken } from '../http/secrets';
 import { CODE_MINUTES } from './mailer';
 
@@ -12,7 +12,7 @@ export type SignIn = typeof signIns.$inferSelect;
 export const SIGN_IN_MS = CODE_MINUTES * 60_000;
 const GRANT_MS = 120_000;
 
-export const signInExpired = (): Refusal => new Refusal(400, 'This sign-in has expired');
+export const signInExpired = (): HttpError => new HttpError(400, 'This sign-in has expired');
 
 /** A sign-in that has neither expired nor been granted. */
 export const isOpen = (id: string, now: number) =>

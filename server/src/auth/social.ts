@@ -1,14 +1,14 @@
 import * as openid from 'openid-client';
 
 import type { Config } from '../config';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { hashOf } from '../http/secrets';
 import { exactEmail } from './emailCodes';
 
 export interface SocialSignIn {
   addressFor(callbackUrl: string, state: string, verifier: string): Promise<string>;
   /** The address that the provider vouches for, given the callback as the provider made it. */
-  provenEmail(callback: URL, state: string, verifier: string): Promise<string>;
+  verifiedEmail(callback: URL, state: string, verifier: string): Promise<string>;
 }
 
 export function createSocialSignIn({
@@ -37,8 +37,8 @@ export function createSocialSignIn({
       };
       return openid.buildAuthorizationUrl(await provider(), parameters).href;
     },
-    async provenEmail(callback, state, verifier) {
-      if (callback.searchParams.has('error')) throw new Refusal(403, `${name} did not sign you in`);
+    async verifiedEmail(callback, state, verifier) {
+      if (callback.searchParams.has('error')) throw new HttpError(403, `${name} did not sign you in`);
       const config = await provider();
       const tokens = await openid.authorizationCodeGrant(config, callback, {
         pkceCodeVerifier: verifier,
@@ -51,7 +51,7 @@ export function createSocialSignIn({
           ? await openid.fetchUserInfo(config, tokens.access_token, claims.sub)
           : claims;
       const email = person?.email_verified === true ? exactEmail(person.email) : null;
-      if (email === null) throw new Refusal(403, `${name} has not verified your email address`);
+      if (email === null) throw new HttpError(403, `${name} has not verified your email address`);
       return email;
     },
   };

@@ -50,7 +50,7 @@ async function openFolder(dataDir: string): Promise<OpenDatabase> {
 
 async function openServer(connectionString: string): Promise<OpenDatabase> {
   const pool = new Pool({ connectionString });
-  // The pool replaces a connection that breaks, idle or in use; unheard, the event would end the process.
+  // The pool replaces a connection that breaks, idle or in use; with no listener, the event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (connection) => connection.on('error', () => undefined));
   const client = await pool.connect();

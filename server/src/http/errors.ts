@@ -1,14 +1,17 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
 
-import { Refusal } from './refusal';
+import { HttpError } from './httpError';
 
 /** The status and message that a caller gets for an error. A fault of the server's own is logged and not described. */
-export function answerFor(error: FastifyError, request: FastifyRequest): { status: number; message: string } {
+export function toErrorResponse(
+  error: FastifyError,
+  request: FastifyRequest,
+): { status: number; message: string } {
   const { statusCode: status = 500, message, code } = error;
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return { status, message: `The request is over the limit of ${request.routeOptions.bodyLimit} bytes.` };
   }
-  if (error instanceof Refusal || status < 500) return { status, message };
+  if (error instanceof HttpError || status < 500) return { status, message };
   // A failed query's own message lists its parameters, which hold tokens and clients' details.
   const cause = error.cause instanceof Error ? error.cause : error;
   request.log.error({ stack: cause.stack }, 'request failed');

@@ -74,7 +74,7 @@ export async function placeFile(
 }
 
 /** Removes the uploads that a killed server left half written. */
-export async function sweepIncoming(config: Config, now: number): Promise<void> {
+export async function removeAbandonedUploads(config: Config, now: number): Promise<void> {
   await makeFolder(incomingFolder(config));
   for (const name of await readdir(incomingFolder(config))) {
     const path = join(incomingFolder(config), name);

@@ -9,7 +9,7 @@ import type { Backend } from '../backend';
 import type { Config } from '../config';
 import type { Db } from '../database/database';
 import { media } from '../database/schema';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { mediaPath, placeFile, type Received } from './disk';
 
 const SIGNATURES: Record<string, string> = {
@@ -30,7 +30,7 @@ export async function missingMedia(db: Db, accountId: string, keys: string[]): P
 
 export function requireRoom({ storageBytes }: Config, { storedBytes }: AccountRow, bytes: number): void {
   if (storedBytes + bytes > storageBytes)
-    throw new Refusal(413, `This account’s ${storageBytes / 1e9} GB of storage is full.`);
+    throw new HttpError(413, `This account’s ${storageBytes / 1e9} GB of storage is full.`);
 }
 
 /** A key is written once. The same file may be sent again, as it is when a reply was lost. */
@@ -43,7 +43,7 @@ export async function storeMedia(
   const { bytes, sha256, head } = received;
   const type = mediaTypeOf(key);
   if (!head.toString('hex').startsWith(SIGNATURES[type] ?? '-'))
-    throw new Refusal(415, `The file is not ${type}.`);
+    throw new HttpError(415, `The file is not ${type}.`);
 
   await withAccount(db, accountId, async (tx, account) => {
     const [stored] = await tx
@@ -51,7 +51,7 @@ export async function storeMedia(
       .from(media)
       .where(isMedia(accountId, [key]));
     if (stored && stored.sha256 !== sha256)
-      throw new Refusal(409, 'Another file is already stored under this key.');
+      throw new HttpError(409, 'Another file is already stored under this key.');
     if (!stored) requireRoom(config, account, bytes);
     // The file goes first: one without a row is harmless, and a row without one is a lost photo.
     await placeFile(config, received, accountId, key);
@@ -69,7 +69,7 @@ export async function sendMedia(
   key: string,
 ): Promise<FastifyReply> {
   const file = await open(mediaPath(config, accountId, key)).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT' ? new Refusal(404, 'There is no such file.') : error;
+    throw error.code === 'ENOENT' ? new HttpError(404, 'There is no such file.') : error;
   });
   const { size } = await file.stat();
   return reply.type(mediaTypeOf(key)).header('content-length', size).send(file.createReadStream());

@@ -5,7 +5,7 @@ import { MAX_MEDIA_BYTES } from '@/core/limits';
 import { MEDIA_KEY, mediaTypeOf } from '@/core/wire/media';
 import { requirePro } from '../accounts/accounts';
 import type { Backend } from '../backend';
-import { parsed, Refusal } from '../http/refusal';
+import { parseInput, HttpError } from '../http/httpError';
 import { withReceived } from './disk';
 import { missingMedia, requireRoom, sendMedia, storeMedia } from './media';
 
@@ -20,10 +20,10 @@ async function checkUpload(
   const bytes = Number(headers['content-length']);
   requirePro(account, now());
   if (headers['content-type'] !== mediaTypeOf(key))
-    throw new Refusal(415, `This key takes ${mediaTypeOf(key)}.`);
-  if (Number.isNaN(bytes)) throw new Refusal(411, 'An upload needs a Content-Length.');
+    throw new HttpError(415, `This key takes ${mediaTypeOf(key)}.`);
+  if (Number.isNaN(bytes)) throw new HttpError(411, 'An upload needs a Content-Length.');
   if (bytes > MAX_MEDIA_BYTES)
-    throw new Refusal(413, `The file is over the limit of ${MAX_MEDIA_BYTES / 1e6} MB.`);
+    throw new HttpError(413, `The file is over the limit of ${MAX_MEDIA_BYTES / 1e6} MB.`);
   if ((await missingMedia(db, account.id, [key])).length > 0) requireRoom(config, account, bytes);
 }
 
@@ -33,7 +33,7 @@ export function mediaRoutes(api: FastifyInstance, backend: Backend): void {
   api.addContentTypeParser('*', (_request, _payload, done) => done(null));
 
   api.put('/media/:remoteKey', async (request, reply) => {
-    const { remoteKey } = parsed(paramsSchema, request.params);
+    const { remoteKey } = parseInput(paramsSchema, request.params);
     await checkUpload(backend, request, remoteKey);
     await withReceived(backend.config, request.raw, (received) =>
       storeMedia(backend, request.caller.account.id, remoteKey, received),
@@ -42,6 +42,6 @@ export function mediaRoutes(api: FastifyInstance, backend: Backend): void {
   });
 
   api.get('/media/:remoteKey', ({ caller, params }, reply) =>
-    sendMedia(backend.config, reply, caller.account.id, parsed(paramsSchema, params).remoteKey),
+    sendMedia(backend.config, reply, caller.account.id, parseInput(paramsSchema, params).remoteKey),
   );
 }

@@ -6,7 +6,7 @@ import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { markup, type Markup } from '@/core/markup';
 import { PACKAGE_ROOT, type Config } from '../config';
 import { publicUrl } from '../http/addresses';
-import { answerFor } from '../http/errors';
+import { toErrorResponse } from '../http/errors';
 import { STYLESHEET } from './stylesheet';
 
 const POLICY = `default-src 'none'; img-src 'self'; style-src 'self'; font-src 'self'; base-uri 'none'; frame-ancestors 'none'`;
@@ -59,10 +59,10 @@ ${body}
     .send(page.source);
 }
 
-/** Makes the routes of `scope` answer a refusal with a page, since people and not programs call them. */
-export function refuseWithPages(scope: FastifyInstance, config: Config, hint: string): void {
+/** Makes the routes of `scope` answer an error with a page, since people and not programs call them. */
+export function sendErrorsAsPages(scope: FastifyInstance, config: Config, hint: string): void {
   scope.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, message } = answerFor(error, request);
+    const { status, message } = toErrorResponse(error, request);
     return sendPage(config, reply.code(status), messagePage(message, hint));
   });
 }

@@ -3,30 +3,30 @@ import { randomUUID } from 'node:crypto';
 import { withAccount } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import { payments } from '../database/schema';
-import { Refusal } from '../http/refusal';
-import { payableAmount, visitOpener, type Visit } from '../portal/visit';
-import { closeCheckout } from './closing';
+import { HttpError } from '../http/httpError';
+import { payableAmount, createPortalLoader, type PortalData } from '../portal/portalData';
+import { closeCheckout } from './closeCheckouts';
 import { firstPayment } from './payments';
 import type { CheckoutRequest } from './provider';
 import { tipFor, type PayForm } from './tips';
 
-/** One turn to close the old checkout, one to open the new, and one more if another tab got in between. */
-const MAX_TURNS = 3;
+/** One attempt to close the old checkout, one to open the new, and one more if another tab got in between. */
+const MAX_ATTEMPTS = 3;
 
-const cannotPay = () => new Refusal(409, 'This job cannot be paid by card now.');
+const cannotPay = () => new HttpError(409, 'This job cannot be paid by card now.');
 
 /** The job's one open payment, made now if there is none, and whether it is the one that the form asks for. */
-function reserve({ db, now }: Backend, { link: { accountId, token } }: Visit, form: PayForm) {
+function reserve({ db, now }: Backend, { link: { accountId, token } }: PortalData, form: PayForm) {
   return withAccount(db, accountId, async (tx) => {
-    const visit = await visitOpener(tx)(token, now());
-    const { link, account, job } = visit;
-    const amount = payableAmount(visit);
+    const portal = await createPortalLoader(tx)(token, now());
+    const { link, account, job } = portal;
+    const amount = payableAmount(portal);
     if (amount === null || account.payoutAccountId === null) throw cannotPay();
     if (form.shown !== `${amount} ${job.currency}`)
-      throw new Refusal(409, 'The amount has changed. Check it, then pay.');
+      throw new HttpError(409, 'The amount has changed. Check it, then pay.');
     const tipAmount = tipFor(form, amount, job.currency);
     if (tipAmount > 0 && !account.tipsEnabled)
-      throw new Refusal(409, 'Tips are turned off, so nothing was charged. Pay again without one.');
+      throw new HttpError(409, 'Tips are turned off, so nothing was charged. Pay again without one.');
 
     const wanted = { linkId: link.id, amount, tipAmount, currency: job.currency };
     const open = await firstPayment(tx, accountId, link.jobId, 'pending');
@@ -58,16 +58,16 @@ function reserve({ db, now }: Backend, { link: { accountId, token } }: Visit, fo
  */
 export async function startCheckout(
   backend: Backend,
-  visit: Visit,
+  portal: PortalData,
   form: PayForm,
   urls: Pick<CheckoutRequest, 'baseUrl' | 'returnUrl'>,
 ): Promise<string> {
   if (!backend.provider) throw cannotPay();
-  for (let turn = 0; turn < MAX_TURNS; turn++) {
-    const { isWanted, ...payment } = await reserve(backend, visit, form);
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    const { isWanted, ...payment } = await reserve(backend, portal, form);
     const checkout = isWanted ? await backend.provider.openCheckout({ ...payment, ...urls }) : null;
     if (checkout?.isOpen) return checkout.url;
     if (!(await closeCheckout(backend, payment.paymentId))) break;
   }
-  throw new Refusal(409, 'A payment for this job is already on its way. Reload this page in a minute.');
+  throw new HttpError(409, 'A payment for this job is already on its way. Reload this page in a minute.');
 }

@@ -5,13 +5,13 @@ import { paymentSchema, type Payment } from '@/core/wire/portal';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
 import { payments } from '../database/schema';
-import { withLedger, type Ledger } from '../sync/ledger';
+import { withAccountRecords, type AccountRecords } from '../sync/accountRecords';
 import type { PaymentEvent } from './provider';
 
 export type PaymentRow = typeof payments.$inferSelect;
 
 /** A payment only moves along this list, so callbacks may come in any order and any number of times. */
-const PROGRESS: Payment['status'][] = ['pending', 'failed', 'succeeded', 'refunded'];
+const STATUS_ORDER: Payment['status'][] = ['pending', 'failed', 'succeeded', 'refunded'];
 
 export async function firstPayment(
   db: Db,
@@ -31,38 +31,42 @@ export async function firstPayment(
 export const receiptOf = (db: Db, accountId: string, jobId: string): Promise<PaymentRow | null> =>
   firstPayment(db, accountId, jobId, 'succeeded');
 
-/** Devices hear only of payments that took money. */
-async function change(
-  ledger: Ledger,
+/** Devices get only payments that took money. */
+async function updatePayment(
+  accountRecords: AccountRecords,
   payment: PaymentRow,
   changes: Partial<PaymentRow>,
   now: number,
 ): Promise<void> {
-  await ledger.tx.update(payments).set(changes).where(eq(payments.id, payment.id));
+  await accountRecords.tx.update(payments).set(changes).where(eq(payments.id, payment.id));
   const data = paymentSchema.parse({ ...payment, ...changes });
   if (data.paidAt !== null)
-    ledger.put({ kind: 'payment', id: data.id, updatedAt: now, deleted: false, data });
+    accountRecords.put({ kind: 'payment', id: data.id, updatedAt: now, deleted: false, data });
 }
 
 /** A job is paid exactly while a payment of it stands, and then shows the amount that was paid. */
-async function settleJob(ledger: Ledger, jobId: string, now: number): Promise<void> {
-  const receipt = await receiptOf(ledger.tx, ledger.account.id, jobId);
+async function updateJobPayment(accountRecords: AccountRecords, jobId: string, now: number): Promise<void> {
+  const receipt = await receiptOf(accountRecords.tx, accountRecords.account.id, jobId);
   // The first payment was refunded, so this one is no longer one too many.
-  if (receipt?.flag === 'paidTwice') await change(ledger, receipt, { flag: null }, now);
+  if (receipt?.flag === 'paidTwice') await updatePayment(accountRecords, receipt, { flag: null }, now);
 
-  const job = ledger.get('job', jobId);
+  const job = accountRecords.get('job', jobId);
   if (!job?.data) return;
   if (receipt)
-    ledger.put({
+    accountRecords.put({
       ...job,
       data: { ...job.data, amountDue: receipt.amount, currency: receipt.currency, status: 'paid' },
     });
-  else if (job.data.status === 'paid') ledger.put({ ...job, data: { ...job.data, status: 'shared' } });
+  else if (job.data.status === 'paid')
+    accountRecords.put({ ...job, data: { ...job.data, status: 'shared' } });
 }
 
-async function flagFor(ledger: Ledger, { jobId, amount, currency }: PaymentRow): Promise<Payment['flag']> {
-  if (await receiptOf(ledger.tx, ledger.account.id, jobId)) return 'paidTwice';
-  const job = ledger.get('job', jobId)?.data;
+async function flagFor(
+  accountRecords: AccountRecords,
+  { jobId, amount, currency }: PaymentRow,
+): Promise<Payment['flag']> {
+  if (await receiptOf(accountRecords.tx, accountRecords.account.id, jobId)) return 'paidTwice';
+  const job = accountRecords.get('job', jobId)?.data;
   return job && (job.amountDue !== amount || job.currency !== currency) ? 'amountChanged' : null;
 }
 
@@ -79,19 +83,19 @@ export async function recordOutcome(
   const accountId = (await find(backend.db))?.accountId;
   if (accountId === undefined) return null;
 
-  await withLedger(backend, accountId, async (ledger) => {
-    const payment = await find(ledger.tx);
-    if (!payment || PROGRESS.indexOf(status) <= PROGRESS.indexOf(payment.status)) return;
-    await ledger.load([payment.jobId]);
+  await withAccountRecords(backend, accountId, async (accountRecords) => {
+    const payment = await find(accountRecords.tx);
+    if (!payment || STATUS_ORDER.indexOf(status) <= STATUS_ORDER.indexOf(payment.status)) return;
+    await accountRecords.load([payment.jobId]);
     const now = backend.now();
     const changes = {
       status,
       providerRef: ref ?? payment.providerRef,
       paidAt: status === 'failed' ? null : (payment.paidAt ?? now),
-      flag: status === 'succeeded' ? await flagFor(ledger, payment) : null,
+      flag: status === 'succeeded' ? await flagFor(accountRecords, payment) : null,
     };
-    await change(ledger, payment, changes, now);
-    if (status !== 'failed') await settleJob(ledger, payment.jobId, now);
+    await updatePayment(accountRecords, payment, changes, now);
+    if (status !== 'failed') await updateJobPayment(accountRecords, payment.jobId, now);
   });
   return accountId;
 }

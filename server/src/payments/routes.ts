@@ -12,9 +12,9 @@ import {
 import type { Backend } from '../backend';
 import { accounts } from '../database/schema';
 import { publicUrl } from '../http/addresses';
-import { parsed, Refusal } from '../http/refusal';
+import { parseInput, HttpError } from '../http/httpError';
 import { messagePage, sendPage } from '../pages/page';
-import { closeCheckouts } from './closing';
+import { closeCheckouts } from './closeCheckouts';
 import { recordOutcome } from './payments';
 import type { PaymentProvider, ProviderEvent } from './provider';
 
@@ -44,20 +44,20 @@ export function paymentRoutes(api: FastifyInstance, backend: Backend): void {
   api.get('/payments/status', ({ caller }) => statusOf(caller.account));
 
   api.put('/payments/tips', async ({ caller, body }) =>
-    statusOf(await updateAccount(db, caller.account, parsed(tipsRequestSchema, body))),
+    statusOf(await updateAccount(db, caller.account, parseInput(tipsRequestSchema, body))),
   );
 
   api.post('/payments/onboarding', async (request) => {
     const { account } = request.caller;
     requirePro(account, now());
-    if (!provider) throw new Refusal(409, 'This server has no payment provider.');
+    if (!provider) throw new HttpError(409, 'This server has no payment provider.');
     const baseUrl = publicUrl(config, request);
     const urls = { baseUrl, returnUrl: `${baseUrl}/payments/onboarded` };
     return { url: await provider.onboardingUrl(await payoutAccountOf(backend, provider, account), urls) };
   });
 }
 
-async function hear(backend: Backend, event: ProviderEvent): Promise<void> {
+async function handleProviderEvent(backend: Backend, event: ProviderEvent): Promise<void> {
   if (event.type === 'other') return;
   if (event.type === 'payout') {
     await backend.db
@@ -86,8 +86,8 @@ export function providerRoutes(app: FastifyInstance, backend: Backend): void {
     scope.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));
     scope.post<{ Body: string | undefined }>('/payments/callback', async ({ body = '', headers }, reply) => {
       const event = await provider.readCallback(body, headers);
-      if (!event) throw new Refusal(400, 'The signature is wrong.');
-      await hear(backend, event);
+      if (!event) throw new HttpError(400, 'The signature is wrong.');
+      await handleProviderEvent(backend, event);
       return reply.code(204).send();
     });
   });

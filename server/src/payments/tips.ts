@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { formatMoney } from '@/core/money/format';
 import { parseAmount } from '@/core/money/parse';
 import { percentOf, TIP_PERCENTS } from '@/core/money/tips';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 
 const field = z.string().max(100).default('');
 
@@ -15,9 +15,9 @@ export type TipChoice = Omit<PayForm, 'shown'>;
 function customTipFor(typed: string, amount: number, currency: string): number {
   // The client's locale is not known, so a lone separator before three digits is asked about.
   const custom = parseAmount(typed, { currency, groupingMark: null });
-  if (!custom.ok) throw new Refusal(400, `Custom tip: ${custom.message}`);
+  if (!custom.ok) throw new HttpError(400, `Custom tip: ${custom.message}`);
   const tip = custom.minorUnits ?? 0;
-  if (tip > amount) throw new Refusal(400, `A tip can be at most ${formatMoney(amount, currency)}.`);
+  if (tip > amount) throw new HttpError(400, `A tip can be at most ${formatMoney(amount, currency)}.`);
   return tip;
 }
 
@@ -26,6 +26,6 @@ export function tipFor({ tip, customTip }: TipChoice, amount: number, currency: 
   if (tip === 'none') return 0;
   if (tip === '' || tip === 'custom') return customTipFor(customTip, amount, currency);
   const percent = TIP_PERCENTS.find((each) => String(each) === tip);
-  if (percent === undefined) throw new Refusal(400, 'Choose one of the tips shown.');
+  if (percent === undefined) throw new HttpError(400, 'Choose one of the tips shown.');
   return percentOf(amount, percent);
 }

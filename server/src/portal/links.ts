@@ -10,33 +10,37 @@ import { portalLinkSchema, type PortalLink, type PublishRequest } from '@/core/w
 import { requirePro } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import { links } from '../database/schema';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { randomToken } from '../http/secrets';
 import { missingMedia } from '../media/media';
-import { withLedger, type Ledger } from '../sync/ledger';
+import { withAccountRecords, type AccountRecords } from '../sync/accountRecords';
 
 export const isLiveAt = (now: number) =>
   and(eq(links.revoked, false), or(isNull(links.expiresAt), gt(links.expiresAt, now)));
 
 /** Sends a link, as it now stands, to the account's devices. */
-function announce(ledger: Ledger, row: typeof links.$inferSelect, now: number): PortalLink {
+function putLinkRecord(
+  accountRecords: AccountRecords,
+  row: typeof links.$inferSelect,
+  now: number,
+): PortalLink {
   const data = portalLinkSchema.parse(row);
-  ledger.put({ kind: 'link', id: data.id, updatedAt: now, deleted: false, data });
+  accountRecords.put({ kind: 'link', id: data.id, updatedAt: now, deleted: false, data });
   return data;
 }
 
-async function change(
-  ledger: Ledger,
+async function updateLinks(
+  accountRecords: AccountRecords,
   where: SQL | undefined,
   set: PgUpdateSetSource<typeof links>,
   now: number,
 ): Promise<PortalLink[]> {
-  const rows = await ledger.tx
+  const rows = await accountRecords.tx
     .update(links)
     .set(set)
-    .where(and(eq(links.accountId, ledger.account.id), where))
+    .where(and(eq(links.accountId, accountRecords.account.id), where))
     .returning();
-  return rows.map((row) => announce(ledger, row, now));
+  return rows.map((row) => putLinkRecord(accountRecords, row, now));
 }
 
 /** Points the job's live link at a report, or makes the job one. */
@@ -47,25 +51,29 @@ export function publish(
   baseUrl: string,
 ): Promise<PortalLink> {
   const { jobId, reportId, expiresInDays } = request;
-  return withLedger(backend, accountId, async (ledger) => {
+  return withAccountRecords(backend, accountId, async (accountRecords) => {
     const now = backend.now();
-    requirePro(ledger.account, now);
-    await ledger.load([jobId, reportId]);
-    const job = ledger.get('job', jobId);
-    const report = ledger.get('report', reportId)?.data;
+    requirePro(accountRecords.account, now);
+    await accountRecords.load([jobId, reportId]);
+    const job = accountRecords.get('job', jobId);
+    const report = accountRecords.get('report', reportId)?.data;
     if (!job?.data || job.deleted || report?.jobId !== jobId)
-      throw new Refusal(404, 'This report is not on the server.');
-    const [missing] = await missingMedia(ledger.tx, accountId, portalMedia(reportId, report.snapshot));
-    if (missing !== undefined) throw new Refusal(409, `Upload ${missing} first.`);
+      throw new HttpError(404, 'This report is not on the server.');
+    const [missing] = await missingMedia(
+      accountRecords.tx,
+      accountId,
+      portalMedia(reportId, report.snapshot),
+    );
+    if (missing !== undefined) throw new HttpError(409, `Upload ${missing} first.`);
 
     const status = laterStatus(job.data.status, 'shared');
-    if (status !== job.data.status) ledger.put({ ...job, data: { ...job.data, status } });
+    if (status !== job.data.status) accountRecords.put({ ...job, data: { ...job.data, status } });
     const target = {
       reportId,
       expiresInDays,
       expiresAt: expiresInDays === null ? null : now + expiresInDays * DAY_MS,
     };
-    const [live] = await change(ledger, and(eq(links.jobId, jobId), isLiveAt(now)), target, now);
+    const [live] = await updateLinks(accountRecords, and(eq(links.jobId, jobId), isLiveAt(now)), target, now);
     if (live) return live;
 
     const token = randomToken(128);
@@ -80,21 +88,30 @@ export function publish(
       viewCount: 0,
       createdAt: now,
     };
-    await ledger.tx.insert(links).values(row);
-    return announce(ledger, row, now);
+    await accountRecords.tx.insert(links).values(row);
+    return putLinkRecord(accountRecords, row, now);
   });
 }
 
 export async function revoke(backend: Backend, accountId: string, linkId: string): Promise<PortalLink> {
-  const [link] = await withLedger(backend, accountId, (ledger) =>
-    change(ledger, eq(links.id, linkId), { revoked: true }, backend.now()),
+  const [link] = await withAccountRecords(backend, accountId, (accountRecords) =>
+    updateLinks(accountRecords, eq(links.id, linkId), { revoked: true }, backend.now()),
   );
-  if (!link) throw new Refusal(404, 'There is no such link.');
+  if (!link) throw new HttpError(404, 'There is no such link.');
   return link;
 }
 
-export async function revokeLinksOfJob(ledger: Ledger, jobId: string, now: number): Promise<void> {
-  await change(ledger, and(eq(links.jobId, jobId), eq(links.revoked, false)), { revoked: true }, now);
+export async function revokeLinksOfJob(
+  accountRecords: AccountRecords,
+  jobId: string,
+  now: number,
+): Promise<void> {
+  await updateLinks(
+    accountRecords,
+    and(eq(links.jobId, jobId), eq(links.revoked, false)),
+    { revoked: true },
+    now,
+  );
 }
 
 export async function countViews(
@@ -104,5 +121,7 @@ export async function countViews(
   views: number,
 ): Promise<void> {
   const set = { viewCount: sql`${links.viewCount} + ${views}` };
-  await withLedger(backend, accountId, (ledger) => change(ledger, eq(links.id, linkId), set, backend.now()));
+  await withAccountRecords(backend, accountId, (accountRecords) =>
+    updateLinks(accountRecords, eq(links.id, linkId), set, backend.now()),
+  );
 }

@@ -1,10 +1,10 @@
-import { markup, tidy, type Markup } from '@/core/markup';
+import { markup, cleanText, type Markup } from '@/core/markup';
 import { formatMoney } from '@/core/money/format';
 import { percentOf, TIP_PERCENTS } from '@/core/money/tips';
 import type { Payment } from '@/core/wire/portal';
 import { notice } from '../pages/page';
 import type { TipChoice } from '../payments/tips';
-import type { Visit } from './visit';
+import type { PortalData } from './portalData';
 
 export interface PaymentState {
   /** What can be paid by card now, if anything. */
@@ -40,13 +40,13 @@ ${choice('none', markup`<strong>No tip</strong>`)}
 
 /** The amount due with the ways to pay it, or the receipt once it is paid. */
 export function paymentCard(
-  { snapshot, account }: Visit,
+  { snapshot, account }: PortalData,
   portalUrl: string,
   { payable, receipt, refused }: PaymentState,
 ): Markup | null {
   if (receipt) return receiptCard(receipt);
   const { amountDue, currency } = snapshot.job;
-  const instructions = tidy(snapshot.profile.paymentInstructions);
+  const instructions = cleanText(snapshot.profile.paymentInstructions);
   if (amountDue === null && instructions === '') return null;
 
   return markup`<section class="card" id="pay">

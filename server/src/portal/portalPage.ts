@@ -1,21 +1,21 @@
 import { PHASE_NAMES, PHASES, type Phase } from '@/core/jobs';
-import { markup, tidy, type Markup } from '@/core/markup';
+import { markup, cleanText, type Markup } from '@/core/markup';
 import type { ProfileSnapshot, ShownPhoto } from '@/core/records';
 import { stampLines } from '@/core/stamp/text';
 import { photoKey, reportKey } from '@/core/wire/media';
 import type { Page } from '../pages/page';
 import { paymentCard, type PaymentState } from './paymentCard';
-import type { Visit } from './visit';
+import type { PortalData } from './portalData';
 
 const typed = (text: string, style = '') =>
-  tidy(text) !== '' && markup`<p class="typed ${style}" dir="auto">${tidy(text)}</p>`;
+  cleanText(text) !== '' && markup`<p class="typed ${style}" dir="auto">${cleanText(text)}</p>`;
 
 function businessHeader(
   { name, phone, email, website, licenceNo, logoName }: ProfileSnapshot,
   files: string,
 ): Markup | null {
   const contacts = [phone, email, website, licenceNo.trim() && `Licence ${licenceNo}`]
-    .map(tidy)
+    .map(cleanText)
     .filter(Boolean);
   if (logoName === null && name.trim() === '' && contacts.length === 0) return null;
   return markup`<header class="card business">
@@ -38,10 +38,10 @@ function gallery(phase: Phase, photos: ShownPhoto[], files: string): Markup | nu
 }
 
 /** The published report as a page. It leaves out the client's own phone and email. */
-export function portalPage(visit: Visit, portalUrl: string, payment: PaymentState): Page {
-  const { job, profile, photos } = visit.snapshot;
+export function portalPage(portal: PortalData, portalUrl: string, payment: PaymentState): Page {
+  const { job, profile, photos } = portal.snapshot;
   const files = `${portalUrl}/files`;
-  const card = paymentCard(visit, portalUrl, payment);
+  const card = paymentCard(portal, portalUrl, payment);
   // A client who comes back from checkout sees the receipt without scrolling.
   const isPaid = payment.receipt !== null;
   return {
@@ -53,7 +53,7 @@ ${isPaid && card}
 <section class="card">
 <div><p class="hint">Job report for</p><h1 dir="auto">${job.clientName}</h1>${typed(job.address, 'hint')}</div>
 ${job.notes.trim() !== '' && markup`<h2>Notes</h2>${typed(job.notes)}`}
-<a class="button secondary" href="${files}/${reportKey(visit.link.reportId)}">Download PDF</a>
+<a class="button secondary" href="${files}/${reportKey(portal.link.reportId)}">Download PDF</a>
 </section>
 ${!isPaid && card}
 </div>

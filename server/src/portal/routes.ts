@@ -8,10 +8,10 @@ import { portalMedia, reportKey } from '@/core/wire/media';
 import { publishRequestSchema } from '@/core/wire/portal';
 import type { Backend } from '../backend';
 import { publicUrl } from '../http/addresses';
-import { answerFor } from '../http/errors';
-import { parsed } from '../http/refusal';
+import { toErrorResponse } from '../http/errors';
+import { parseInput } from '../http/httpError';
 import { sendMedia } from '../media/media';
-import { refuseWithPages, sendPage } from '../pages/page';
+import { sendErrorsAsPages, sendPage } from '../pages/page';
 import { startCheckout } from '../payments/checkout';
 import { receiptOf } from '../payments/payments';
 import { payFormSchema } from '../payments/tips';
@@ -20,7 +20,7 @@ import type { PaymentState } from './paymentCard';
 import { portalPage } from './portalPage';
 import { createSnapshotCache } from './snapshotCache';
 import { createViewCounter } from './viewCounter';
-import { linkIsGone, payableAmount, visitOpener, type Visit } from './visit';
+import { linkIsGone, payableAmount, createPortalLoader, type PortalData } from './portalData';
 
 type PortalRoute = { Params: { token: string; key?: string } };
 
@@ -39,12 +39,12 @@ export function linkRoutes(api: FastifyInstance, backend: Backend): void {
     publish(
       backend,
       request.caller.account.id,
-      parsed(publishRequestSchema, request.body),
+      parseInput(publishRequestSchema, request.body),
       publicUrl(backend.config, request),
     ),
   );
   api.delete('/portal-links/:id', ({ caller, params }) =>
-    revoke(backend, caller.account.id, parsed(z.object({ id: z.uuid() }), params).id),
+    revoke(backend, caller.account.id, parseInput(z.object({ id: z.uuid() }), params).id),
   );
 }
 
@@ -53,28 +53,28 @@ export async function portalRoutes(pages: FastifyInstance, backend: Backend): Pr
   await pages.register(compress, { encodings: ['gzip'], globalDecompression: false });
   const { config, db, now, provider } = backend;
   const countView = createViewCounter(backend);
-  const openVisit = visitOpener(db, createSnapshotCache());
-  const visitOf = ({ params }: FastifyRequest<PortalRoute>) => openVisit(params.token, now());
-  const addressOf = (request: FastifyRequest, { link }: Visit) =>
+  const loadPortal = createPortalLoader(db, createSnapshotCache());
+  const portalOf = ({ params }: FastifyRequest<PortalRoute>) => loadPortal(params.token, now());
+  const addressOf = (request: FastifyRequest, { link }: PortalData) =>
     `${publicUrl(config, request)}/p/${link.token}`;
-  refuseWithPages(pages, config, 'If you need help, contact the business that sent you the link.');
+  sendErrorsAsPages(pages, config, 'If you need help, contact the business that sent you the link.');
 
-  async function show(reply: FastifyReply, visit: Visit, refused?: PaymentState['refused']) {
+  async function show(reply: FastifyReply, portal: PortalData, refused?: PaymentState['refused']) {
     const receipt =
-      visit.job.status === 'paid' ? await receiptOf(db, visit.account.id, visit.link.jobId) : null;
-    const payment = { payable: provider && payableAmount(visit), receipt, refused };
-    const page = portalPage(visit, addressOf(reply.request, visit), payment);
+      portal.job.status === 'paid' ? await receiptOf(db, portal.account.id, portal.link.jobId) : null;
+    const payment = { payable: provider && payableAmount(portal), receipt, refused };
+    const page = portalPage(portal, addressOf(reply.request, portal), payment);
     return sendPage(config, reply, { ...page, leadsTo: [provider?.checkoutOrigin] });
   }
 
   pages.get<PortalRoute>('/p/:token', async (request, reply) => {
-    const visit = await visitOf(request);
-    if (request.method === 'GET') await countView(visit.link);
-    return show(reply, visit);
+    const portal = await portalOf(request);
+    if (request.method === 'GET') await countView(portal.link);
+    return show(reply, portal);
   });
 
   pages.get<PortalRoute>('/p/:token/files/:key', async (request, reply) => {
-    const { link, snapshot } = await visitOf(request);
+    const { link, snapshot } = await portalOf(request);
     const key = portalMedia(link.reportId, snapshot).find((each) => each === request.params.key);
     if (key === undefined) throw linkIsGone();
     if (key === reportKey(link.reportId))
@@ -86,22 +86,22 @@ export async function portalRoutes(pages: FastifyInstance, backend: Backend): Pr
     '/p/:token/pay',
     { config: { rateLimit: { max: Math.ceil(config.requestsPerMinute * PAY_SHARE), timeWindow: 60_000 } } },
     async (request, reply) => {
-      const visit = await visitOf(request);
-      const form = parsed(payFormSchema, request.body ?? {});
+      const portal = await portalOf(request);
+      const form = parseInput(payFormSchema, request.body ?? {});
       try {
-        const urls = { baseUrl: publicUrl(config, request), returnUrl: addressOf(request, visit) };
-        return reply.redirect(await startCheckout(backend, visit, form, urls), 303);
+        const urls = { baseUrl: publicUrl(config, request), returnUrl: addressOf(request, portal) };
+        return reply.redirect(await startCheckout(backend, portal, form, urls), 303);
       } catch (error) {
         // Whatever went wrong, the client gets the page back with the form as they filled it in.
-        const { status, message } = answerFor(error as FastifyError, request);
-        return show(reply.code(status), await visitOf(request), { message, choice: form });
+        const { status, message } = toErrorResponse(error as FastifyError, request);
+        return show(reply.code(status), await portalOf(request), { message, choice: form });
       }
     },
   );
 
   // A refused form is shown at this address, and a browser may come back to it.
   pages.get<PortalRoute>('/p/:token/pay', async (request, reply) =>
-    reply.redirect(addressOf(request, await visitOf(request)), 303),
+    reply.redirect(addressOf(request, await portalOf(request)), 303),
   );
 
   pages.all('/p/*', () => Promise.reject(linkIsGone()));

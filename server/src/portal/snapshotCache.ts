@@ -1,20 +1,20 @@
 import { LruMap } from 'toad-cache';
 
 import type { ReportSnapshot } from '@/core/records';
-import { readSnapshot, type SnapshotReader } from './visit';
+import { readSnapshot, type SnapshotReader } from './portalData';
 
 /** A snapshot of 100 photos is about 40 kB of JSON. */
-const SNAPSHOTS_KEPT = 200;
+const MAX_CACHED = 200;
 
 /** A report never changes, so the many image requests of one page need not each read and parse it. */
 export function createSnapshotCache(): SnapshotReader {
-  const kept = new LruMap<ReportSnapshot>(SNAPSHOTS_KEPT);
+  const cache = new LruMap<ReportSnapshot>(MAX_CACHED);
   return async (db, link) => {
     const key = `${link.accountId} ${link.reportId}`;
-    const held = kept.get(key);
-    if (held) return held;
+    const cached = cache.get(key);
+    if (cached) return cached;
     const snapshot = await readSnapshot(db, link);
-    kept.set(key, snapshot);
+    cache.set(key, snapshot);
     return snapshot;
   };
 }

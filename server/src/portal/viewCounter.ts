@@ -1,9 +1,9 @@
 import type { Backend } from '../backend';
 import { countViews } from './links';
-import type { Visit } from './visit';
+import type { PortalData } from './portalData';
 
 /** Counts a view. Those that come while one is being written share the next write. */
-export function createViewCounter(backend: Backend): (link: Visit['link']) => Promise<void> {
+export function createViewCounter(backend: Backend): (link: PortalData['link']) => Promise<void> {
   const latest = new Map<string, { views: number; started: boolean; written: Promise<void> }>();
   return ({ id, accountId }) => {
     const last = latest.get(id);

@@ -6,7 +6,7 @@ import { describeAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
 import { gaps, records } from '../database/schema';
-import { toEntry, toWire } from './ledger';
+import { toStoredRecord, toWire } from './accountRecords';
 
 const CURSOR_RADIX = 36;
 
@@ -33,7 +33,7 @@ export async function pullChanges(
     .orderBy(asc(records.revision))
     .limit(PULL_PAGE_RECORDS);
   return {
-    records: rows.map(toEntry).map(toWire),
+    records: rows.map(toStoredRecord).map(toWire),
     gaps: await gapsFrom(backend.db, account, revision),
     cursor: rows.at(-1)?.revision.toString(CURSOR_RADIX) ?? since,
     more: rows.length === PULL_PAGE_RECORDS,

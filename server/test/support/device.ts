@@ -13,7 +13,7 @@ import { touched } from '@/src/services/database/changes';
 import { openDatabase } from '@/src/services/database/database';
 import { photos } from '@/src/services/database/schema';
 import { mediaPath } from '@/src/services/store/paths';
-import { syncOnce } from '@/src/services/sync/round';
+import { syncOnce } from '@/src/services/sync/syncOnce';
 import { filesIn } from '@/tests/support/fixtures';
 import { connectionTo } from '@/tests/support/sqlite';
 import { bytesFor, photoChange } from './changes';
@@ -46,14 +46,14 @@ export async function openDevice(url, { now = Date.now, newId = randomUUID, docu
 
   const device = {
     stored,
-    clockError: 0,
+    clockSkewMs: 0,
     onReply: async () => {},
     rows: (text, ...params) => sqlite.all(text, params),
 
     /** Keeps only what is on disk. */
     async restart() {
       const database = await openDatabase(connectionTo(sqlite));
-      device.store = { database, files: fileStoreOver(stored), now: () => now() + device.clockError, newId };
+      device.store = { database, files: fileStoreOver(stored), now: () => now() + device.clockSkewMs, newId };
     },
 
     async signIn({ token, account }) {

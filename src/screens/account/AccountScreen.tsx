@@ -6,18 +6,18 @@ import { SettingsRow } from '@/src/components/SettingsRow';
 import { useAccount } from '@/src/context/AccountContext';
 import { useDialogs } from '@/src/context/DialogContext';
 import { useStore } from '@/src/context/StoreContext';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useProGate } from '@/src/hooks/useProGate';
 import { useTask } from '@/src/hooks/useTask';
-import { countLocalJobs, uploadLocalJobs } from '@/src/services/sync/enrolling';
+import { countLocalJobs, uploadLocalJobs } from '@/src/services/sync/addToAccount';
 import type { ScreenProps } from '@/src/types/routes';
-import { counted } from '@/src/utils/words';
+import { pluralize } from '@/src/utils/pluralize';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const store = useStore();
   const { session, connection } = useAccount();
-  const { ask } = useDialogs();
-  const { data: localJobs = 0 } = useLive(countLocalJobs);
+  const { showConfirm } = useDialogs();
+  const { data: localJobs = 0 } = useLiveQuery(countLocalJobs);
   const asPro = useProGate(navigation);
   const uploading = useTask('The jobs were not queued for upload');
   const leaving = useTask('You are still signed in');
@@ -28,7 +28,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
     leaving.run(async () => {
       const message =
         'Your jobs stay on this device. Changes that have not synced are sent when you next sign in to this account.';
-      if (!(await ask({ title: 'Sign out?', message, confirm: 'Sign out' }))) return;
+      if (!(await showConfirm({ title: 'Sign out?', message, confirm: 'Sign out' }))) return;
       await connection.signOut();
       navigation.goBack();
     });
@@ -58,7 +58,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         {localJobs > 0 && (
           <SettingsRow
             icon="cloud-upload-outline"
-            label={`Upload ${counted(localJobs, 'local job')}`}
+            label={`Upload ${pluralize(localJobs, 'local job')}`}
             task={uploading}
             onPress={() => uploading.run(() => asPro((accountId) => uploadLocalJobs(store, accountId)))}
           />

@@ -11,7 +11,7 @@ import { Page } from '@/src/components/Page';
 import { ToggleRow } from '@/src/components/ToggleRow';
 import { colors, type Tone } from '@/src/config/theme';
 import { useAccount } from '@/src/context/AccountContext';
-import { usePayouts } from '@/src/hooks/useServer';
+import { usePayouts } from '@/src/hooks/useServerQuery';
 import { useTask } from '@/src/hooks/useTask';
 
 const STATUSES: Record<PayoutStatus, { label: string; tone: Tone; hint: string }> = {

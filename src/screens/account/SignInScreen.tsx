@@ -8,7 +8,7 @@ import { GradientPage } from '@/src/components/GradientPage';
 import { colors } from '@/src/config/theme';
 import { useAccount } from '@/src/context/AccountContext';
 import { usePlan } from '@/src/context/PlanContext';
-import { useSignInOptions } from '@/src/hooks/useServer';
+import { useSignInOptions } from '@/src/hooks/useServerQuery';
 import { useAttempt, useTask } from '@/src/hooks/useTask';
 import type { ScreenProps } from '@/src/types/routes';
 

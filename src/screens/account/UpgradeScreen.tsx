@@ -10,7 +10,7 @@ import { colors, space } from '@/src/config/theme';
 import { useAccount } from '@/src/context/AccountContext';
 import { usePlan } from '@/src/context/PlanContext';
 import { usePreferences } from '@/src/context/PreferencesContext';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useTask } from '@/src/hooks/useTask';
 import type { Entitlement } from '@/src/services/billing/billing';
 import type { ScreenProps } from '@/src/types/routes';
@@ -22,7 +22,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
   const activating = useTask('Pro is not active yet');
   const { entitlement, isTest, getPlans, purchase, restore } = usePlan();
   const { dateFormat } = usePreferences();
-  const { data: plans = [], error } = useLive(getPlans);
+  const { data: plans = [], error } = useLiveQuery(getPlans);
   const buying = useTask('Nothing was bought');
   const restoring = useTask('Nothing was restored');
 

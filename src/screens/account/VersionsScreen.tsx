@@ -14,7 +14,7 @@ import { Page } from '@/src/components/Page';
 import { colors, radius, space } from '@/src/config/theme';
 import { usePreferences } from '@/src/context/PreferencesContext';
 import { useStore } from '@/src/context/StoreContext';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useAttempt } from '@/src/hooks/useTask';
 import {
   discardVersion,
@@ -106,7 +106,7 @@ function VersionCard({ id, reason, content, current, clientName, keptAt }: Versi
 
 export function VersionsScreen() {
   return (
-    <Loaded live={useLive(listVersions)} subject="list">
+    <Loaded query={useLiveQuery(listVersions)} subject="list">
       {(pairs) =>
         pairs.length === 0 ? (
           <EmptyState

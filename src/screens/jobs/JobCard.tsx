@@ -11,11 +11,11 @@ import { colors, radius, space } from '@/src/config/theme';
 import { usePreferences } from '@/src/context/PreferencesContext';
 import type { JobSummary } from '@/src/services/jobs/list';
 import { photoPath } from '@/src/services/store/paths';
-import { useSyncWord } from './useSyncWord';
+import { useSyncLabel } from './useSyncLabel';
 
 export function JobCard({ job, onPress }: { job: JobSummary; onPress(): void }) {
   const { dateFormat } = usePreferences();
-  const syncWord = useSyncWord(job.syncState);
+  const syncLabel = useSyncLabel(job.syncState);
   const address = job.address.trim().replace(/\s*\n\s*/g, ', ');
   return (
     <Touchable onPress={onPress} style={[cardStyle, styles.card]}>
@@ -45,7 +45,7 @@ export function JobCard({ job, onPress }: { job: JobSummary; onPress(): void }) 
         )}
         <View style={styles.line}>
           <AppText kind="fine">
-            {[format(job.createdAt, dateFormat), syncWord].filter(Boolean).join(' · ')}
+            {[format(job.createdAt, dateFormat), syncLabel].filter(Boolean).join(' · ')}
           </AppText>
           <AppText kind="fine">{`${job.beforeCount} before · ${job.afterCount} after`}</AppText>
         </View>

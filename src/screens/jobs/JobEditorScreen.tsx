@@ -16,7 +16,7 @@ import { useDialogs } from '@/src/context/DialogContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useSync } from '@/src/context/SyncContext';
 import { useAutosave } from '@/src/hooks/useAutosave';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useTask } from '@/src/hooks/useTask';
 import { useWarmTracker } from '@/src/hooks/useWarmTracker';
 import { deleteJob, updateJob } from '@/src/services/jobs/jobs';
@@ -28,7 +28,7 @@ import type { ScreenProps } from '@/src/types/routes';
 import { AmountFields } from './AmountFields';
 import { PaymentsCard } from './PaymentsCard';
 import { PhaseCard } from './PhaseCard';
-import { useSyncWord } from './useSyncWord';
+import { useSyncLabel } from './useSyncLabel';
 
 function JobForm({
   navigation,
@@ -38,13 +38,15 @@ function JobForm({
   portal,
 }: JobView & Pick<ScreenProps<'Job'>, 'navigation'>) {
   const store = useStore();
-  const { ask } = useDialogs();
+  const { showConfirm } = useDialogs();
   const { reachesServer } = useSync();
-  const syncWord = useSyncWord(stored.syncState);
+  const syncLabel = useSyncLabel(stored.syncState);
   const sharing = useTask('The photos could not be shared');
   const deleting = useTask('The job could not be deleted');
   const jobId = stored.id;
-  const form = useAutosave(stored, (changes, typedOver) => updateJob(store, jobId, changes, typedOver));
+  const form = useAutosave(stored, (changes, previousValues) =>
+    updateJob(store, jobId, changes, previousValues),
+  );
   const job = form.values;
   const missing = missingForReport({
     clientName: job.clientName,
@@ -72,7 +74,7 @@ function JobForm({
         title: 'Delete this job?',
         message: `Its photos and reports are deleted with it.${link ? linkNote : ''}`,
       };
-      if (!(await ask({ ...question, confirm: 'Delete', destructive: true }))) return;
+      if (!(await showConfirm({ ...question, confirm: 'Delete', destructive: true }))) return;
       await deleteJob(store, jobId);
       navigation.goBack();
     });
@@ -102,7 +104,7 @@ function JobForm({
         title="Client"
         aside={
           <>
-            {syncWord !== null && <AppText kind="fine">{syncWord}</AppText>}
+            {syncLabel !== null && <AppText kind="fine">{syncLabel}</AppText>}
             <StatusBadge status={job.status} />
           </>
         }
@@ -154,10 +156,10 @@ function JobForm({
 
 export function JobEditorScreen({ navigation, route }: ScreenProps<'Job'>) {
   const { jobId } = route.params;
-  const live = useLive(useCallback((store: Store) => loadJobView(store, jobId), [jobId]));
+  const query = useLiveQuery(useCallback((store: Store) => loadJobView(store, jobId), [jobId]));
   useWarmTracker();
   return (
-    <Loaded live={live} subject="job">
+    <Loaded query={query} subject="job">
       {(view) => <JobForm navigation={navigation} {...view} />}
     </Loaded>
   );

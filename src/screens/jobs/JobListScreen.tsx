@@ -16,9 +16,9 @@ import { SyncBanner } from '@/src/components/SyncBanner';
 import { JOBS_PER_PAGE } from '@/src/config/limits';
 import { colors, COLUMN, space } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useTask } from '@/src/hooks/useTask';
-import { createJob, settleNewJobs } from '@/src/services/jobs/jobs';
+import { createJob, discardBlankNewJobs } from '@/src/services/jobs/jobs';
 import { listJobs, type JobFilter } from '@/src/services/jobs/list';
 import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
@@ -39,11 +39,11 @@ export function JobListScreen({ navigation }: ScreenProps<'Jobs'>) {
   useFocusEffect(
     useCallback(() => {
       // If this cannot be written, the blank job is merely listed until the next time.
-      settleNewJobs(store).catch(() => undefined);
+      discardBlankNewJobs(store).catch(() => undefined);
     }, [store]),
   );
 
-  const { data, error } = useLive(
+  const { data, error } = useLiveQuery(
     useCallback(
       async (from: Store) => ({ jobs: await listJobs(from, filter, limit), filter }),
       [filter, limit],

@@ -9,12 +9,12 @@ import { useStamping } from '@/src/context/StampContext';
 import { useStore } from '@/src/context/StoreContext';
 import { usePhotoActions } from '@/src/hooks/usePhotoActions';
 import { useTask } from '@/src/hooks/useTask';
-import { importFromLibrary } from '@/src/services/photos/importing';
-import { JOB_IS_FULL } from '@/src/services/photos/intake';
+import { importFromLibrary } from '@/src/services/photos/importPhotos';
+import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
 import { inPhase } from '@/src/services/photos/photos';
 import type { ScreenProps } from '@/src/types/routes';
 import type { Photo } from '@/src/types/rows';
-import { counted } from '@/src/utils/words';
+import { pluralize } from '@/src/utils/pluralize';
 
 const THUMB_SIZE = 96;
 
@@ -27,7 +27,7 @@ interface Props extends Pick<ScreenProps<'Job'>, 'navigation'> {
 
 export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
   const store = useStore();
-  const { yieldTo, reportImport } = useStamping();
+  const { pauseDuring, reportImport } = useStamping();
   const { retry, confirmDelete } = usePhotoActions();
   const importing = useTask('The photos were not imported');
   const own = inPhase(photos, phase);
@@ -36,11 +36,11 @@ export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
 
   const importPhotos = () =>
     importing.run(async (onProgress) =>
-      reportImport(await yieldTo(importFromLibrary(store, { jobId, phase }, onProgress))),
+      reportImport(await pauseDuring(importFromLibrary(store, { jobId, phase }, onProgress))),
     );
 
   return (
-    <Card title={name} aside={<AppText kind="hint">{counted(own.length, 'photo')}</AppText>}>
+    <Card title={name} aside={<AppText kind="hint">{pluralize(own.length, 'photo')}</AppText>}>
       {own.length > 0 && (
         <PhotoStrip
           photos={own}

@@ -11,7 +11,7 @@ import { useSystemSettings } from './useSystemSettings';
 
 const LOCATION_OFF = 'Location off — photos will not carry GPS';
 
-/** For each reason: what the pill says, and the banner where only a setting can mend it. */
+/** For each reason: what the pill says, and the banner where only a setting can fix it. */
 const ADVICE: Record<NoGpsReason, { pill: string; banner?: string }> = {
   searching: { pill: 'Searching for GPS — wait a moment' },
   tooOld: { pill: 'GPS signal lost — move to open sky' },

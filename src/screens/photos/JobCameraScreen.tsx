@@ -8,9 +8,9 @@ import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { PhasePills } from '@/src/components/PhasePills';
 import { colors, space } from '@/src/config/theme';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useWarmTracker } from '@/src/hooks/useWarmTracker';
-import { JOB_IS_FULL } from '@/src/services/photos/intake';
+import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
 import { inPhase, listPhotos, photoName } from '@/src/services/photos/photos';
 import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
@@ -31,7 +31,9 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
   const [failure, setFailure] = useState<string | null>(null);
   const [previewId, setPreviewId] = useState<string | null>(null);
   const { camera, view, blink, shoot, busy } = useShutter(tracker, { jobId, phase });
-  const { data: photos = [] } = useLive(useCallback((store: Store) => listPhotos(store, jobId), [jobId]));
+  const { data: photos = [] } = useLiveQuery(
+    useCallback((store: Store) => listPhotos(store, jobId), [jobId]),
+  );
 
   useEffect(() => {
     void tracker.askPermission();

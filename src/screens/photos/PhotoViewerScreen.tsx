@@ -19,7 +19,7 @@ import { colors, radius, space } from '@/src/config/theme';
 import { usePreferences } from '@/src/context/PreferencesContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useAutosave } from '@/src/hooks/useAutosave';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { usePhotoActions } from '@/src/hooks/usePhotoActions';
 import { useAttempt, useTask } from '@/src/hooks/useTask';
 import { loadJobView } from '@/src/services/jobs/jobView';
@@ -45,8 +45,8 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
   const { retry, confirmDelete } = usePhotoActions();
   const sharing = useTask('The photo could not be shared');
   const attemptMove = useAttempt('The photo could not be moved');
-  const form = useAutosave(photo, ({ caption = '' }, typedOver) =>
-    setCaption(store, photo.id, caption, typedOver),
+  const form = useAutosave(photo, ({ caption = '' }, previousValues) =>
+    setCaption(store, photo.id, caption, previousValues),
   );
   const name = photoName(photo.phase, index);
   const isReady = photo.state === 'ready';
@@ -122,7 +122,7 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'Photo'>) {
   const { jobId, photoId } = route.params;
-  const live = useLive(
+  const query = useLiveQuery(
     useCallback(
       async (store: Store) => {
         const view = await loadJobView(store, jobId);
@@ -133,7 +133,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'Photo'>) {
     ),
   );
   return (
-    <Loaded live={live} subject="photo">
+    <Loaded query={query} subject="photo">
       {(found) => <PhotoDetails {...found} onDeleted={navigation.goBack} />}
     </Loaded>
   );

@@ -8,10 +8,10 @@ import { layOutBand } from '@/core/stamp/band';
 import { stampLines } from '@/core/stamp/text';
 import { StampBand } from '@/src/components/StampBand';
 import { colors } from '@/src/config/theme';
-import { frameOf } from '@/src/services/device/viewfinder';
+import { measureFrame } from '@/src/services/device/viewfinder';
 import { PHONE_FRAME } from '@/src/services/device/viewfinder.types';
 import type { Tracker } from '@/src/services/location/tracker';
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 import { GpsStatus } from './GpsStatus';
 import { useLiveFacts } from './useLiveFacts';
 
@@ -40,7 +40,7 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
 
   const measure = async () => {
     if (!view.current) return;
-    setFrame(await frameOf(view.current));
+    setFrame(await measureFrame(view.current));
     onReady();
   };
 
@@ -57,10 +57,10 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
             flash={flash}
             animateShutter={false}
             responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => measure().catch((error: unknown) => onFailed(explain(error)))}
+            onCameraReady={() => measure().catch((error: unknown) => onFailed(errorMessage(error)))}
             onMountError={({ message }) => onFailed(message)}
             style={[
-              styles.live,
+              styles.camera,
               { left: photo.x * scale, width: photo.width * scale, height: photo.height * scale },
             ]}
           />
@@ -76,6 +76,6 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   canvas: { position: 'absolute' },
-  live: { position: 'absolute', top: 0 },
+  camera: { position: 'absolute', top: 0 },
   blink: { ...StyleSheet.absoluteFill, backgroundColor: colors.black, pointerEvents: 'none' },
 });

@@ -10,19 +10,19 @@ import { useStamping } from '@/src/context/StampContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useTask } from '@/src/hooks/useTask';
 import type { Tracker } from '@/src/services/location/tracker';
-import { expose } from '@/src/services/photos/exposure';
-import { admitPhoto } from '@/src/services/photos/intake';
-import type { Strip } from '@/src/services/photos/pendingImport';
+import { takePhoto } from '@/src/services/photos/takePhoto';
+import { savePhoto } from '@/src/services/photos/savePhoto';
+import type { JobPhase } from '@/src/services/photos/pendingImport';
 
 const BLINK_MS = 90;
 /** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
 const QUIET_MS = 700;
 
-export function useShutter(tracker: Tracker, strip: Strip) {
+export function useShutter(tracker: Tracker, jobPhase: JobPhase) {
   const store = useStore();
   const navigation = useNavigation();
   const { dateFormat } = usePreferences();
-  const { yieldTo } = useStamping();
+  const { pauseDuring } = useStamping();
   const { run, busy } = useTask('The photo was not saved');
   const camera = useRef<CameraView>(null);
   const view = useRef<View>(null);
@@ -44,7 +44,10 @@ export function useShutter(tracker: Tracker, strip: Strip) {
     run(async () => {
       if (!camera.current || !view.current) return;
       const facts = freezeFacts(store.now(), tracker.state(), dateFormat);
-      const shot = yieldTo(admitPhoto(store, strip, facts, expose(camera.current, view.current)), QUIET_MS);
+      const shot = pauseDuring(
+        savePhoto(store, jobPhase, facts, takePhoto(camera.current, view.current)),
+        QUIET_MS,
+      );
       saving.current = shot.catch(() => undefined).then(() => (saving.current = null));
       // Not every device can vibrate.
       impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);

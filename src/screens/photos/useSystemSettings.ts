@@ -4,11 +4,11 @@ import { openSystemSettings } from '@/src/services/device/systemSettings';
 
 /** Takes the user to where permissions are changed, or tells them the way. */
 export function useSystemSettings(): () => Promise<void> {
-  const { tell } = useDialogs();
+  const { showAlert } = useDialogs();
   const { run } = useTask('Settings could not be opened');
   return () =>
     run(async () => {
       const directions = await openSystemSettings();
-      if (directions !== null) await tell('Change the permission', directions);
+      if (directions !== null) await showAlert('Change the permission', directions);
     });
 }

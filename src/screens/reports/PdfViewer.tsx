@@ -7,7 +7,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { colors, radius, space } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
 import { readPdfBase64 } from '@/src/services/reports/reports';
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 import { loadPdfPages } from './preload';
 
 /** A web view is sent each answer as a script, so the file crosses in pieces rather than as one of 10 MB. */
@@ -30,7 +30,7 @@ export function PdfViewer({ pdfUri }: { pdfUri: string }) {
     if (source || error !== null) return;
     Promise.all([loadPdfPages(), readPdfBase64(store, pdfUri)]).then(
       ([Pages, base64]) => setSource({ Pages, base64 }),
-      (failure: unknown) => setError(explain(failure)),
+      (failure: unknown) => setError(errorMessage(failure)),
     );
   }, [store, pdfUri, source, error]);
 
@@ -46,10 +46,10 @@ export function PdfViewer({ pdfUri }: { pdfUri: string }) {
   }
 
   return (
-    <View style={styles.desk}>
+    <View style={styles.background}>
       {source && (
         <source.Pages
-          dom={{ style: styles.desk, contentInsetAdjustmentBehavior: 'never' }}
+          dom={{ style: styles.background, contentInsetAdjustmentBehavior: 'never' }}
           zoomed={zoomed}
           readPiece={async (offset) => source.base64.slice(offset, offset + PIECE_LENGTH)}
           onOpen={async () => setOpen(true)}
@@ -76,7 +76,7 @@ export function PdfViewer({ pdfUri }: { pdfUri: string }) {
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, backgroundColor: colors.hairline },
+  background: { flex: 1, backgroundColor: colors.hairline },
   zoom: {
     position: 'absolute',
     bottom: space.lg,

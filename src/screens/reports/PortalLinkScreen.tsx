@@ -20,15 +20,15 @@ import { useDialogs } from '@/src/context/DialogContext';
 import { usePreferences } from '@/src/context/PreferencesContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useSync } from '@/src/context/SyncContext';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useProGate } from '@/src/hooks/useProGate';
 import { useAttempt, useTask } from '@/src/hooks/useTask';
 import { shareLink } from '@/src/services/device/shareLink';
 import { loadPortal, queuePublish, type PortalState } from '@/src/services/portal/portal';
-import { queueRevocation } from '@/src/services/portal/revoking';
+import { queueRevocation } from '@/src/services/portal/revocations';
 import type { Store } from '@/src/services/store/store';
 import type { Navigator, ScreenProps } from '@/src/types/routes';
-import { counted } from '@/src/utils/words';
+import { pluralize } from '@/src/utils/pluralize';
 
 const LIFETIME_OPTIONS = LINK_LIFETIMES.map((value) => ({
   value,
@@ -47,7 +47,7 @@ function LinkCard({ url, viewCount, expiresAt }: PortalLink) {
       <AppText selectable color={colors.deep}>
         {url}
       </AppText>
-      <AppText kind="hint">{`${expiry} · ${counted(viewCount, 'view')}`}</AppText>
+      <AppText kind="hint">{`${expiry} · ${pluralize(viewCount, 'view')}`}</AppText>
       <ButtonRow>
         <Button
           label="Share link"
@@ -69,7 +69,7 @@ function LinkControls({
   revoking,
 }: PortalState & { navigation: Navigator; jobId: string }) {
   const store = useStore();
-  const { ask } = useDialogs();
+  const { showConfirm } = useDialogs();
   const { session } = useAccount();
   const { reachesServer } = useSync();
   const asPro = useProGate(navigation);
@@ -96,7 +96,7 @@ function LinkControls({
         title: 'Revoke this link?',
         message: 'Your client can no longer open it. Publishing again makes a new link.',
       };
-      if (await ask({ ...question, confirm: 'Revoke', destructive: true }))
+      if (await showConfirm({ ...question, confirm: 'Revoke', destructive: true }))
         await queueRevocation(store, jobId);
     });
   const progress =
@@ -142,9 +142,9 @@ function LinkControls({
 
 export function PortalLinkScreen({ navigation, route }: ScreenProps<'PortalLink'>) {
   const { jobId } = route.params;
-  const live = useLive(useCallback((store: Store) => loadPortal(store, jobId), [jobId]));
+  const query = useLiveQuery(useCallback((store: Store) => loadPortal(store, jobId), [jobId]));
   return (
-    <Loaded live={live} subject="link">
+    <Loaded query={query} subject="link">
       {(portal) => <LinkControls navigation={navigation} jobId={jobId} {...portal} />}
     </Loaded>
   );

@@ -10,7 +10,7 @@ import { Loaded } from '@/src/components/Loaded';
 import { Footer } from '@/src/components/Page';
 import { COLUMN, space } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useProGate } from '@/src/hooks/useProGate';
 import { useTask } from '@/src/hooks/useTask';
 import { queuePublish } from '@/src/services/portal/portal';
@@ -68,14 +68,14 @@ function Content(props: ContentProps) {
 export function ReportPreviewScreen({ navigation, route }: ScreenProps<'Report'>) {
   const { jobId, generate = false } = route.params;
   const store = useStore();
-  const live = useLive(useCallback((from: Store) => loadReportState(from, jobId), [jobId]));
+  const query = useLiveQuery(useCallback((from: Store) => loadReportState(from, jobId), [jobId]));
   const generation = useGeneration(jobId, generate);
   const sharing = useTask('The PDF could not be shared');
   const publishing = useTask('The link was not published');
   const asPro = useProGate(navigation);
   const generating = generation.progress !== null;
-  const stale = live.data?.stale ?? false;
-  const sendable = Boolean(live.data?.report) && !stale && !generating;
+  const stale = query.data?.stale ?? false;
+  const sendable = Boolean(query.data?.report) && !stale && !generating;
 
   const publish = (reportId: string) =>
     publishing.run(() =>
@@ -86,7 +86,7 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'Report'>
     );
 
   return (
-    <Loaded live={live} subject="report">
+    <Loaded query={query} subject="report">
       {(state) => (
         <View style={styles.screen}>
           <Content

@@ -1,7 +1,7 @@
 import { prepareToPrint } from '@/src/services/reports/generate';
-import { failToLoad } from '@/src/utils/problem';
+import { throwLoadError } from '@/src/utils/errors';
 
-export const loadPdfPages = async () => (await import('./PdfPages').catch(failToLoad)).default;
+export const loadPdfPages = async () => (await import('./PdfPages').catch(throwLoadError)).default;
 
 /** Fetches what reports need and the start-up bundle leaves out, while a browser still has its network. */
 export function preloadReports(): void {

@@ -13,7 +13,7 @@ import { SaveFailure } from '@/src/components/SaveFailure';
 import { StoredImage } from '@/src/components/StoredImage';
 import { useStore } from '@/src/context/StoreContext';
 import { useAutosave } from '@/src/hooks/useAutosave';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useTask } from '@/src/hooks/useTask';
 import { chooseLogo } from '@/src/services/settings/logo';
 import { loadProfile, updateProfile } from '@/src/services/settings/profile';
@@ -22,7 +22,9 @@ import type { BusinessProfile } from '@/src/types/rows';
 function ProfileForm({ stored }: { stored: BusinessProfile }) {
   const store = useStore();
   const logo = useTask('The logo was not changed');
-  const form = useAutosave(stored, (changes, typedOver) => updateProfile(store, changes, typedOver));
+  const form = useAutosave(stored, (changes, previousValues) =>
+    updateProfile(store, changes, previousValues),
+  );
   const textOf = (key: keyof BusinessDetails) => ({
     limit: TEXT_LIMITS[key],
     value: form.values[key],
@@ -67,7 +69,7 @@ function ProfileForm({ stored }: { stored: BusinessProfile }) {
 
 export function BusinessProfileScreen() {
   return (
-    <Loaded live={useLive(loadProfile)} subject="profile">
+    <Loaded query={useLiveQuery(loadProfile)} subject="profile">
       {(profile) => <ProfileForm stored={profile} />}
     </Loaded>
   );

@@ -5,14 +5,14 @@ import { useDialogs } from '@/src/context/DialogContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useTask } from '@/src/hooks/useTask';
 import { loadSession } from '@/src/services/account/session';
-import { exportEverything } from '@/src/services/settings/exporting';
-import { explain } from '@/src/utils/problem';
-import { counted } from '@/src/utils/words';
+import { exportEverything } from '@/src/services/settings/exportData';
+import { errorMessage } from '@/src/utils/errors';
+import { pluralize } from '@/src/utils/pluralize';
 
 export function DataCard({ onErased }: { onErased(): void }) {
   const store = useStore();
   const { connection } = useAccount();
-  const { ask, tell } = useDialogs();
+  const { showConfirm, showAlert } = useDialogs();
   const exporting = useTask('The export failed');
   const erasing = useTask('The data could not be deleted');
 
@@ -20,7 +20,7 @@ export function DataCard({ onErased }: { onErased(): void }) {
     exporting.run(async (onProgress) => {
       const missing = await exportEverything(store, onProgress);
       if (missing.length > 0)
-        void tell(`${counted(missing.length, 'file')} missing from the export`, missing.join('\n'));
+        void showAlert(`${pluralize(missing.length, 'file')} missing from the export`, missing.join('\n'));
     });
 
   async function eraseServerCopy(): Promise<boolean> {
@@ -28,8 +28,8 @@ export function DataCard({ onErased }: { onErased(): void }) {
       await connection.eraseOnServer();
       return true;
     } catch (error) {
-      const message = `${explain(error)} You can wipe this device only. Your account, its copy on the server and its links then stay as they are.`;
-      return ask({
+      const message = `${errorMessage(error)} You can wipe this device only. Your account, its copy on the server and its links then stay as they are.`;
+      return showConfirm({
         title: 'The account was not erased',
         message,
         confirm: 'Wipe this device only',
@@ -44,7 +44,12 @@ export function DataCard({ onErased }: { onErased(): void }) {
       const alsoAccount = session ? ' So is your account, with its copy on the server and its links.' : '';
       const message = `Every job, photo and report, and your business profile, is deleted for good.${alsoAccount} Export first to keep a copy.`;
       if (
-        !(await ask({ title: 'Delete all data?', message, confirm: 'Delete everything', destructive: true }))
+        !(await showConfirm({
+          title: 'Delete all data?',
+          message,
+          confirm: 'Delete everything',
+          destructive: true,
+        }))
       )
         return;
       if (session && !(await eraseServerCopy())) return;

@@ -2,16 +2,16 @@ import { Card } from '@/src/components/Card';
 import { SettingsRow } from '@/src/components/SettingsRow';
 import { useAccount } from '@/src/context/AccountContext';
 import { usePlan } from '@/src/context/PlanContext';
-import { useLive } from '@/src/hooks/useLive';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useProGate } from '@/src/hooks/useProGate';
 import { useAttempt } from '@/src/hooks/useTask';
-import { loadStanding } from '@/src/services/sync/standing';
+import { loadSyncSummary } from '@/src/services/sync/summary';
 import type { Navigator } from '@/src/types/routes';
 
 export function ProCard({ navigation }: { navigation: Navigator }) {
   const { session } = useAccount();
   const { entitlement } = usePlan();
-  const { data: standing } = useLive(loadStanding);
+  const { data: summary } = useLiveQuery(loadSyncSummary);
   const asPro = useProGate(navigation);
   const attempt = useAttempt('Payments setup could not be opened');
   const hasPlan = session ? session.account.proExpiresAt !== null : entitlement !== null;
@@ -33,7 +33,7 @@ export function ProCard({ navigation }: { navigation: Navigator }) {
         label="Payments setup"
         onPress={() => attempt(() => asPro(() => navigation.navigate('PaymentsSetup')))}
       />
-      {Boolean(standing?.versions) && (
+      {Boolean(summary?.versions) && (
         <SettingsRow
           icon="git-compare-outline"
           label="Other versions"

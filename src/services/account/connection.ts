@@ -1,22 +1,22 @@
 import type { SignInMethod } from '@/core/wire/account';
 import { BACKEND_URL } from '@/src/config/backend';
 import { createQueue } from '@/src/utils/async';
-import { createSignal, type Signal } from '@/src/utils/signal';
+import { createEmitter, type Emitter } from '@/src/utils/emitter';
 import { closeSession, eraseAccount, sendReceipt } from '../backend/accounts';
 import { createHttp, type Http } from '../backend/http';
 import { readSecret, writeSecret } from '../device/secrets';
 import { eraseDevice } from '../settings/erase';
 import type { Store } from '../store/store';
-import { beginSession, loadSession, session, updateSession, type Channel } from './session';
+import { beginSession, loadSession, session, updateSession, type SyncSession } from './session';
 import { signInThroughBrowser } from './signIn';
 
 const TOKEN = 'sessionToken';
 
 /** The app's one line to the backend, and the session on it. */
-export interface Connection {
+export interface BackendConnection {
   http: Http;
   /** Runs sync work for the signed-in account, if there is one and its session is good. A change of session aborts it. */
-  withChannel<T>(work: (channel: Channel) => Promise<T>): Promise<T | null>;
+  withSyncSession<T>(work: (sync: SyncSession) => Promise<T>): Promise<T | null>;
   /** Resolves to whether the user signed in. */
   signIn(method: SignInMethod): Promise<boolean>;
   signOut(): Promise<void>;
@@ -24,13 +24,13 @@ export interface Connection {
   redeem(receipt: string): Promise<void>;
   eraseOnServer(): Promise<void>;
   eraseOnDevice(): Promise<void>;
-  onExpired: Signal['subscribe'];
+  onExpired: Emitter['subscribe'];
 }
 
-export function createConnection(store: Store): Connection {
-  const inTurn = createQueue();
-  const expired = createSignal();
-  let underWay = new AbortController();
+export function createBackendConnection(store: Store): BackendConnection {
+  const enqueue = createQueue();
+  const expired = createEmitter();
+  let requests = new AbortController();
   // iOS keeps secrets through an uninstall, so a token without a session is from an earlier install.
   let token = loadSession(store)
     .then((current) => (current ? readSecret(TOKEN) : writeSecret(TOKEN, null).then(() => null)))
@@ -39,7 +39,7 @@ export function createConnection(store: Store): Connection {
   const http = createHttp({
     baseURL: BACKEND_URL,
     token: () => token,
-    signal: () => underWay.signal,
+    signal: () => requests.signal,
     async onUnauthorized() {
       if ((await loadSession(store))?.expired !== false) return;
       await updateSession(store, { expired: true });
@@ -49,9 +49,9 @@ export function createConnection(store: Store): Connection {
 
   /** Changes the session once no sync is running, so that none writes into another account's data. */
   function switchTo(next: string | null, change: () => Promise<unknown>): Promise<void> {
-    underWay.abort();
-    return inTurn(async () => {
-      underWay = new AbortController();
+    requests.abort();
+    return enqueue(async () => {
+      requests = new AbortController();
       await token;
       await change();
       token = Promise.resolve(next);
@@ -63,8 +63,8 @@ export function createConnection(store: Store): Connection {
 
   return {
     http,
-    withChannel: (work) =>
-      inTurn(async () => {
+    withSyncSession: (work) =>
+      enqueue(async () => {
         const current = await loadSession(store);
         return current && !current.expired ? work({ store, http, accountId: current.account.userId }) : null;
       }),

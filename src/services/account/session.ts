@@ -14,7 +14,7 @@ export interface Session {
 }
 
 /** What syncing with one account takes. */
-export interface Channel {
+export interface SyncSession {
   store: Store;
   http: Http;
   accountId: string;

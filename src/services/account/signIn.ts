@@ -1,7 +1,7 @@
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 
 import { PHONE_REDIRECT, type SignInMethod, type TokenResponse } from '@/core/wire/account';
-import { Problem } from '@/src/utils/problem';
+import { UserError } from '@/src/utils/errors';
 import { exchangeGrant } from '../backend/accounts';
 import type { Http } from '../backend/http';
 
@@ -12,7 +12,8 @@ export async function signInThroughBrowser(http: Http, method: SignInMethod): Pr
   const result = await request.promptAsync({
     authorizationEndpoint: http.getUri({ url: '/auth/authorize' }),
   });
-  if (result.type === 'error') throw new Problem(result.error?.message ?? 'The server refused the sign-in.');
+  if (result.type === 'error')
+    throw new UserError(result.error?.message ?? 'The server refused the sign-in.');
   if (result.type !== 'success') return null;
   return exchangeGrant(http, {
     code: result.params.code ?? '',

@@ -1,13 +1,13 @@
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 
-import { refusalSchema } from '@/core/wire/account';
+import { errorResponseSchema } from '@/core/wire/account';
 import { REQUEST_TIMEOUT_MS } from '@/src/config/limits';
-import { Problem } from '@/src/utils/problem';
+import { UserError } from '@/src/utils/errors';
 
 export type Http = AxiosInstance;
 
 /** `status` is null if no answer came. */
-export class BackendError extends Problem {
+export class BackendError extends UserError {
   constructor(
     message: string,
     readonly status: number | null,
@@ -17,7 +17,7 @@ export class BackendError extends Problem {
 }
 
 /** Whether the server refused this very request, so that sending it again would not help. */
-export const isRefusal = (error: unknown): error is BackendError =>
+export const isPermanentError = (error: unknown): error is BackendError =>
   error instanceof BackendError && [400, 403, 404, 409, 411, 413, 415].includes(error.status ?? 0);
 
 interface Options {
@@ -32,7 +32,7 @@ export function createHttp({ baseURL, token, signal, onUnauthorized }: Options):
   const http = create({ baseURL: baseURL ?? undefined, timeout: REQUEST_TIMEOUT_MS });
 
   http.interceptors.request.use(async (config) => {
-    if (baseURL === null) throw new Problem('This build of the app has no server address.');
+    if (baseURL === null) throw new UserError('This build of the app has no server address.');
     config.signal = signal();
     const bearer = await token();
     if (bearer !== null) config.headers.setAuthorization(`Bearer ${bearer}`);
@@ -45,7 +45,7 @@ export function createHttp({ baseURL, token, signal, onUnauthorized }: Options):
     const { status, data } = error.response;
     if (status === 401) await onUnauthorized();
     throw new BackendError(
-      refusalSchema.safeParse(data).data?.message ?? `The server answered with error ${status}.`,
+      errorResponseSchema.safeParse(data).data?.message ?? `The server answered with error ${status}.`,
       status,
     );
   });

@@ -2,14 +2,14 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { createQueue } from '@/src/utils/async';
-import { Problem } from '@/src/utils/problem';
-import { createSignal } from '@/src/utils/signal';
+import { UserError } from '@/src/utils/errors';
+import { createEmitter } from '@/src/utils/emitter';
 import { MIGRATIONS } from './migrations';
 import { createQuery, type Query } from './statements';
 
 export type Sql = SqliteRemoteDatabase;
 
-export type Connection = Pick<SQLiteDatabase, 'execAsync' | 'prepareAsync'>;
+export type SqliteConnection = Pick<SQLiteDatabase, 'execAsync' | 'prepareAsync'>;
 
 /**
  * The one way to the database. expo-sqlite lets any query join whatever transaction is open, so all
@@ -25,7 +25,7 @@ export interface Database {
   subscribe(listener: () => void): () => void;
 }
 
-async function inTransaction<T>(connection: Connection, work: () => PromiseLike<T>): Promise<T> {
+async function inTransaction<T>(connection: SqliteConnection, work: () => PromiseLike<T>): Promise<T> {
   await connection.execAsync('BEGIN IMMEDIATE');
   try {
     const result = await work();
@@ -38,10 +38,10 @@ async function inTransaction<T>(connection: Connection, work: () => PromiseLike<
   }
 }
 
-async function migrate(connection: Connection, query: Query): Promise<void> {
+async function migrate(connection: SqliteConnection, query: Query): Promise<void> {
   const version = Number((await query('PRAGMA user_version'))[0]?.[0]);
   if (version > MIGRATIONS.length) {
-    throw new Problem('Your jobs were saved by a newer version of this app. Update the app to open them.');
+    throw new UserError('Your jobs were saved by a newer version of this app. Update the app to open them.');
   }
   await connection.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
@@ -54,11 +54,11 @@ async function migrate(connection: Connection, query: Query): Promise<void> {
   }
 }
 
-export async function openDatabase(connection: Connection): Promise<Database> {
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   const query = createQuery(connection);
   await migrate(connection, query);
   const enqueue = createQueue();
-  const changed = createSignal();
+  const changed = createEmitter();
   const db = drizzle(async (text, params, method) => {
     const rows = await query(text, params);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };

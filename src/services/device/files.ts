@@ -6,31 +6,31 @@ import type { FileStore } from './files.types';
 const LIBRARY_CACHES = ['ImageManipulator', 'ImagePicker', 'Print'];
 
 const fileAt = (path: string) => new File(Paths.document, path);
-const draftOf = (path: string) => fileAt(`${path}.part`);
+const partOf = (path: string) => fileAt(`${path}.part`);
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
 /** Neither a write nor a move between folders is atomic, so a file is filled under another name first. */
-async function place(path: string, fill: (draft: File) => void | Promise<void>): Promise<void> {
+async function writeAtomically(path: string, fill: (part: File) => void | Promise<void>): Promise<void> {
   // Moving a `File` changes its address, so each use makes a new one.
-  const draft = () => draftOf(path);
-  draft().parentDirectory.create({ intermediates: true, idempotent: true });
-  deleteIfPresent(draft());
+  const part = () => partOf(path);
+  part().parentDirectory.create({ intermediates: true, idempotent: true });
+  deleteIfPresent(part());
   try {
-    await fill(draft());
-    await draft().move(fileAt(path), { overwrite: true });
+    await fill(part());
+    await part().move(fileAt(path), { overwrite: true });
   } finally {
-    deleteIfPresent(draft());
+    deleteIfPresent(part());
   }
 }
 
 /** On Android `File.write` passes over a short write, as on a full disk. A handle writes everything or throws. */
-function placeByHandle(path: string, fill: (handle: FileHandle) => void | Promise<void>): Promise<void> {
-  return place(path, async (draft) => {
-    draft.create();
-    const handle = draft.open(FileMode.WriteOnly);
+function writeWithHandle(path: string, fill: (handle: FileHandle) => void | Promise<void>): Promise<void> {
+  return writeAtomically(path, async (part) => {
+    part.create();
+    const handle = part.open(FileMode.WriteOnly);
     try {
       await fill(handle);
     } finally {
@@ -39,7 +39,7 @@ function placeByHandle(path: string, fill: (handle: FileHandle) => void | Promis
   });
 }
 
-async function pour(stream: ReadableStream<Uint8Array>, handle: FileHandle): Promise<void> {
+async function writeChunks(stream: ReadableStream<Uint8Array>, handle: FileHandle): Promise<void> {
   const reader = stream.getReader();
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read())
     handle.writeBytes(chunk.value);
@@ -47,11 +47,11 @@ async function pour(stream: ReadableStream<Uint8Array>, handle: FileHandle): Pro
 
 export const deviceFiles: FileStore = {
   // A phone runs one copy of an app.
-  claim: async () => undefined,
-  adopt: (uri, path) => place(path, (draft) => new File(uri).move(draft)),
-  write: (path, bytes) => placeByHandle(path, (handle) => handle.writeBytes(bytes)),
-  writeStream: (path, stream) => placeByHandle(path, (handle) => pour(stream, handle)),
-  copy: (from, to) => place(to, (draft) => fileAt(from).copy(draft)),
+  lock: async () => undefined,
+  moveIn: (uri, path) => writeAtomically(path, (part) => new File(uri).move(part)),
+  write: (path, bytes) => writeWithHandle(path, (handle) => handle.writeBytes(bytes)),
+  writeStream: (path, stream) => writeWithHandle(path, (handle) => writeChunks(stream, handle)),
+  copy: (from, to) => writeAtomically(to, (part) => fileAt(from).copy(part)),
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
   // A background session would wait silently for a network, so that offline could not be told from slow.
@@ -66,7 +66,7 @@ export const deviceFiles: FileStore = {
     const directory = new Directory(Paths.document, folder);
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
   },
-  remove: async (path) => [draftOf(path), fileAt(path)].forEach(deleteIfPresent),
+  remove: async (path) => [partOf(path), fileAt(path)].forEach(deleteIfPresent),
   removeFolder: async (folder) => deleteIfPresent(new Directory(Paths.document, folder)),
 
   sizeOfTemporary: async (uri) => new File(uri).size,

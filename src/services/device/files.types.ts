@@ -6,9 +6,9 @@ export type Bytes = Uint8Array<ArrayBuffer>;
  */
 export interface FileStore {
   /** Waits until this copy of the app is the only one using the storage. */
-  claim(): Promise<void>;
+  lock(): Promise<void>;
   /** Moves another library's temporary file to `path`. */
-  adopt(uri: string, path: string): Promise<void>;
+  moveIn(uri: string, path: string): Promise<void>;
   write(path: string, bytes: Bytes): Promise<void>;
   writeStream(path: string, stream: ReadableStream<Uint8Array>): Promise<void>;
   copy(from: string, to: string): Promise<void>;
@@ -32,7 +32,7 @@ export interface FileStore {
 
   sizeOfTemporary(uri: string): Promise<number>;
   readTemporary(uri: string): Promise<Bytes>;
-  /** Never throws, and does nothing if the file has been adopted. */
+  /** Never throws, and does nothing if the file has been moved in. */
   discardTemporary(uri: string): void;
   /** Removes what other libraries left behind. Safe only while none of them is at work. */
   clearTemporary(options?: { shotsToo: true }): Promise<void>;

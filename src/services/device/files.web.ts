@@ -6,13 +6,13 @@ import type { Bytes, FileStore } from './files.types';
 import { blobOf } from './web/blobs';
 
 /** Long enough for a page that is being reloaded to let go. */
-const CLAIM_WAIT_MS = 2000;
+const LOCK_WAIT_MS = 2000;
 /** Making a blob waits for the browser's own process, so a stream's small chunks are gathered first. */
 const BLOB_PART_BYTES = 8_000_000;
 
 const blobs = createStore('job-documentation-files', 'files');
 const uris = new Map<string, string>();
-let claimed: Promise<void> | undefined;
+let locked: Promise<void> | undefined;
 
 const within = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 
@@ -48,19 +48,19 @@ async function base64Of(blob: Blob): Promise<string> {
 }
 
 export const deviceFiles: FileStore = {
-  claim() {
-    claimed ??= new Promise((granted) => {
+  lock() {
+    locked ??= new Promise((granted) => {
       void navigator.storage.persist();
       // The lock is held until the page closes.
       void navigator.locks.request('job-documentation', () => new Promise(() => granted()));
     });
     return withTimeout(
-      claimed,
-      CLAIM_WAIT_MS,
+      locked,
+      LOCK_WAIT_MS,
       'The app is open in another tab. Close that tab, then try again.',
     );
   },
-  async adopt(uri, path) {
+  async moveIn(uri, path) {
     // Copied out, because a blob from the file picker only points at the user's own file.
     await put(path, await readTemporary(uri));
     URL.revokeObjectURL(uri);

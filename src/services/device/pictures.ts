@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import type { Rect, Size } from '@/core/geometry';
-import { requireWhole } from './encoded';
+import { requireCompleteImage } from './completeImage';
 import { deviceFiles } from './files';
 import type { OpenPicture, Picture } from './pictures.types';
 
@@ -26,7 +26,7 @@ function pictureOf(image: ImageRef): Picture {
     async encode(format, quality) {
       const { uri } = await image.saveAsync({ format: FORMATS[format], compress: quality });
       try {
-        return requireWhole(await deviceFiles.readTemporary(uri), format);
+        return requireCompleteImage(await deviceFiles.readTemporary(uri), format);
       } finally {
         deviceFiles.discardTemporary(uri);
       }

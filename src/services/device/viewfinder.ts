@@ -1,7 +1,7 @@
-import { PHONE_FRAME, SHOT_QUALITY, type FrameOf, type Snap } from './viewfinder.types';
+import { PHONE_FRAME, SHOT_QUALITY, type MeasureFrame, type CaptureJpeg } from './viewfinder.types';
 
-export const frameOf: FrameOf = async () => PHONE_FRAME;
+export const measureFrame: MeasureFrame = async () => PHONE_FRAME;
 
 // `exif` keeps the camera's own tags in the file, and spares Android a rotation of the full bitmap.
-export const snap: Snap = async (camera) =>
+export const captureJpeg: CaptureJpeg = async (camera) =>
   (await camera.takePictureAsync({ quality: SHOT_QUALITY, exif: true }))?.uri;

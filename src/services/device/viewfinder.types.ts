@@ -7,9 +7,9 @@ import type { Size } from '@/core/geometry';
 export const PHONE_FRAME: Size = { width: 1920, height: 2560 };
 
 /** The shape of the photos that the camera inside `viewfinder` takes, once it can take one. */
-export type FrameOf = (viewfinder: View) => Promise<Size>;
+export type MeasureFrame = (viewfinder: View) => Promise<Size>;
 
 export const SHOT_QUALITY = 0.92;
 
 /** Gives a temporary JPEG of what `camera`, inside `viewfinder`, sees now. A failed camera may give nothing. */
-export type Snap = (camera: CameraView, viewfinder: View) => Promise<string | undefined>;
+export type CaptureJpeg = (camera: CameraView, viewfinder: View) => Promise<string | undefined>;

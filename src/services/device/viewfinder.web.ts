@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 
 import { nextFrame } from '@/src/utils/async';
-import { SHOT_QUALITY, type FrameOf, type Snap } from './viewfinder.types';
+import { SHOT_QUALITY, type MeasureFrame, type CaptureJpeg } from './viewfinder.types';
 import type { JpegRequest } from './web/jpegWorker';
 
 /** Started with the app, while there is still a network to fetch it from. */
@@ -18,7 +18,7 @@ const grab = (video: HTMLVideoElement) =>
     : createImageBitmap(video);
 
 /** A browser calls its camera ready before it can shoot, and always reports 640 × 480. */
-export const frameOf: FrameOf = async (viewfinder) => {
+export const measureFrame: MeasureFrame = async (viewfinder) => {
   const video = videoIn(viewfinder);
   while (video?.isConnected) {
     if (canShoot(video)) return sizeOf(video);
@@ -28,7 +28,7 @@ export const frameOf: FrameOf = async (viewfinder) => {
 };
 
 /** expo-camera's browser version encodes in one blocking call, which holds up the feedback and the saving of the facts. */
-export const snap: Snap = async (_camera, viewfinder) => {
+export const captureJpeg: CaptureJpeg = async (_camera, viewfinder) => {
   const video = videoIn(viewfinder);
   if (!video || !canShoot(video)) return undefined;
   const request: JpegRequest = { ...sizeOf(video), frame: await grab(video), quality: SHOT_QUALITY };

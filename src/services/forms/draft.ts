@@ -1,6 +1,6 @@
 import { AUTOSAVE_MS } from '@/src/config/limits';
-import { explain } from '@/src/utils/problem';
-import { createSignal } from '@/src/utils/signal';
+import { errorMessage } from '@/src/utils/errors';
+import { createEmitter } from '@/src/utils/emitter';
 
 interface DraftState<T> {
   /** What was typed and is not yet seen in the stored record. */
@@ -8,22 +8,22 @@ interface DraftState<T> {
   error: string | null;
 }
 
-/** `typedOver` is what the user saw in those fields before changing them. */
-export type Save<T> = (changes: Partial<T>, typedOver: Partial<T>) => Promise<void>;
+/** `previousValues` is what the user saw in those fields before changing them. */
+export type Save<T> = (changes: Partial<T>, previousValues: Partial<T>) => Promise<void>;
 
 export interface Draft<T> {
   change(changes: Partial<T>): void;
   /** Resolves to whether everything typed is now saved. */
   flush(): Promise<boolean>;
   /** Drops the edits that the stored record now shows, so that its later changes show through. */
-  catchUp(stored: T): void;
+  setStored(stored: T): void;
   state(): DraftState<T>;
   subscribe(listener: () => void): () => void;
 }
 
 /** Typed changes on their way to `save`. Only the fields that were touched are written. */
 export function createDraft<T extends object>(save: Save<T>): Draft<T> {
-  const changed = createSignal();
+  const changed = createEmitter();
   let state: DraftState<T> = { edits: {}, error: null };
   let unsaved: Partial<T> = {};
   let seen: Partial<T> = {};
@@ -34,7 +34,7 @@ export function createDraft<T extends object>(save: Save<T>): Draft<T> {
     changed.emit();
   }
 
-  const keeping = (values: Partial<T>, keep: (key: keyof T) => boolean) =>
+  const filterKeys = (values: Partial<T>, keep: (key: keyof T) => boolean) =>
     Object.fromEntries(Object.entries(values).filter(([key]) => keep(key as keyof T))) as Partial<T>;
 
   async function flush(): Promise<boolean> {
@@ -42,16 +42,16 @@ export function createDraft<T extends object>(save: Save<T>): Draft<T> {
     timer = undefined;
     const saving = unsaved;
     if (Object.keys(saving).length === 0) return true;
-    const typedOver = keeping(seen, (key) => key in saving);
+    const previousValues = filterKeys(seen, (key) => key in saving);
     seen = { ...seen, ...saving };
     try {
-      await save(saving, typedOver);
+      await save(saving, previousValues);
       if (unsaved === saving) unsaved = {};
       update({ error: null });
       return true;
     } catch (error) {
-      seen = { ...seen, ...typedOver };
-      update({ error: explain(error) });
+      seen = { ...seen, ...previousValues };
+      update({ error: errorMessage(error) });
       return false;
     }
   }
@@ -63,9 +63,9 @@ export function createDraft<T extends object>(save: Save<T>): Draft<T> {
       update({ edits: { ...state.edits, ...changes } });
     },
     flush,
-    catchUp(stored) {
-      const edits = keeping(state.edits, (key) => key in unsaved || state.edits[key] !== stored[key]);
-      seen = { ...stored, ...keeping(seen, (key) => key in edits) };
+    setStored(stored) {
+      const edits = filterKeys(state.edits, (key) => key in unsaved || state.edits[key] !== stored[key]);
+      seen = { ...stored, ...filterKeys(seen, (key) => key in edits) };
       if (Object.keys(edits).length < Object.keys(state.edits).length) update({ edits });
     },
     state: () => state,

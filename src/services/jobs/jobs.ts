@@ -3,14 +3,14 @@ import { and, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 import { laterStatus, type JobStatus } from '@/core/jobs';
 import type { JobDetails } from '@/core/records';
 import type { Job } from '@/src/types/rows';
-import { alters } from '@/src/utils/alters';
+import { hasChanges } from '@/src/utils/hasChanges';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { jobs, photos } from '../database/schema';
 import { pendingImport } from '../photos/pendingImport';
-import { revokeLinksOf } from '../portal/revoking';
+import { revokeLinksOf } from '../portal/revocations';
 import type { Store } from '../store/store';
-import { keepIfUnseen } from '../sync/keeping';
+import { saveVersionIfChanged } from '../sync/saveVersion';
 import { searchTextOf } from './searchText';
 
 export type JobChanges = Partial<JobDetails & Pick<Job, 'amountDraft'>>;
@@ -36,12 +36,12 @@ export function updateJob(
   store: Store,
   id: string,
   changes: JobChanges,
-  typedOver: JobChanges = {},
+  previousValues: JobChanges = {},
 ): Promise<void> {
   return store.database.write(async (db) => {
     const job = await selectJob(db, id);
-    if (!job || !alters(job, changes)) return;
-    await keepIfUnseen(db, store, { kind: 'job', id }, typedOver);
+    if (!job || !hasChanges(job, changes)) return;
+    await saveVersionIfChanged(db, store, { kind: 'job', id }, previousValues);
     const searchText = searchTextOf({ ...job, ...changes });
     await db
       .update(jobs)
@@ -79,7 +79,7 @@ export function deleteJob({ database, now }: Store, id: string): Promise<void> {
  * On returning to the list: a new job that was given nothing goes, and the others stop being new.
  * It is one write, queued at once, so that it cannot take a job that is created just after it.
  */
-export async function settleNewJobs({ database, now }: Store): Promise<void> {
+export async function discardBlankNewJobs({ database, now }: Store): Promise<void> {
   const isNew = sql`${jobs.isNew} = 1`;
   const typed = sql`${jobs.searchText} || ${jobs.clientPhone} || ${jobs.clientEmail} || ${jobs.notes}`;
   const hasNoText = sql`trim(${typed}, char(32, 9, 10, 13)) = '' and ${jobs.amountDue} is null and ${jobs.amountDraft} is null`;

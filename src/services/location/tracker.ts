@@ -12,7 +12,7 @@ import {
   type ReceiverState,
 } from '@/core/stamp/fix';
 import { coalesce, withTimeout } from '@/src/utils/async';
-import { createSignal } from '@/src/utils/signal';
+import { createEmitter } from '@/src/utils/emitter';
 import { isInForeground, onAppStateChange } from '../device/foreground';
 import { receiver } from '../device/receiver';
 
@@ -44,20 +44,20 @@ async function readBlock(): Promise<LocationBlock | null> {
 }
 
 export function createTracker(): Tracker {
-  const changed = createSignal();
+  const changed = createEmitter();
   let holds = 0;
   let stopPolling = () => {};
   let block: LocationBlock | null = null;
-  let heard: { fix: Fix; at: number }[] = [];
+  let received: { fix: Fix; at: number }[] = [];
   let watch: { stop?: () => void; ended?: boolean; refreshing?: boolean } | null = null;
 
   // Measured on the monotonic clock, so that setting the phone's clock back cannot revive an old fix.
   const isRecent = ({ at }: { at: number }) => performance.now() - at <= MAX_FIX_AGE_MS + MAX_FIX_LEAD_MS;
   const isWanted = () => holds > 0 && isInForeground();
 
-  function hear(from: typeof watch, fix: Fix): void {
+  function addFix(from: typeof watch, fix: Fix): void {
     if (from !== watch) return;
-    heard = [...heard.filter(isRecent), { fix, at: performance.now() }];
+    received = [...received.filter(isRecent), { fix, at: performance.now() }];
     changed.emit();
   }
 
@@ -65,7 +65,7 @@ export function createTracker(): Tracker {
   function switchOff(): void {
     watch?.stop?.();
     watch = null;
-    heard = [];
+    received = [];
   }
 
   function startWatch(): void {
@@ -74,18 +74,18 @@ export function createTracker(): Tracker {
     const end = () => void (own.ended = true);
     watch = own;
     receiver
-      .watch((fix) => hear(own, fix), end)
+      .watch((fix) => addFix(own, fix), end)
       .then((stop) => (own === watch ? (own.stop = stop) : stop()), end);
   }
 
   function refreshIfStale(): void {
     const own = watch;
-    const last = heard.at(-1);
+    const last = received.at(-1);
     if (!own || own.refreshing || (last && Date.now() - last.fix.timestamp <= REFRESH_AFTER_MS)) return;
     own.refreshing = true;
     withTimeout(receiver.freshFix(), RECEIVER_TIMEOUT_MS, 'No fix came.')
       .then(
-        (fix) => hear(own, fix),
+        (fix) => addFix(own, fix),
         () => undefined,
       )
       .finally(() => (own.refreshing = false));
@@ -131,7 +131,7 @@ export function createTracker(): Tracker {
     },
     state: () => ({
       block,
-      fixes: heard.map((entry) => (isRecent(entry) ? entry.fix : { ...entry.fix, timestamp: 0 })),
+      fixes: received.map((entry) => (isRecent(entry) ? entry.fix : { ...entry.fix, timestamp: 0 })),
     }),
     subscribe: changed.subscribe,
   };

@@ -7,8 +7,8 @@ import type { Picture, PictureFormat } from '../device/pictures.types';
 const JPEG_QUALITIES = [0.72, 0.55, 0.4, 0.28, 0.18, 0.12];
 const SHRINK_STEP = 0.8;
 
-/** A 48-megapixel bitmap takes 190 MB, so whatever decodes a photo takes its turn here. */
-export const inBitmapTurn = createQueue();
+/** A 48-megapixel bitmap takes 190 MB, so whatever decodes a photo waits in this queue. */
+export const runInImageQueue = createQueue();
 
 /** Runs `work` on a picture and releases it, whatever happens. */
 export async function withPicture<T>(

@@ -10,7 +10,7 @@ import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
-import { keepIfUnseen } from '../sync/keeping';
+import { saveVersionIfChanged } from '../sync/saveVersion';
 
 const isShown = and(isNull(photos.deletedAt), ne(photos.state, 'pending'));
 
@@ -50,10 +50,10 @@ async function change(
   id: string,
   values: SQLiteUpdateSetSource<typeof photos>,
   differs: SQL,
-  typedOver = {},
+  previousValues = {},
 ) {
   await store.database.write(async (db) => {
-    await keepIfUnseen(db, store, { kind: 'photo', id }, typedOver);
+    await saveVersionIfChanged(db, store, { kind: 'photo', id }, previousValues);
     await db
       .update(photos)
       .set({ ...values, ...touched(photos, store.now()) })
@@ -65,8 +65,8 @@ export const setCaption = (
   store: Store,
   id: string,
   caption: string,
-  typedOver?: Partial<Photo>,
-): Promise<void> => change(store, id, { caption }, ne(photos.caption, caption), typedOver);
+  previousValues?: Partial<Photo>,
+): Promise<void> => change(store, id, { caption }, ne(photos.caption, caption), previousValues);
 
 /** Moves a photo to the end of the other strip. */
 export const setPhase = (store: Store, { id, jobId }: Photo, phase: Phase): Promise<void> =>

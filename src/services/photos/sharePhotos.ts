@@ -5,7 +5,7 @@ import { shareArchive, shareFile, type ArchiveEntry } from '../sharing/shareFile
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
 import { photoName, stripIndex } from './photos';
-import { requireCopies, whenStamped } from './stamped';
+import { requireCopies, waitForStamps } from './readyPhotos';
 
 type NamedJob = Pick<Job, 'id' | 'clientName' | 'createdAt'>;
 
@@ -31,9 +31,9 @@ export function photoEntries(all: Photo[]): (ArchiveEntry & { path: string; phot
 export async function shareJobPhotos(
   store: Store,
   job: NamedJob,
-  onProgress: (share: number) => void,
+  onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const all = await whenStamped(store, job.id, (done, total) => onProgress(done / total));
+  const all = await waitForStamps(store, job.id, (done, total) => onProgress(done / total));
   await requireCopies(store, all, ['stamped', 'original']);
   await shareArchive(store, photoEntries(all), namedFor(job, 'photos'), onProgress);
   await markShared(store, job.id);

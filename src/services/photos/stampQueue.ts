@@ -3,16 +3,16 @@ import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
 import type { Photo } from '@/src/types/rows';
 import { coalesce } from '@/src/utils/async';
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
 import { isInForeground, onAppStateChange } from '../device/foreground';
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
-import { inBitmapTurn } from './bitmaps';
-import { developPhoto } from './develop';
-import type { CaptureScene } from './scene';
+import { runInImageQueue } from './bitmaps';
+import { stampPhoto } from './stampPhoto';
+import type { CaptureDrawing } from './drawing';
 
 const MAX_ATTEMPTS = 3;
 const DATABASE_RETRY_MS = 5000;
@@ -21,10 +21,10 @@ export interface StampQueue {
   /** Works through queued photos, now and as they come, until the returned function is called. */
   start(): () => void;
   /** Starts no further photo until `quietMs` after `work` is over. */
-  yieldTo<T>(work: Promise<T>, quietMs?: number): Promise<T>;
+  pauseDuring<T>(work: Promise<T>, quietMs?: number): Promise<T>;
 }
 
-const setting = (id: string, values: SQLiteUpdateSetSource<typeof photos>) => (db: Sql) =>
+const updatePhoto = (id: string, values: SQLiteUpdateSetSource<typeof photos>) => (db: Sql) =>
   db.update(photos).set(values).where(eq(photos.id, id));
 
 export async function retryStamp({ database }: Store, id: string): Promise<void> {
@@ -48,15 +48,15 @@ async function oldestQueued({ database }: Store): Promise<Photo | undefined> {
   return photo;
 }
 
-/** The queue is the photos table itself, so it needs no restoring. `onStalled` hears when that table cannot be written. */
+/** The queue is the photos table itself, so it needs no restoring. `onStalled` is called when that table cannot be written. */
 export function createStampQueue(
   store: Store,
-  capture: CaptureScene,
+  capture: CaptureDrawing,
   onStalled: (error: unknown) => void,
 ): StampQueue {
   const { database } = store;
   let running = false;
-  let yielding = 0;
+  let pauses = 0;
   let interrupted = false;
   let stalled = false;
 
@@ -64,37 +64,37 @@ export function createStampQueue(
     const { id, attempts } = photo;
     if (attempts >= MAX_ATTEMPTS) {
       await database.write(
-        setting(id, { state: 'failed', failure: 'The app closed each time that it tried.' }),
+        updatePhoto(id, { state: 'failed', failure: 'The app closed each time that it tried.' }),
       );
       return;
     }
     interrupted = !isInForeground();
-    await database.writeQuietly(setting(id, { attempts: attempts + 1 }));
+    await database.writeQuietly(updatePhoto(id, { attempts: attempts + 1 }));
     try {
-      const size = await developPhoto({ files: store.files, capture }, photo);
+      const size = await stampPhoto({ files: store.files, capture }, photo);
       const ready = {
         ...size,
         state: 'ready' as const,
         localUri: photoPath(id, 'stamped'),
         ...touched(photos, store.now()),
       };
-      await database.write(setting(id, ready));
+      await database.write(updatePhoto(id, ready));
     } catch (error) {
       // A capture waits for frames, which stop in the background. That is no fault of the photo's.
       await database.write(
-        setting(id, interrupted ? { attempts } : { state: 'failed', failure: explain(error) }),
+        updatePhoto(id, interrupted ? { attempts } : { state: 'failed', failure: errorMessage(error) }),
       );
       return;
     }
-    // Only now is the incoming file spare. If it stays, the purge takes it.
+    // Only now is the incoming file unneeded. If it stays, the purge takes it.
     await store.files.remove(photo.localUri).catch(() => undefined);
   }
 
   const wake: () => Promise<void> = coalesce(async () => {
     try {
       // Stamping writes to the database, which wakes the queue again for the next photo.
-      await inBitmapTurn(async () => {
-        const photo = running && yielding === 0 && isInForeground() ? await oldestQueued(store) : undefined;
+      await runInImageQueue(async () => {
+        const photo = running && pauses === 0 && isInForeground() ? await oldestQueued(store) : undefined;
         if (photo) await stamp(photo);
       });
       stalled = false;
@@ -121,13 +121,13 @@ export function createStampQueue(
         stops.forEach((stop) => stop());
       };
     },
-    async yieldTo(work, quietMs = 0) {
-      yielding += 1;
+    async pauseDuring(work, quietMs = 0) {
+      pauses += 1;
       try {
         return await work;
       } finally {
         setTimeout(() => {
-          yielding -= 1;
+          pauses -= 1;
           void wake();
         }, quietMs);
       }

@@ -8,13 +8,13 @@ import {
   type PortalLink,
 } from '@/core/wire/portal';
 import type { Photo, QueuedPublish } from '@/src/types/rows';
-import { Problem } from '@/src/utils/problem';
+import { UserError } from '@/src/utils/errors';
 import type { Sql } from '../database/database';
 import { jobs, reports } from '../database/schema';
 import { links, payments, publishes, revocations, syncRecords } from '../database/syncSchema';
 import type { Store } from '../store/store';
-import { isRow } from '../sync/adopting';
-import { enrolJobs } from '../sync/enrolling';
+import { isSyncRow } from '../sync/remoteRecords';
+import { addJobsToAccount } from '../sync/addToAccount';
 
 export interface PortalState {
   /** The link that a client can open, unless it is about to be revoked. */
@@ -72,13 +72,13 @@ export function queuePublish(
   lifetime?: LinkLifetime,
 ): Promise<void> {
   return database.write(async (db) => {
-    await enrolJobs(db, accountId, eq(jobs.id, jobId));
+    await addJobsToAccount(db, accountId, eq(jobs.id, jobId));
     const [job] = await db
       .select()
       .from(syncRecords)
-      .where(isRow({ kind: 'job', id: jobId }));
+      .where(isSyncRow({ kind: 'job', id: jobId }));
     if (job?.accountId !== accountId)
-      throw new Problem('This job belongs to another account. Sign in to that one to publish it.');
+      throw new UserError('This job belongs to another account. Sign in to that one to publish it.');
     const { link, queued } = await selectPortal(db, jobId, now());
     const kept = (queued ?? link ?? { expiresInDays: DEFAULT_LINK_LIFETIME }).expiresInDays;
     const request = {

@@ -44,7 +44,7 @@ beforeEach(async () => {
   const files = {
     exists: async () => true,
     readBase64: async (path) => path,
-    adopt: async (_, path) => pdfs.add(path),
+    moveIn: async (_, path) => pdfs.add(path),
     remove: async (path) => pdfs.delete(path),
     discardTemporary() {},
   };

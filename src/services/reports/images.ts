@@ -1,9 +1,9 @@
 import type { PhotoCopy } from '@/core/photoCopies';
-import { Problem } from '@/src/utils/problem';
-import { requireCopies } from '../photos/stamped';
+import { UserError } from '@/src/utils/errors';
+import { requireCopies } from '../photos/readyPhotos';
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
-import type { ReportSubject } from './snapshot';
+import type { ReportSource } from './snapshot';
 import type { ReportImages } from './template/template';
 
 const MOST_MEDIUM_PHOTOS = 20;
@@ -17,13 +17,13 @@ const dataUriOf = async ({ files }: Store, path: string) =>
 /** Reads the logo and the photos. A report is never made with a picture left out. */
 export async function loadImages(
   store: Store,
-  { photos, profile: { logoUri } }: ReportSubject,
+  { photos, profile: { logoUri } }: ReportSource,
   onProgress: (done: number, total: number) => void,
 ): Promise<ReportImages> {
   const copy = copyForReport(photos.length);
   await requireCopies(store, photos, [copy]);
   if (logoUri && !(await store.files.exists(logoUri))) {
-    throw new Problem('Your logo is missing from this device. Choose it again in Business profile.');
+    throw new UserError('Your logo is missing from this device. Choose it again in Business profile.');
   }
 
   const sources = new Map<string, string>();

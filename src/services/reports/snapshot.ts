@@ -8,23 +8,23 @@ import { selectProfile } from '../settings/profile';
 import { nameOf } from '../store/paths';
 
 /** The rows that a report is made from. */
-export interface ReportSubject {
+export interface ReportSource {
   job: Job;
   photos: Photo[];
   profile: BusinessProfile;
 }
 
 /** Null once the job is deleted. */
-export async function selectSubject(db: Sql, jobId: string): Promise<ReportSubject | null> {
+export async function selectReportSource(db: Sql, jobId: string): Promise<ReportSource | null> {
   const job = await selectJob(db, jobId);
   return job && { job, photos: await selectPhotos(db, jobId), profile: await selectProfile(db) };
 }
 
-export const isStamped = ({ photos }: ReportSubject): boolean =>
+export const isStamped = ({ photos }: ReportSource): boolean =>
   photos.every(({ state }) => state === 'ready');
 
 /** Every photo must be stamped. The schema drops whatever a report does not print. */
-export function takeSnapshot({ job, photos, profile }: ReportSubject): ReportSnapshot {
+export function takeSnapshot({ job, photos, profile }: ReportSource): ReportSnapshot {
   return reportSnapshotSchema.parse({
     job,
     profile: { ...profile, logoName: profile.logoUri && nameOf(profile.logoUri) },
@@ -35,7 +35,7 @@ export function takeSnapshot({ job, photos, profile }: ReportSubject): ReportSna
 /** Parsing puts the keys in the schema's order, so equal values give equal text. */
 const canonical = (snapshot: ReportSnapshot) => JSON.stringify(reportSnapshotSchema.parse(snapshot));
 
-export function isStale(snapshot: ReportSnapshot, subject: ReportSubject): boolean {
-  const settled = subject.job.amountDraft === null && isStamped(subject);
-  return !settled || canonical(snapshot) !== canonical(takeSnapshot(subject));
+export function isStale(snapshot: ReportSnapshot, source: ReportSource): boolean {
+  const settled = source.job.amountDraft === null && isStamped(source);
+  return !settled || canonical(snapshot) !== canonical(takeSnapshot(source));
 }

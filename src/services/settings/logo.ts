@@ -1,7 +1,7 @@
 import { fitWithin } from '@/core/geometry';
 import { LOGO_BUDGET } from '@/core/photoCopies';
 import { encodeWithin, mayBeTransparent, withPicture } from '../photos/bitmaps';
-import { pickFiles, withPickedFile } from '../photos/picking';
+import { pickFiles, withPickedFile } from '../photos/picker';
 import { logoPath } from '../store/paths';
 import type { Store } from '../store/store';
 import { updateProfile } from './profile';

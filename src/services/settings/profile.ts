@@ -1,11 +1,11 @@
 import { PROFILE_ID } from '@/core/wire/sync';
 import type { BusinessProfile } from '@/src/types/rows';
-import { alters } from '@/src/utils/alters';
+import { hasChanges } from '@/src/utils/hasChanges';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { profiles } from '../database/schema';
 import type { Store } from '../store/store';
-import { keepIfUnseen } from '../sync/keeping';
+import { saveVersionIfChanged } from '../sync/saveVersion';
 
 export type ProfileChanges = Partial<Omit<BusinessProfile, 'id' | 'updatedAt'>>;
 
@@ -31,12 +31,12 @@ export const loadProfile = ({ database }: Store): Promise<BusinessProfile> => da
 export function updateProfile(
   store: Store,
   changes: ProfileChanges,
-  typedOver: ProfileChanges = {},
+  previousValues: ProfileChanges = {},
 ): Promise<void> {
   const { database, now } = store;
   return database.write(async (db) => {
-    if (!alters(await selectProfile(db), changes)) return;
-    await keepIfUnseen(db, store, { kind: 'profile', id: PROFILE_ID }, typedOver);
+    if (!hasChanges(await selectProfile(db), changes)) return;
+    await saveVersionIfChanged(db, store, { kind: 'profile', id: PROFILE_ID }, previousValues);
     await db
       .insert(profiles)
       .values({ id: PROFILE_ID, ...changes, updatedAt: now() })

@@ -3,30 +3,30 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { openDatabase } from '../database/database';
 import { deviceFiles } from '../device/files';
-import { resumeImport, type ImportOutcome } from '../photos/importing';
-import { settlePendingPhotos } from '../photos/intake';
+import { resumeImport, type ImportOutcome } from '../photos/importPhotos';
+import { recoverPendingPhotos } from '../photos/savePhoto';
 import { requeueFailedStamps } from '../photos/stampQueue';
 import { finishErasing } from '../settings/erase';
-import { purge, sweepFiles } from './purge';
+import { purge, removeUnusedFiles } from './purge';
 import type { Store } from './store';
 
 const DATABASE_NAME = 'jobs.db';
 
-/** Opens this device's data, and mends what the last run left half done. */
+/** Opens this device's data, and repairs what the last run left half done. */
 export async function openStore(): Promise<Store> {
-  await deviceFiles.claim();
+  await deviceFiles.lock();
   const database = await openDatabase(await openDatabaseAsync(DATABASE_NAME));
   const store = { database, files: deviceFiles, now: () => Date.now(), newId: randomUUID };
   // An unfinished erase would later take new photos with it, so its failure is not passed over.
   await finishErasing(store);
   // The others wait for the next launch if they fail: on a full disk the jobs must still open.
-  for (const mend of [sweepFiles, settlePendingPhotos, requeueFailedStamps])
-    await mend(store).catch(() => undefined);
+  for (const recover of [removeUnusedFiles, recoverPendingPhotos, requeueFailedStamps])
+    await recover(store).catch(() => undefined);
   return store;
 }
 
 /** The launch work that the first screen need not wait for. Gives the outcome of an import that it resumed. */
-export async function tidyAfterLaunch(store: Store): Promise<ImportOutcome | null> {
+export async function finishLaunch(store: Store): Promise<ImportOutcome | null> {
   const outcome = await resumeImport(store);
   await purge(store).catch(() => undefined);
   return outcome;

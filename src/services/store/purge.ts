@@ -7,7 +7,7 @@ import { selectProfile } from '../settings/profile';
 import { allPhotoPaths, FOLDERS, nameOf } from './paths';
 import type { Store } from './store';
 
-// Only files that a row shows to be spare are removed. A photo that no row names is left alone.
+// Only files that a row shows to be unused are removed. A photo that no row names is left alone.
 
 /**
  * Removes what was deleted 30 days ago, and superseded reports, unless a link or a queued publish shows it.
@@ -44,17 +44,17 @@ export async function purge({ database, files, now }: Store): Promise<void> {
   for (const { id } of due.jobs) await database.write((db) => db.delete(jobs).where(eq(jobs.id, id)));
 }
 
-async function spareIncoming({ database, files }: Store): Promise<string[]> {
-  const spare: string[] = [];
+async function unusedIncoming({ database, files }: Store): Promise<string[]> {
+  const unused: string[] = [];
   for (const path of await files.list(FOLDERS.incoming)) {
     const isReady = and(eq(photos.id, nameOf(path).replace('.jpg', '')), eq(photos.state, 'ready'));
     const rows = await database.read((db) => db.select({ id: photos.id }).from(photos).where(isReady));
-    if (rows.length > 0) spare.push(path);
+    if (rows.length > 0) unused.push(path);
   }
-  return spare;
+  return unused;
 }
 
-async function spareLogos({ database, files }: Store): Promise<string[]> {
+async function unusedLogos({ database, files }: Store): Promise<string[]> {
   const stored = await files.list(FOLDERS.logos);
   if (stored.length === 0) return [];
   return database.read(async (db) => {
@@ -69,9 +69,9 @@ async function spareLogos({ database, files }: Store): Promise<string[]> {
 }
 
 /** At launch, before anything writes files: removes those that an earlier run no longer needed. */
-export async function sweepFiles(store: Store): Promise<void> {
+export async function removeUnusedFiles(store: Store): Promise<void> {
   await store.files.removeFolder(FOLDERS.scratch);
   await store.files.clearTemporary();
-  for (const path of [...(await spareIncoming(store)), ...(await spareLogos(store))])
+  for (const path of [...(await unusedIncoming(store)), ...(await unusedLogos(store))])
     await store.files.remove(path);
 }

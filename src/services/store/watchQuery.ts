@@ -1,23 +1,23 @@
 import { coalesce } from '@/src/utils/async';
-import { explain } from '@/src/utils/problem';
+import { errorMessage } from '@/src/utils/errors';
 import type { Store } from './store';
 
-export interface Live<T> {
+export interface QueryState<T> {
   /** Undefined until the first load is over. A failure leaves the last result in place. */
   data: T | undefined;
   error: string | null;
 }
 
-export const NOT_LOADED: Live<never> = { data: undefined, error: null };
+export const NOT_LOADED: QueryState<never> = { data: undefined, error: null };
 
-type SetQueryState<T> = (update: (last: Live<T>) => Live<T>) => void;
+type SetQueryState<T> = (update: (last: QueryState<T>) => QueryState<T>) => void;
 
 /** Puts the result of `loading`, or its failure, into a component's state. */
 export const loadInto = <T>(setState: SetQueryState<T>, loading: Promise<T>): Promise<void> =>
   loading.then(
     (data) => setState(() => ({ data, error: null })),
     (cause: unknown) => {
-      const error = explain(cause);
+      const error = errorMessage(cause);
       setState(({ data }) => ({ data, error }));
     },
   );

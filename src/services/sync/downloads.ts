@@ -2,16 +2,16 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { mediaOf } from '@/core/wire/media';
 import { allFinished } from '@/src/utils/async';
-import type { Channel } from '../account/session';
-import { isRefusal } from '../backend/http';
+import type { SyncSession } from '../account/session';
+import { isPermanentError } from '../backend/http';
 import { downloadMedia } from '../backend/media';
 import { syncRecords } from '../database/syncSchema';
 import { mediaPath } from '../store/paths';
-import { isRow } from './adopting';
-import { readContents, type Key } from './contents';
+import { isSyncRow } from './remoteRecords';
+import { readLocalRecords, type Key } from './localRecords';
 
 /** The records whose files have yet to be fetched, newest first. */
-export function listDownloads({ store, accountId }: Channel): Promise<Key[]> {
+export function listDownloads({ store, accountId }: SyncSession): Promise<Key[]> {
   const jobIsShown = sql`(jobId is null or exists (select 1 from jobs where jobs.id = jobId and deletedAt is null))`;
   return store.database.read((db) =>
     db
@@ -22,15 +22,18 @@ export function listDownloads({ store, accountId }: Channel): Promise<Key[]> {
   );
 }
 
-export async function downloadFiles({ store: { database, files }, http }: Channel, key: Key): Promise<void> {
-  const contents = await database.read((db) => readContents(db, [key]));
+export async function downloadFiles(
+  { store: { database, files }, http }: SyncSession,
+  key: Key,
+): Promise<void> {
+  const contents = await database.read((db) => readLocalRecords(db, [key]));
   const fetchIfAbsent = async (mediaKey: string) => {
     if (await files.exists(mediaPath(mediaKey))) return;
     // A file that the server has lost shows as missing, and must not hold up the others.
     await downloadMedia(http, files, mediaKey).catch((error: unknown) =>
-      isRefusal(error) ? undefined : Promise.reject(error),
+      isPermanentError(error) ? undefined : Promise.reject(error),
     );
   };
   await allFinished([...contents.values()].flatMap(mediaOf).map(fetchIfAbsent));
-  await database.write((db) => db.update(syncRecords).set({ needsFiles: false }).where(isRow(key)));
+  await database.write((db) => db.update(syncRecords).set({ needsFiles: false }).where(isSyncRow(key)));
 }

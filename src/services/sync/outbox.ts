@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import { DEVICE_KINDS, keyOf, type Change, type DeviceKind } from '@/core/wire/sync';
-import type { Channel } from '../account/session';
+import type { SyncSession } from '../account/session';
 import type { Sql } from '../database/database';
-import { readSyncRows } from './adopting';
-import { readContents, type Key } from './contents';
+import { readSyncRows } from './remoteRecords';
+import { readLocalRecords, type Key } from './localRecords';
 
 export interface Outgoing extends Key {
   deleted: boolean;
@@ -16,7 +16,7 @@ export interface Outgoing extends Key {
  * The pending records that can be sent, in the order to send them, and a queued publish's before others.
  * Held back are a new job that is still blank, and what belongs to a job that is deleted or not on the server.
  */
-export async function listOutbox({ store, accountId }: Channel): Promise<Outgoing[]> {
+export async function listOutbox({ store, accountId }: SyncSession): Promise<Outgoing[]> {
   const rows = await store.database.read((db) =>
     db.values<[DeviceKind, string, number, number]>(sql`
       with pending as (
@@ -55,9 +55,9 @@ export async function listOutbox({ store, accountId }: Channel): Promise<Outgoin
 }
 
 /** The records as they stand now, with times on the server's clock. One that was purged is sent as a deletion. */
-export async function readChanges(db: Sql, keys: Key[], clockError: number): Promise<Change[]> {
+export async function readChanges(db: Sql, keys: Key[], clockSkewMs: number): Promise<Change[]> {
   const rows = await readSyncRows(db, keys);
-  const contents = await readContents(db, keys);
+  const contents = await readLocalRecords(db, keys);
   return keys.flatMap(({ kind, id }) => {
     const row = rows.get(keyOf({ kind, id }));
     if (row?.state !== 'pending') return [];
@@ -69,7 +69,7 @@ export async function readChanges(db: Sql, keys: Key[], clockError: number): Pro
       deleted,
       // A queued publish may still show a superseded report, and without its data a lost record could not be brought back.
       data: deleted && kind !== 'report' && !isLost ? null : data,
-      updatedAt: Math.max(0, row.editedAt - clockError),
+      updatedAt: Math.max(0, row.editedAt - clockSkewMs),
       baseVersion: row.version,
       edit: row.edit,
       statusOnly: !row.contentEdited,

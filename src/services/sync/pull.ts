@@ -1,18 +1,25 @@
 import { eq } from 'drizzle-orm';
 
 import { keyOf, type PullResponse, type SyncedRecord } from '@/core/wire/sync';
-import { changeSession, loadSession, type Channel } from '../account/session';
+import { changeSession, loadSession, type SyncSession } from '../account/session';
 import { fetchChanges } from '../backend/records';
 import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
 import { links, payments, syncRecords } from '../database/syncSchema';
-import { adopt, holdConflict, isRow, readSyncRows, type Adoption, type DeviceRecord } from './adopting';
-import { rewindIfRestored } from './rewinding';
+import {
+  applyRemoteRecords,
+  saveConflict,
+  isSyncRow,
+  readSyncRows,
+  type IncomingRecord,
+  type DeviceRecord,
+} from './remoteRecords';
+import { resendIfServerRestored } from './serverRestore';
 
 export interface Pulled {
   isPro: boolean;
   /** How far this device's clock is ahead of the server's. */
-  clockError: number;
+  clockSkewMs: number;
 }
 
 type ServerRecord = Exclude<SyncedRecord, DeviceRecord>;
@@ -31,55 +38,55 @@ export async function storeServerRecord(
 
 async function applyPage(
   db: Sql,
-  channel: Channel,
+  sync: SyncSession,
   { records }: PullResponse,
-  clockError: number,
+  clockSkewMs: number,
 ): Promise<void> {
   const rows = await readSyncRows(db, records.filter(isDeviceRecord));
-  const adoptions: Adoption[] = [];
+  const incoming: IncomingRecord[] = [];
   for (const record of records) {
     if (!isDeviceRecord(record)) {
       await storeServerRecord(db, record);
       continue;
     }
-    const mine = rows.get(keyOf(record));
-    if (mine?.accountId !== channel.accountId) {
+    const syncRow = rows.get(keyOf(record));
+    if (syncRow?.accountId !== sync.accountId) {
       // Only the profile has the same id in every account.
-      if (record.kind === 'profile') adoptions.push({ record, mine: undefined, keepAs: 'setAside' });
-      else if (!mine) adoptions.push({ record, mine });
-    } else if (record.revision <= (mine.revision ?? 0)) continue;
-    else if (mine.state === 'synced' || mine.state === 'gone') adoptions.push({ record, mine });
+      if (record.kind === 'profile') incoming.push({ record, syncRow: undefined, keepAs: 'setAside' });
+      else if (!syncRow) incoming.push({ record, syncRow });
+    } else if (record.revision <= (syncRow.revision ?? 0)) continue;
+    else if (syncRow.state === 'synced' || syncRow.state === 'gone') incoming.push({ record, syncRow });
     else {
       // A pending edit meets this record when it is pushed. Only a payment cannot wait for that.
-      if (mine.state === 'conflict') await holdConflict(db, channel.store, record, mine);
+      if (syncRow.state === 'conflict') await saveConflict(db, sync.store, record, syncRow);
       // Another device may have sent the files for want of which it was refused.
-      if (mine.state === 'refused')
+      if (syncRow.state === 'refused')
         await db
           .update(syncRecords)
           .set({ state: 'pending', failure: null, needsFiles: true })
-          .where(isRow(record));
+          .where(isSyncRow(record));
       if (record.kind === 'job' && record.data?.status === 'paid')
         await db.update(jobs).set({ status: 'paid' }).where(eq(jobs.id, record.id));
     }
   }
-  await adopt(db, channel, adoptions, clockError);
+  await applyRemoteRecords(db, sync, incoming, clockSkewMs);
 }
 
 /** Takes in all that changed on the server. Each page is stored together with its cursor. */
-export async function pullAll(channel: Channel): Promise<Pulled> {
-  const { store, http } = channel;
+export async function pullAll(sync: SyncSession): Promise<Pulled> {
+  const { store, http } = sync;
   for (;;) {
     const known = await loadSession(store);
     const page = await fetchChanges(http, known?.cursor ?? '');
-    if (await rewindIfRestored(channel, page.gaps)) continue;
+    if (await resendIfServerRestored(sync, page.gaps)) continue;
     const { records, cursor, account } = page;
-    const clockError = store.now() - page.serverTime;
+    const clockSkewMs = store.now() - page.serverTime;
     if (records.length > 0 || JSON.stringify(account) !== JSON.stringify(known?.account)) {
       await store.database.write(async (db) => {
-        await applyPage(db, channel, page, clockError);
+        await applyPage(db, sync, page, clockSkewMs);
         await changeSession(db, { cursor, account });
       });
     }
-    if (!page.more) return { isPro: account.plan === 'pro', clockError };
+    if (!page.more) return { isPro: account.plan === 'pro', clockSkewMs };
   }
 }

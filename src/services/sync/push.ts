@@ -3,54 +3,61 @@ import { fingerprint } from '@/core/sync/merge';
 import { mediaOf } from '@/core/wire/media';
 import { keyOf, type Change, type PushResult } from '@/core/wire/sync';
 import { allFinished } from '@/src/utils/async';
-import type { Channel } from '../account/session';
-import { isRefusal } from '../backend/http';
+import type { SyncSession } from '../account/session';
+import { isPermanentError } from '../backend/http';
 import { uploadMedia } from '../backend/media';
 import { sendChanges } from '../backend/records';
 import type { Sql } from '../database/database';
 import { syncRecords } from '../database/syncSchema';
-import { adopt, holdConflict, isRow, readSyncRows, type Adoption, type DeviceRecord } from './adopting';
-import type { Key } from './contents';
+import {
+  applyRemoteRecords,
+  saveConflict,
+  isSyncRow,
+  readSyncRows,
+  type IncomingRecord,
+  type DeviceRecord,
+} from './remoteRecords';
+import type { Key } from './localRecords';
 import { readChanges } from './outbox';
 
 /** A character takes at most three bytes, and this leaves room to spare. */
 const BATCH_CHARACTERS = MAX_PUSH_BYTES / 4;
 
-const refuse = (db: Sql, key: Key, failure: string) =>
-  db.update(syncRecords).set({ state: 'refused', failure }).where(isRow(key));
+const markRefused = (db: Sql, key: Key, failure: string) =>
+  db.update(syncRecords).set({ state: 'refused', failure }).where(isSyncRow(key));
 
-async function settle(
+async function applyPushResults(
   db: Sql,
-  channel: Channel,
+  sync: SyncSession,
   changes: Change[],
   results: PushResult[],
-  clockError: number,
+  clockSkewMs: number,
 ): Promise<void> {
   const rows = await readSyncRows(db, changes);
-  const adoptions: Adoption[] = [];
+  const incoming: IncomingRecord[] = [];
   for (const [index, change] of changes.entries()) {
     const result = results[index];
-    const mine = rows.get(keyOf(change));
-    if (!result || !mine || result.outcome === 'needsMedia') continue;
+    const syncRow = rows.get(keyOf(change));
+    if (!result || !syncRow || result.outcome === 'needsMedia') continue;
 
-    if (mine.edit !== change.edit) {
+    if (syncRow.edit !== change.edit) {
       // Edited during the push, so it stays pending: on the version just sent, if that is what the server holds.
       if (result.outcome === 'accepted' && fingerprint(result.record) === fingerprint(change)) {
-        await db.update(syncRecords).set({ version: result.record.version }).where(isRow(change));
+        await db.update(syncRecords).set({ version: result.record.version }).where(isSyncRow(change));
       }
-    } else if (!('record' in result)) await refuse(db, change, result.message);
+    } else if (!('record' in result)) await markRefused(db, change, result.message);
     else {
       const record = result.record as DeviceRecord;
       const isOwn = result.outcome === 'accepted';
-      if (result.outcome === 'conflict') await holdConflict(db, channel.store, record, mine);
-      else adoptions.push({ record, mine, isOwn, ...(!isOwn && { keepAs: 'replaced' }) });
+      if (result.outcome === 'conflict') await saveConflict(db, sync.store, record, syncRow);
+      else incoming.push({ record, syncRow, isOwn, ...(!isOwn && { keepAs: 'replaced' }) });
     }
   }
-  await adopt(db, channel, adoptions, clockError);
+  await applyRemoteRecords(db, sync, incoming, clockSkewMs);
 }
 
 /** As many of the changes as one request holds. */
-function leading(changes: Change[]): Change[] {
+function firstBatch(changes: Change[]): Change[] {
   let characters = 0;
   const over = changes.findIndex(
     (change) => (characters += JSON.stringify(change).length) > BATCH_CHARACTERS,
@@ -59,33 +66,33 @@ function leading(changes: Change[]): Change[] {
 }
 
 /** Pushes records in batches, and gives those whose files the server wants first. */
-export async function pushRecords(channel: Channel, keys: Key[], clockError: number): Promise<Key[]> {
-  const { database } = channel.store;
-  const wanting: Key[] = [];
+export async function pushRecords(sync: SyncSession, keys: Key[], clockSkewMs: number): Promise<Key[]> {
+  const { database } = sync.store;
+  const needingFiles: Key[] = [];
   for (let start = 0; start < keys.length; start += MAX_PUSH_RECORDS) {
     const unsent = await database.read((db) =>
-      readChanges(db, keys.slice(start, start + MAX_PUSH_RECORDS), clockError),
+      readChanges(db, keys.slice(start, start + MAX_PUSH_RECORDS), clockSkewMs),
     );
     while (unsent.length > 0) {
-      const batch = unsent.splice(0, leading(unsent).length);
-      const results = await sendChanges(channel.http, batch);
-      await database.write((db) => settle(db, channel, batch, results, clockError));
-      wanting.push(...batch.filter((_, index) => results[index]?.outcome === 'needsMedia'));
+      const batch = unsent.splice(0, firstBatch(unsent).length);
+      const results = await sendChanges(sync.http, batch);
+      await database.write((db) => applyPushResults(db, sync, batch, results, clockSkewMs));
+      needingFiles.push(...batch.filter((_, index) => results[index]?.outcome === 'needsMedia'));
     }
   }
-  return wanting;
+  return needingFiles;
 }
 
-/** Uploads a record's files and then pushes it, so that no device hears of a photo that it cannot fetch. */
-export async function pushWithFiles(channel: Channel, key: Key, clockError: number): Promise<void> {
-  const { store, http } = channel;
-  const changes = await store.database.read((db) => readChanges(db, [key], clockError));
+/** Uploads a record's files and then pushes it, so that no device pulls a photo that it cannot fetch. */
+export async function pushWithFiles(sync: SyncSession, key: Key, clockSkewMs: number): Promise<void> {
+  const { store, http } = sync;
+  const changes = await store.database.read((db) => readChanges(db, [key], clockSkewMs));
   try {
     await allFinished(changes.flatMap(mediaOf).map((mediaKey) => uploadMedia(http, store.files, mediaKey)));
   } catch (error) {
-    if (!isRefusal(error)) throw error;
-    await store.database.write((db) => refuse(db, key, error.message));
+    if (!isPermanentError(error)) throw error;
+    await store.database.write((db) => markRefused(db, key, error.message));
     return;
   }
-  await pushRecords(channel, [key], clockError);
+  await pushRecords(sync, [key], clockSkewMs);
 }

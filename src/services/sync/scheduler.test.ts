@@ -7,7 +7,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   needs = {
     round: jest.fn(async () => false),
-    hasWork: async () => true,
+    hasPendingWork: async () => true,
     isOffline: jest.fn(async () => false),
     isInForeground: () => true,
   };
@@ -22,7 +22,7 @@ test('a failing round is tried five times with backoff, then waits for Retry', a
   const start = Date.now();
   needs.round.mockImplementation(async () => {
     times.push(Date.now() - start);
-    scheduler.noteWrite();
+    scheduler.onWrite();
     throw unreachable;
   });
   scheduler.restart();
@@ -47,11 +47,11 @@ test('time offline uses none of the tries', async () => {
 test('a run of edits makes one round, and a stopped scheduler none', async () => {
   scheduler.restart();
   await jest.advanceTimersByTimeAsync(0);
-  for (let edit = 0; edit < 5; edit++) scheduler.noteWrite();
+  for (let edit = 0; edit < 5; edit++) scheduler.onWrite();
   await jest.advanceTimersByTimeAsync(1000);
   expect(needs.round).toHaveBeenCalledTimes(2);
   scheduler.stop();
-  scheduler.noteWrite();
+  scheduler.onWrite();
   await jest.advanceTimersByTimeAsync(600_000);
   expect(needs.round).toHaveBeenCalledTimes(2);
 });

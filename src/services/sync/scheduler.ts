@@ -1,6 +1,6 @@
 import { coalesce } from '@/src/utils/async';
-import { explain } from '@/src/utils/problem';
-import { createSignal } from '@/src/utils/signal';
+import { errorMessage } from '@/src/utils/errors';
+import { createEmitter } from '@/src/utils/emitter';
 import { BackendError } from '../backend/http';
 
 const MAX_TRIES = 5;
@@ -15,10 +15,10 @@ export interface SyncStatus {
   failure: string | null;
 }
 
-interface Needs {
+interface SchedulerOptions {
   /** Runs one round, and gives whether another should follow at once. */
   round(): Promise<boolean | null>;
-  hasWork(): Promise<boolean>;
+  hasPendingWork(): Promise<boolean>;
   isOffline(): Promise<boolean>;
   isInForeground(): boolean;
 }
@@ -27,15 +27,15 @@ export interface Scheduler {
   /** Syncs now, with five fresh tries. */
   restart(): void;
   /** Syncs soon if a write has left something to send. */
-  noteWrite(): void;
+  onWrite(): void;
   stop(): void;
   status(): SyncStatus;
   subscribe(listener: () => void): () => void;
 }
 
 /** Decides when sync runs. */
-export function createScheduler(needs: Needs): Scheduler {
-  const changed = createSignal();
+export function createScheduler(options: SchedulerOptions): Scheduler {
+  const changed = createEmitter();
   let status: SyncStatus = { isOffline: false, failure: null };
   let stopped = true;
   let failures = 0;
@@ -50,17 +50,17 @@ export function createScheduler(needs: Needs): Scheduler {
 
   function runIn(ms: number): void {
     clearTimeout(next);
-    if (!stopped && needs.isInForeground()) next = setTimeout(run, ms);
+    if (!stopped && options.isInForeground()) next = setTimeout(run, ms);
   }
 
   async function recover(error: unknown): Promise<void> {
     const unanswered = error instanceof BackendError && error.status === null;
-    if (unanswered && (await needs.isOffline().catch(() => false))) {
+    if (unanswered && (await options.isOffline().catch(() => false))) {
       show(true, null);
       return runIn(POLL_MS);
     }
     failures += 1;
-    show(false, failures < MAX_TRIES ? null : explain(error));
+    show(false, failures < MAX_TRIES ? null : errorMessage(error));
     if (failures < MAX_TRIES) runIn(FIRST_BACKOFF_MS * 2 ** (failures - 1));
   }
 
@@ -68,7 +68,7 @@ export function createScheduler(needs: Needs): Scheduler {
     clearTimeout(next);
     if (stopped) return;
     try {
-      const more = await needs.round();
+      const more = await options.round();
       failures = 0;
       show(false, null);
       runIn(more ? 0 : POLL_MS);
@@ -84,11 +84,11 @@ export function createScheduler(needs: Needs): Scheduler {
       show(status.isOffline, null);
       void run();
     },
-    noteWrite() {
+    onWrite() {
       afterEdit ??= setTimeout(async () => {
         afterEdit = undefined;
         // While it is backing off, an edit waits its turn and uses up no try.
-        if (!stopped && (await needs.hasWork().catch(() => false)) && failures === 0) void run();
+        if (!stopped && (await options.hasPendingWork().catch(() => false)) && failures === 0) void run();
       }, AFTER_EDIT_MS);
     },
     stop() {

@@ -7,9 +7,9 @@ import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
 import { syncRecords, versions } from '../database/syncSchema';
 import type { Store } from '../store/store';
-import { adopt, isRow, readSyncRows, type DeviceRecord } from './adopting';
-import { readContents, writeContents } from './contents';
-import { keepVersion } from './keeping';
+import { applyRemoteRecords, isSyncRow, readSyncRows, type DeviceRecord } from './remoteRecords';
+import { readLocalRecords, writeLocalRecords } from './localRecords';
+import { saveVersion } from './saveVersion';
 
 const SHOWN_VERSIONS = 200;
 
@@ -28,7 +28,7 @@ export function listVersions({ database }: Store): Promise<VersionPair[]> {
       .leftJoin(jobs, eq(jobs.id, versions.jobId))
       .orderBy(sql`reason <> 'conflict'`, desc(versions.keptAt))
       .limit(SHOWN_VERSIONS);
-    const current = await readContents(
+    const current = await readLocalRecords(
       db,
       rows.map(({ version }) => version.content),
     );
@@ -49,21 +49,26 @@ async function take(db: Sql, id: string): Promise<Version | undefined> {
 export function resolveConflict(store: Store, id: string, pick: 'mine' | 'theirs'): Promise<void> {
   return store.database.write(async (db) => {
     const record = (await take(db, id))?.content as DeviceRecord | undefined;
-    const mine = record && (await readSyncRows(db, [record])).get(keyOf(record));
-    if (!record || !mine) return;
+    const syncRow = record && (await readSyncRows(db, [record])).get(keyOf(record));
+    if (!record || !syncRow) return;
     if (pick === 'theirs')
-      return adopt(db, { store, accountId: mine.accountId }, [{ record, mine, keepAs: 'setAside' }], 0);
-    if (!record.deleted) await keepVersion(db, store, record, 'setAside');
+      return applyRemoteRecords(
+        db,
+        { store, accountId: syncRow.accountId },
+        [{ record, syncRow, keepAs: 'setAside' }],
+        0,
+      );
+    if (!record.deleted) await saveVersion(db, store, record, 'setAside');
     const onTheirs = {
       version: record.version,
-      edit: mine.edit + 1,
+      edit: syncRow.edit + 1,
       editedAt: store.now(),
       contentEdited: true,
     };
     await db
       .update(syncRecords)
       .set({ ...onTheirs, state: 'pending' })
-      .where(isRow(record));
+      .where(isSyncRow(record));
   });
 }
 
@@ -71,19 +76,20 @@ export function resolveConflict(store: Store, id: string, pick: 'mine' | 'theirs
 export function restoreVersion(store: Store, id: string): Promise<void> {
   return store.database.write(async (db) => {
     const content = (await take(db, id))?.content;
-    const current = content && (await readContents(db, [content])).get(keyOf(content));
+    const current = content && (await readLocalRecords(db, [content])).get(keyOf(content));
     if (!content || !current) return;
     const asIfKept = { ...current, deleted: false };
-    if (fingerprint(asIfKept) !== fingerprint(content)) await keepVersion(db, store, asIfKept, 'setAside');
+    if (fingerprint(asIfKept) !== fingerprint(content)) await saveVersion(db, store, asIfKept, 'setAside');
 
     const data = current.kind === 'job' ? { ...content.data, status: current.data?.status } : content.data;
-    await writeContents(
+    await writeLocalRecords(
       db,
       [{ ...content, data, updatedAt: Math.max(store.now(), current.updatedAt + 1) } as DeviceContent],
       store.now(),
     );
     // A logo, or a photo that was deleted before its files came, may not be on this device.
-    if (content.kind !== 'job') await db.update(syncRecords).set({ needsFiles: true }).where(isRow(content));
+    if (content.kind !== 'job')
+      await db.update(syncRecords).set({ needsFiles: true }).where(isSyncRow(content));
   });
 }
 

@@ -1,4 +1,4 @@
-// Paints what the stage has rendered, by the rules of each platform's own views.
+// Paints what StampCanvas has rendered, by the rules of each platform's own views.
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { StyleSheet, Text } from 'react-native';
@@ -45,18 +45,18 @@ async function bandLayers(band, canvas, withText) {
   // The size that react-native-svg gives its native view, which is not always the one that it was given.
   const svg = sizeOf(styleOf(band.findByType(Svg).find(({ type }) => typeof type === 'string')));
   const shown = { width: Math.min(svg.width, bounds.width), height: Math.min(svg.height, bounds.height) };
-  const ground = filled(shown, { r: 0, g: 0, b: 0, alpha: band.findByType(Rect).props.fillOpacity });
-  const layers = [layer(await toBitmap(ground), 0, top)];
+  const background = filled(shown, { r: 0, g: 0, b: 0, alpha: band.findByType(Rect).props.fillOpacity });
+  const layers = [layer(await toBitmap(background), 0, top)];
 
   for (const [index, line] of (withText ? band.findAllByType(Text) : []).entries()) {
     const { fontSize, lineHeight, color, fontFamily } = styleOf(line);
     const size = px(fontSize * (line.props.allowFontScaling === false ? 1 : SCREEN.fontScale));
     const text = `<span foreground="${color}">${line.props.children}</span>`;
-    const ink = await toBitmap(
+    const textColor = await toBitmap(
       sharp({ text: { text, font: `${fontFamily} ${size}`, fontfile: FONT, rgba: true } }),
     );
     const middle = top + px(style.paddingTop + lineHeight * (index + 0.5));
-    layers.push(layer(ink, px(style.paddingLeft), middle - (ink.height >> 1)));
+    layers.push(layer(textColor, px(style.paddingLeft), middle - (textColor.height >> 1)));
   }
   return layers;
 }

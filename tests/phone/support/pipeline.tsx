@@ -1,14 +1,14 @@
-// The photo pipeline without the screens: the real store, stage and queue.
+// The photo pipeline without the screens: the real store, renderer and queue.
 import { cleanupAsync, render } from '@testing-library/react-native/pure';
 import { CameraView } from 'expo-camera';
 
 import { freezeFacts } from '@/core/stamp/freeze';
-import { StampStage } from '@/src/components/StampStage';
+import { StampCanvas } from '@/src/components/StampCanvas';
 import { photos } from '@/src/services/database/schema';
 import { createJob, updateJob } from '@/src/services/jobs/jobs';
-import { expose } from '@/src/services/photos/exposure';
-import { admitPhoto } from '@/src/services/photos/intake';
-import { createStage } from '@/src/services/photos/stage';
+import { takePhoto } from '@/src/services/photos/takePhoto';
+import { savePhoto } from '@/src/services/photos/savePhoto';
+import { createStampRenderer } from '@/src/services/photos/stampRenderer';
 import { createStampQueue } from '@/src/services/photos/stampQueue';
 import { openStore } from '@/src/services/store/launch';
 import { phone } from '../fakes/phone';
@@ -18,9 +18,9 @@ let stopQueue = () => {};
 afterEach(() => stopQueue());
 
 export function startStamping(store) {
-  const stage = createStage();
-  render(<StampStage stage={stage} />);
-  stopQueue = createStampQueue(store, stage.capture, () => {}).start();
+  const renderer = createStampRenderer();
+  render(<StampCanvas renderer={renderer} />);
+  stopQueue = createStampQueue(store, renderer.capture, () => {}).start();
   return store;
 }
 
@@ -48,7 +48,7 @@ export function factsOf(index = 0) {
 }
 
 export const shoot = (store, jobId, facts = factsOf(), phase = 'before') =>
-  admitPhoto(store, { jobId, phase }, facts, expose(new CameraView({})));
+  savePhoto(store, { jobId, phase }, facts, takePhoto(new CameraView({})));
 
 /** Every row, hidden ones included. */
 export const photoRows = (store) =>

@@ -1,9 +1,9 @@
 import type { Size } from '@/core/geometry';
 import { PHASE_NAMES, type Phase } from '@/core/jobs';
-import { markup, tidy, type Markup } from '@/core/markup';
+import { markup, cleanText, type Markup } from '@/core/markup';
 import type { ShownPhoto } from '@/core/records';
 import { stampLines } from '@/core/stamp/text';
-import { counted } from '@/src/utils/words';
+import { pluralize } from '@/src/utils/pluralize';
 
 // Lengths here are shares of a column's width.
 
@@ -17,7 +17,7 @@ const percent = (share: number) => `${(share * 100).toFixed(2)}%`;
 function figure(photo: ShownPhoto, source: string, rowHeight: number): Markup {
   const height = Math.min(heightOf(photo), rowHeight);
   const padding = `${percent((rowHeight - height) / 2)} ${percent((1 - height / heightOf(photo)) / 2)}`;
-  const caption = tidy(photo.caption);
+  const caption = cleanText(photo.caption);
   const [time, place] = stampLines(photo);
   return markup`<figure>
 <div class="mount" style="padding: ${padding}"><img alt="" width="${photo.width}" height="${photo.height}" src="${source}"></div>
@@ -31,7 +31,7 @@ export function photoGrid(
   photos: ShownPhoto[],
   sources: ReadonlyMap<string, string>,
 ): Markup[] {
-  const heading = markup`<h2>${PHASE_NAMES[phase]} <span class="quiet">${counted(photos.length, 'photo')}</span></h2>`;
+  const heading = markup`<h2>${PHASE_NAMES[phase]} <span class="quiet">${pluralize(photos.length, 'photo')}</span></h2>`;
   return Array.from({ length: Math.ceil(photos.length / 2) }, (_, row) => {
     const pair = photos.slice(row * 2, row * 2 + 2);
     const rowHeight = Math.min(TALLEST_ROW, Math.max(...pair.map(heightOf)));

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { PHASES } from '@/core/jobs';
-import { markup, tidy, type Markup } from '@/core/markup';
+import { markup, cleanText, type Markup } from '@/core/markup';
 import { formatMoney } from '@/core/money/format';
 import type { ReportSnapshot } from '@/core/records';
 import type { Paper } from '@/src/services/device/print.types';
@@ -21,13 +21,13 @@ export interface ReportSetup {
 
 /** The details that were filled in, as one quiet line. */
 function detailLine(...details: string[]): Markup | string {
-  const line = details.map(tidy).filter(Boolean).join(' · ');
+  const line = details.map(cleanText).filter(Boolean).join(' · ');
   return line && markup`<p class="quiet">${line}</p>`;
 }
 
 function header({ job, profile }: ReportSnapshot, logo: string | null): Markup {
-  const name = tidy(profile.name);
-  const licence = tidy(profile.licenceNo);
+  const name = cleanText(profile.name);
+  const licence = cleanText(profile.licenceNo);
   const business = [
     name && markup`<b>${name}</b>`,
     detailLine(profile.phone, profile.email),
@@ -41,10 +41,10 @@ ${business.length > 0 && markup`<div class="business">${business}</div>`}
 }
 
 function summary({ job }: ReportSnapshot): Markup {
-  const address = tidy(job.address);
+  const address = cleanText(job.address);
   const amount = job.amountDue !== null && formatMoney(job.amountDue, job.currency);
   return markup`<div class="summary">
-<div><h3>Client</h3><b>${tidy(job.clientName)}</b>${detailLine(job.clientPhone)}${detailLine(job.clientEmail)}</div>
+<div><h3>Client</h3><b>${cleanText(job.clientName)}</b>${detailLine(job.clientPhone)}${detailLine(job.clientEmail)}</div>
 ${address && markup`<div><h3>Job address</h3><p class="typed">${address}</p></div>`}
 ${amount && markup`<div class="amount"><h3>Amount due</h3><b>${amount}</b></div>`}
 </div>`;
@@ -56,8 +56,8 @@ export function renderReport(
   images: ReportImages,
   { fonts, paper }: ReportSetup,
 ): string {
-  const notes = tidy(snapshot.job.notes);
-  const payment = tidy(snapshot.profile.paymentInstructions);
+  const notes = cleanText(snapshot.job.notes);
+  const payment = cleanText(snapshot.profile.paymentInstructions);
   const grids = PHASES.map((phase) =>
     photoGrid(
       phase,
@@ -70,7 +70,7 @@ export function renderReport(
 <head>
 <meta charset="utf-8">
 <meta name="format-detection" content="telephone=no">
-<title>Job report for ${tidy(snapshot.job.clientName)}</title>
+<title>Job report for ${cleanText(snapshot.job.clientName)}</title>
 <style>${styleSheet(fonts, paper)}</style>
 </head>
 <body>

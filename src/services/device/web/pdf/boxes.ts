@@ -1,12 +1,12 @@
 import type { jsPDF } from 'jspdf';
 
 import type { Placed } from './pagedFrame';
-import { pointsOf, rgbOf, turnTo } from './sheets';
+import { pointsOf, rgbOf, goToPage } from './pages';
 
 function fill(pdf: jsPDF, place: Placed, color: string, radius = 0): void {
   const rgb = rgbOf(color);
   if (!rgb || place.height === 0) return;
-  turnTo(pdf, place)
+  goToPage(pdf, place)
     .setFillColor(...rgb)
     .roundedRect(place.x, place.y, place.width, place.height, radius, radius, 'F');
 }
@@ -26,5 +26,5 @@ export function drawPicture(pdf: jsPDF, place: Placed, dataUri: string): void {
   // Without an alias jsPDF hashes part of the picture, and takes two with one hash for the same.
   const alias = `${place.page} ${x} ${y}`;
   const format = dataUri.startsWith('data:image/png') ? 'PNG' : 'JPEG';
-  turnTo(pdf, place).addImage(dataUri, format, x, y, width, height, alias, 'FAST');
+  goToPage(pdf, place).addImage(dataUri, format, x, y, width, height, alias, 'FAST');
 }

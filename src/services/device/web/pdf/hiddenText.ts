@@ -1,7 +1,7 @@
 import type { jsPDF } from 'jspdf';
 
 import type { Run } from './runs';
-import { turnTo } from './sheets';
+import { goToPage } from './pages';
 
 /** The part of jsPDF's plug-in interface that its types leave out. */
 interface PluginApi {
@@ -68,7 +68,7 @@ export function createHiddenText(pdf: jsPDF): (run: Run, baseline: number, size:
   );
 
   return (run, baseline, size) => {
-    const y = turnTo(pdf, run).internal.pageSize.getHeight() - baseline;
+    const y = goToPage(pdf, run).internal.pageSize.getHeight() - baseline;
     api.write(`q 1 0 0 1 ${run.x.toFixed(2)} ${y.toFixed(2)} cm /Hidden${waiting.length} Do Q`);
     waiting.push({ run, size });
   };

@@ -4,7 +4,7 @@ import { drawPicture } from './boxes';
 import { createHiddenText } from './hiddenText';
 import type { PagedDocument } from './pagedFrame';
 import { runsOf, type Run } from './runs';
-import { pointsOf, rgbOf, turnTo } from './sheets';
+import { pointsOf, rgbOf, goToPage } from './pages';
 
 /** 216 dots to the inch. */
 const PIXELS_PER_POINT = 3;
@@ -65,7 +65,7 @@ export function createTextWriter(
     for (const run of runsOf(node, paged, fontHas)) {
       const baseline = run.y + run.height * BASELINE_SHARE;
       if (run.inFont) {
-        turnTo(pdf, run).text(run.text, run.x, baseline);
+        goToPage(pdf, run).text(run.text, run.x, baseline);
       } else {
         drawAsPicture(pdf, paged, run, style);
         writeHidden(run, baseline, size);

@@ -1,0 +1,40 @@
+/** Brightness from 0 to 255, row by row, of a picture scaled to `SAMPLE_EDGE` square and laid over white. */
+export type Sample = number[];
+
+export const SAMPLE_EDGE = 64;
+const BLOCK_EDGE = 16;
+/** Well above what JPEG and resampling do to a block's mean. */
+const BLOCK_TOLERANCE = 28;
+/** Under the band, even a white scene is darker than this. */
+const BAND_BACKGROUND_MAX = 90;
+const BAND_TEXT_MIN = 110;
+
+export function toSample(rgba: Uint8Array): Sample {
+  return Array.from({ length: rgba.length / 4 }, (_, pixel) => {
+    const [red = 0, green = 0, blue = 0, alpha = 0] = rgba.subarray(pixel * 4, pixel * 4 + 4);
+    return 255 - ((255 - (0.299 * red + 0.587 * green + 0.114 * blue)) * alpha) / 255;
+  });
+}
+
+/** Whether two samples show the same scene. A capture made before its image was drawn does not. */
+export function looksAlike(a: Sample, b: Sample): boolean {
+  const blocksPerRow = SAMPLE_EDGE / BLOCK_EDGE;
+  const gaps = new Array<number>(blocksPerRow ** 2).fill(0);
+  a.forEach((value, pixel) => {
+    const block =
+      Math.floor(pixel / SAMPLE_EDGE / BLOCK_EDGE) * blocksPerRow +
+      Math.floor((pixel % SAMPLE_EDGE) / BLOCK_EDGE);
+    gaps[block] = (gaps[block] ?? 0) + value - (b[pixel] ?? NaN);
+  });
+  return gaps.every((gap) => Math.abs(gap) / BLOCK_EDGE ** 2 <= BLOCK_TOLERANCE);
+}
+
+/** Whether a sample of the band's first characters has a dark background, and light text on both lines. */
+export function showsTwoLines(band: Sample): boolean {
+  const half = band.length / 2;
+  return [band.slice(0, half), band.slice(half)].every(
+    (line) =>
+      line.filter((value) => value <= BAND_BACKGROUND_MAX).length > half / 3 &&
+      line.some((value) => value >= BAND_TEXT_MIN),
+  );
+}

@@ -1,0 +1,94 @@
+import { getPendingResultAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import type { StampFacts } from '@/core/stamp/facts';
+import { MAX_IMPORTS_AT_ONCE } from '@/src/config/limits';
+import { errorMessage, UserError } from '@/src/utils/errors';
+import { pluralize } from '@/src/utils/pluralize';
+import { loadPreferences } from '../settings/preferences';
+import type { Store } from '../store/store';
+import { savePhoto, JOB_IS_FULL, countFreePhotoSlots } from './savePhoto';
+import { pendingImport, type JobPhase } from './pendingImport';
+import { pickerError, pickFiles, withPickedFile, type PickedFile } from './picker';
+
+export interface ImportOutcome {
+  added: number;
+  /** One sentence for each file that was left out, or for all that a limit left out. */
+  skipped: string[];
+}
+
+const setPending = ({ database }: Store, jobPhase: JobPhase | null) =>
+  database.write((db) => pendingImport.set(db, jobPhase));
+
+async function importFiles(
+  store: Store,
+  jobPhase: JobPhase,
+  picked: PickedFile[],
+  onProgress?: (fraction: number) => void,
+): Promise<ImportOutcome> {
+  const { dateFormat } = await loadPreferences(store);
+  const room = await store.database.read((db) => countFreePhotoSlots(db, jobPhase.jobId));
+  const outcome: ImportOutcome = { added: 0, skipped: [] };
+  let overLimit = 0;
+
+  for (const [index, file] of picked.entries()) {
+    onProgress?.(index / picked.length);
+    try {
+      // Not every picker keeps to the limit that it was given.
+      if (outcome.added >= Math.min(room, MAX_IMPORTS_AT_ONCE)) {
+        overLimit += 1;
+        continue;
+      }
+      const { time, place } = await withPickedFile(store.files, file, async (metadata) => metadata);
+      const facts: StampFacts = { source: 'library', dateFormat, ...time, ...place };
+      await savePhoto(store, jobPhase, facts, Promise.resolve(file.uri));
+      outcome.added += 1;
+    } catch (error) {
+      outcome.skipped.push(`${file.fileName ?? `Photo ${index + 1}`}: ${errorMessage(error)}`);
+    } finally {
+      store.files.discardTemporary(file.uri);
+    }
+  }
+
+  if (overLimit > 0) {
+    const limit =
+      room <= MAX_IMPORTS_AT_ONCE ? JOB_IS_FULL : `Up to ${MAX_IMPORTS_AT_ONCE} can be imported at a time.`;
+    outcome.skipped.push(`${pluralize(overLimit, 'photo')} skipped. ${limit}`);
+  }
+  return outcome;
+}
+
+/** Lets the user choose photos, and queues each for stamping with the time and place in its own file. */
+export async function importFromLibrary(
+  store: Store,
+  jobPhase: JobPhase,
+  onProgress?: (fraction: number) => void,
+): Promise<ImportOutcome> {
+  const room = await store.database.read((db) => countFreePhotoSlots(db, jobPhase.jobId));
+  if (room === 0) throw new UserError(JOB_IS_FULL);
+  await setPending(store, jobPhase);
+  try {
+    return await importFiles(
+      store,
+      jobPhase,
+      await pickFiles(Math.min(room, MAX_IMPORTS_AT_ONCE)),
+      onProgress,
+    );
+  } finally {
+    // If this cannot be written, the next launch clears it.
+    await setPending(store, null).catch(() => undefined);
+  }
+}
+
+/** At launch: takes the selection of a picker that outlived the app. Null if there was none. */
+export async function resumeImport(store: Store): Promise<ImportOutcome | null> {
+  const jobPhase = await store.database.read(pendingImport.get);
+  if (!jobPhase) return null;
+  try {
+    const result = Platform.OS === 'android' ? await getPendingResultAsync() : null;
+    if (result && 'message' in result) throw pickerError(result.message);
+    return result?.assets ? await importFiles(store, jobPhase, result.assets) : null;
+  } finally {
+    await setPending(store, null);
+  }
+}

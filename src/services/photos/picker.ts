@@ -1,0 +1,68 @@
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { readMetadata, type PhotoMetadata } from '@/core/exif/read';
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_MEGAPIXELS } from '@/src/config/limits';
+import { errorMessage, UserError } from '@/src/utils/errors';
+import type { FileStore } from '../device/files.types';
+import { openPicture } from '../device/pictures';
+import type { Picture } from '../device/pictures.types';
+import { runInImageQueue, withPicture } from './bitmaps';
+
+export type PickedFile = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'width' | 'height'>;
+
+export const pickerError = (cause: string): UserError =>
+  new UserError(
+    `The photo library could not hand over one of those files, so none was added. Choose again without it. (${cause})`,
+  );
+
+/** Opens the system's picker, which needs no permission. `limit` is at least 1: the picker reads 0 as no limit. */
+export async function pickFiles(limit: number): Promise<PickedFile[]> {
+  try {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+      // Only with these three is the file handed over as it is, metadata included.
+      quality: 1,
+      exif: true,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+    });
+    return assets ?? [];
+  } catch (error) {
+    throw pickerError(errorMessage(error));
+  }
+}
+
+/** Checks a picked file against the limits, cheapest check first, then decodes it for `work`. */
+export async function withPickedFile<T>(
+  files: FileStore,
+  { uri, width, height }: PickedFile,
+  work: (metadata: PhotoMetadata, picture: Picture) => Promise<T>,
+): Promise<T> {
+  const size = await files.sizeOfTemporary(uri);
+  if (size === 0) throw new UserError('The file is empty.');
+  if (size > MAX_IMPORT_MEGABYTES * 1e6)
+    throw new UserError(`The file is over the limit of ${MAX_IMPORT_MEGABYTES} MB.`);
+  if (width * height > MAX_IMPORT_MEGAPIXELS * 1e6) {
+    throw new UserError(`The image is over the limit of ${MAX_IMPORT_MEGAPIXELS} megapixels.`);
+  }
+  const metadata = readMetadata(await files.readTemporary(uri));
+  if (!metadata) throw new UserError('The file is not a JPEG, HEIC, PNG or WebP image.');
+
+  const undecodable = (): never => {
+    throw new UserError(
+      metadata.format === 'heic' && Platform.OS === 'web'
+        ? 'This browser cannot decode HEIC. Import it in the phone app, or save it as a JPEG.'
+        : 'The image is damaged, or this device cannot decode it.',
+    );
+  };
+  return runInImageQueue(() =>
+    withPicture(openPicture(uri).catch(undecodable), (picture) => work(metadata, picture)),
+  );
+}

@@ -1,4 +1,0 @@
-/** Whether writing `changes` would alter `row`. */
-export function alters<Row extends object>(row: Row, changes: Partial<Row>): boolean {
-  return (Object.keys(changes) as (keyof Row)[]).some((key) => changes[key] !== row[key]);
-}

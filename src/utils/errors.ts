@@ -1,0 +1,25 @@
+/** An error whose message was written for the user. */
+export class UserError extends Error {}
+
+/** For the parts that a browser fetches after the first screen. */
+export function throwLoadError(cause: unknown): never {
+  throw new UserError('Part of the app has not loaded. Check your connection.', { cause });
+}
+
+const DISK_FULL = /ENOSPC|SQLITE_FULL|disk is full|no space left|enough space|out of space|quota/i;
+
+/** The error and, in order, what caused it. */
+function chainOf(error: unknown): unknown[] {
+  return error instanceof Error && error.cause ? [error, ...chainOf(error.cause)] : [error];
+}
+
+/** One sentence for the user about anything that was thrown. */
+export function errorMessage(error: unknown): string {
+  if (error instanceof UserError) return error.message;
+  const chain = chainOf(error);
+  if (chain.some((link) => DISK_FULL.test(String(link)))) {
+    return 'This device’s storage is full. Free some space, then try again.';
+  }
+  const root = chain.at(-1);
+  return root instanceof Error ? root.message : String(root);
+}
