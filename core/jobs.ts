@@ -3,6 +3,9 @@ export type Phase = (typeof PHASES)[number];
 
 export const PHASE_NAMES: Record<Phase, string> = { before: 'Before', after: 'After' };
 
+export const inPhase = <T extends { phase: Phase }>(photos: readonly T[], phase: Phase): T[] =>
+  photos.filter((photo) => photo.phase === phase);
+
 /** In the order that a job moves through them. */
 export const JOB_STATUSES = ['draft', 'reported', 'shared', 'paid'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];

@@ -1,16 +1,6 @@
-/** Longest text that each field holds, in characters. */
-export const TEXT_LIMITS = {
-  name: 120,
-  phone: 40,
-  email: 254,
-  address: 300,
-  notes: 5000,
-  caption: 200,
-  website: 200,
-  licenceNo: 60,
-  paymentInstructions: 1000,
-} as const;
+// The limit of each text field stands with the field, in records.ts.
 
+export const MAX_EMAIL_LENGTH = 254;
 /** 1,000,000.00 in minor units. */
 export const MAX_AMOUNT = 100_000_000;
 export const MAX_PHOTOS_PER_JOB = 100;

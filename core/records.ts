@@ -1,78 +1,96 @@
 import { z } from 'zod';
 
-import { JOB_STATUSES, PHASES } from './jobs';
-import { MAX_AMOUNT, MAX_PHOTO_EDGE, TEXT_LIMITS } from './limits';
-import { DATE_FORMATS, NO_GPS_REASONS, PHOTO_SOURCES, type StampFacts } from './stamp/facts';
+import { isBlank, labelled, textField } from './fields';
+import { JOB_STATUSES, PHASE_NAMES, PHASES } from './jobs';
+import { MAX_AMOUNT, MAX_EMAIL_LENGTH, MAX_PHOTO_EDGE, MAX_PHOTOS_PER_JOB } from './limits';
+import { formatMoney } from './money/format';
+import { stampFactsSchema } from './stamp/facts';
 
 // The records as they mean the same on every device. Paths and queue states belong to one device and are
 // not here. Instants are epoch milliseconds, and text that was left blank is the empty string.
+// A new field must end in `.default(…)`: see "Adding a synced field" in docs/architecture.md.
 
-const instant = z.int();
-const text = (limit: number) => z.string().max(limit);
+/** Up to the year 9999, so that every instant can be shown as a date. */
+export const instant = z.int().min(0).max(253_402_300_799_999);
 const pixels = z.int().min(1).max(MAX_PHOTO_EDGE);
 
+/** What the user enters for a job. */
 export const jobDetailsSchema = z.object({
-  clientName: text(TEXT_LIMITS.name),
-  clientPhone: text(TEXT_LIMITS.phone),
-  clientEmail: text(TEXT_LIMITS.email),
-  address: text(TEXT_LIMITS.address),
-  notes: text(TEXT_LIMITS.notes),
-  amountDue: z.int().min(0).max(MAX_AMOUNT).nullable(),
-  currency: z.string().regex(/^[A-Z]{3}$/),
+  clientName: textField('Client name', 120),
+  address: textField('Job address', 300),
+  clientPhone: textField('Phone', 40),
+  clientEmail: textField('Email', MAX_EMAIL_LENGTH),
+  notes: textField('Notes', 5000),
+  amountDue: labelled('Amount due', z.int().min(0).max(MAX_AMOUNT).nullable(), (amount, { currency }) =>
+    amount === null ? '' : formatMoney(amount, String(currency)),
+  ),
+  currency: labelled('Currency', z.string().regex(/^[A-Z]{3}$/)),
 });
 export type JobDetails = z.infer<typeof jobDetailsSchema>;
 
+export const jobSchema = jobDetailsSchema.extend({ status: z.enum(JOB_STATUSES), createdAt: instant });
+
+/** Every job is given a currency, so that alone does not count. */
+export const isBlankJob = (job: JobDetails): boolean => isBlank(jobDetailsSchema, { ...job, currency: null });
+
+/** What the user types into the business profile. */
 export const businessDetailsSchema = z.object({
-  name: text(TEXT_LIMITS.name),
-  phone: text(TEXT_LIMITS.phone),
-  email: text(TEXT_LIMITS.email),
-  website: text(TEXT_LIMITS.website),
-  licenceNo: text(TEXT_LIMITS.licenceNo),
-  paymentInstructions: text(TEXT_LIMITS.paymentInstructions),
+  name: textField('Business name', 120),
+  phone: textField('Phone', 40),
+  email: textField('Email', MAX_EMAIL_LENGTH),
+  website: textField('Website', 200),
+  licenceNo: textField('Licence number', 60),
+  paymentInstructions: textField('Payment instructions', 1000),
 });
 export type BusinessDetails = z.infer<typeof businessDetailsSchema>;
 
-export const stampFactsSchema = z.object({
-  source: z.enum(PHOTO_SOURCES),
-  takenAt: instant.nullable(),
-  localTime: z
-    .string()
-    .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/)
-    .nullable(),
-  offsetMinutes: z.int().min(-840).max(840).nullable(),
-  dateFormat: z.enum(DATE_FORMATS),
-  lat: z.number().min(-90).max(90).nullable(),
-  lng: z.number().min(-180).max(180).nullable(),
-  accuracyM: z.number().positive().nullable(),
-  fixAgeMs: z.int().nullable(),
-  noGpsReason: z.enum(NO_GPS_REASONS).nullable(),
-}) satisfies z.ZodType<StampFacts>;
+const logoFileName = z.string().regex(/^[0-9a-f-]{36}\.(png|jpg)$/);
 
-/** A stamped photo as a client sees it. The size is the stamped copy's. */
-export const shownPhotoSchema = stampFactsSchema.extend({
-  id: z.uuid(),
-  phase: z.enum(PHASES),
-  caption: text(TEXT_LIMITS.caption),
-  width: pixels,
-  height: pixels,
-});
-export type ShownPhoto = z.infer<typeof shownPhotoSchema>;
-
-/** `logoName` is the logo's file name, which is new for each logo that is chosen. */
+/** `logoName` is new for each logo that is chosen. */
 export const profileSnapshotSchema = businessDetailsSchema.extend({
-  logoName: z
-    .string()
-    .regex(/^[0-9a-f-]{36}\.(png|jpg)$/)
-    .nullable(),
+  logoName: labelled('Logo', logoFileName.nullable(), (name) => (name ? `Image ${name.slice(0, 4)}` : '')),
 });
 export type ProfileSnapshot = z.infer<typeof profileSnapshotSchema>;
 
+export const isBlankProfile = (profile: Partial<ProfileSnapshot>): boolean =>
+  isBlank(profileSnapshotSchema, profile);
+
+/** What the user enters for a photo. */
+export const photoDetailsSchema = z.object({
+  caption: textField('Caption', 200),
+  phase: labelled('Phase', z.enum(PHASES), (phase) => PHASE_NAMES[phase]),
+});
+
+/** All that can change in a photo once it is stamped. */
+export const photoEditsSchema = photoDetailsSchema.extend({ order: z.int() });
+
+/** What never changes in a photo. The size is the stamped copy's. */
+const stampedPhotoSchema = stampFactsSchema.extend({ width: pixels, height: pixels });
+
+export const photoSchema = stampedPhotoSchema.extend({
+  ...photoEditsSchema.shape,
+  jobId: z.uuid(),
+  createdAt: instant,
+});
+
+/** A photo as a client sees it. */
+const shownPhotoSchema = stampedPhotoSchema.extend({ ...photoDetailsSchema.shape, id: z.uuid() });
+export type ShownPhoto = z.infer<typeof shownPhotoSchema>;
+
 /** All that a report prints. Photos are in strip order. */
 export const reportSnapshotSchema = z.object({
-  job: jobDetailsSchema.extend({ createdAt: instant }),
+  job: jobDetailsSchema.extend({ createdAt: z.int() }),
   profile: profileSnapshotSchema,
   photos: z.array(shownPhotoSchema),
 });
 export type ReportSnapshot = z.infer<typeof reportSnapshotSchema>;
 
-export const jobStatusSchema = z.enum(JOB_STATUSES);
+export const reportSchema = z.object({
+  jobId: z.uuid(),
+  generatedAt: instant,
+  // Two devices can each fill a job, and sync drops no photo to meet the cap.
+  snapshot: reportSnapshotSchema.refine(
+    ({ photos }) => photos.length <= 10 * MAX_PHOTOS_PER_JOB,
+    'Too many photos',
+  ),
+});

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** The first is the default. Each is also a date-fns pattern. */
 export const DATE_FORMATS = ['yyyy-MM-dd', 'dd/MM/yyyy', 'MM/dd/yyyy'] as const;
 export type DateFormat = (typeof DATE_FORMATS)[number];
@@ -15,29 +17,37 @@ export const NO_GPS_REASONS = [
 ] as const;
 export type NoGpsReason = (typeof NO_GPS_REASONS)[number];
 
-export interface StampTime {
+const stampTimeSchema = z.object({
   /** Epoch milliseconds. Null for an import whose file gives no time or no offset. */
-  takenAt: number | null;
+  takenAt: z.int().nullable(),
   /** The clock as it read where the photo was taken: `2027-01-06T14:03:27`. */
-  localTime: string | null;
-  offsetMinutes: number | null;
-}
+  localTime: z
+    .string()
+    .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/)
+    .nullable(),
+  offsetMinutes: z.int().min(-840).max(840).nullable(),
+});
+export type StampTime = z.infer<typeof stampTimeSchema>;
 
-export interface StampPlace {
-  lat: number | null;
-  lng: number | null;
-  accuracyM: number | null;
+const stampPlaceSchema = z.object({
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+  accuracyM: z.number().positive().nullable(),
   /** How long before the tap the fix was made. */
-  fixAgeMs: number | null;
+  fixAgeMs: z.int().nullable(),
   /** Why a camera shot has no position. Null for an import. */
-  noGpsReason: NoGpsReason | null;
-}
+  noGpsReason: z.enum(NO_GPS_REASONS).nullable(),
+});
+export type StampPlace = z.infer<typeof stampPlaceSchema>;
 
 /** Everything that a stamp says. Frozen when the photo is taken or imported, and never changed. */
-export interface StampFacts extends StampTime, StampPlace {
-  source: (typeof PHOTO_SOURCES)[number];
-  dateFormat: DateFormat;
-}
+export const stampFactsSchema = z.object({
+  source: z.enum(PHOTO_SOURCES),
+  dateFormat: z.enum(DATE_FORMATS),
+  ...stampTimeSchema.shape,
+  ...stampPlaceSchema.shape,
+});
+export type StampFacts = z.infer<typeof stampFactsSchema>;
 
 export const NO_TIME: StampTime = { takenAt: null, localTime: null, offsetMinutes: null };
 

@@ -1,47 +1,16 @@
-import { PHASE_NAMES } from '../jobs';
-import { formatMoney } from '../money/format';
+import { labelOf } from '../fields';
+import { DATA_SCHEMAS } from '../wire/sync';
 import type { DeviceContent } from './merge';
 
 export type Fields = [label: string, value: string][];
 
 /** What the user can change in a record, in the words of its screen. */
-function fieldsOf(content: DeviceContent): Fields {
-  if (content.deleted || content.data === null) return [];
-  switch (content.kind) {
-    case 'job': {
-      const { clientName, address, clientPhone, clientEmail, notes, amountDue, currency } = content.data;
-      const amount = amountDue === null ? '' : formatMoney(amountDue, currency);
-      return [
-        ['Client name', clientName],
-        ['Job address', address],
-        ['Phone', clientPhone],
-        ['Email', clientEmail],
-        ['Notes', notes],
-        ['Amount due', amount],
-        ['Currency', currency],
-      ];
-    }
-    case 'photo':
-      return [
-        ['Caption', content.data.caption],
-        ['Phase', PHASE_NAMES[content.data.phase]],
-      ];
-    case 'profile': {
-      const { name, phone, email, website, licenceNo, paymentInstructions, logoName } = content.data;
-      const logo = logoName === null ? '' : `Image ${logoName.slice(0, 4)}`;
-      return [
-        ['Business name', name],
-        ['Phone', phone],
-        ['Email', email],
-        ['Website', website],
-        ['Licence number', licenceNo],
-        ['Payment instructions', paymentInstructions],
-        ['Logo', logo],
-      ];
-    }
-    case 'report':
-      return [];
-  }
+function fieldsOf({ kind, deleted, data }: DeviceContent): Fields {
+  const values: Record<string, unknown> = deleted || data === null ? {} : data;
+  return Object.entries(DATA_SCHEMAS[kind].shape).flatMap(([name, field]): Fields => {
+    const shown = labelOf(field);
+    return shown && name in values ? [[shown.label, shown.format(values[name], values)]] : [];
+  });
 }
 
 /** The fields of `shown` that are not the same in `other`. Beside a deleted record, those that are filled in. */

@@ -1,5 +1,9 @@
+import isEqual from 'fast-deep-equal';
+
+import { defaultsOf, pickFields } from '../fields';
 import { laterStatus } from '../jobs';
-import type { Change, Content, DataOf, DeviceKind } from '../wire/sync';
+import { isBlankProfile, photoEditsSchema } from '../records';
+import { DATA_SCHEMAS, type Change, type Content, type DeviceKind, type SentData } from '../wire/sync';
 
 /** Two changes made this close together are for the user to choose between. */
 const CONFLICT_WINDOW_MS = 5000;
@@ -22,16 +26,21 @@ export interface Merged {
   replaces: 'seen' | 'unseen' | null;
 }
 
-/** Equal for two records that the user would call the same. Both must come from `DATA_SCHEMAS`. */
-export function fingerprint({ deleted, data }: Pick<Content, 'deleted' | 'data'>): string {
-  return deleted ? 'deleted' : JSON.stringify({ ...data, status: undefined });
+/** Whether the user would call two versions of a record the same. A job's status does not count. */
+export function hasSameContent(a: Content, b: Content): boolean {
+  if (a.deleted || b.deleted) return a.deleted === b.deleted;
+  const defaults = defaultsOf(DATA_SCHEMAS[a.kind]);
+  return isEqual({ ...defaults, ...a.data, status: null }, { ...defaults, ...b.data, status: null });
 }
 
-const isBlankProfile = ({ kind, data }: DeviceContent) =>
-  kind === 'profile' && Object.values(data ?? {}).every((value) => value === null || value.trim() === '');
+const holdsBlankProfile = ({ kind, data }: DeviceContent) => kind === 'profile' && isBlankProfile(data ?? {});
+
+/** A client that does not know a field leaves it out, and must not erase it. */
+const keepMissingFields = (change: Change, stored: StoredContent | null): Change =>
+  change.data && stored?.data ? ({ ...change, data: { ...stored.data, ...change.data } } as Change) : change;
 
 /** Status only rises, only a payment makes it paid, and a paid job's amount is locked. */
-function guardJob(pushed: DataOf<'job'>, stored: DataOf<'job'> | null): DataOf<'job'> {
+function guardJob(pushed: SentData<'job'>, stored: SentData<'job'> | null): SentData<'job'> {
   const status = laterStatus(stored?.status ?? 'draft', pushed.status === 'paid' ? 'draft' : pushed.status);
   return stored?.status === 'paid'
     ? { ...pushed, amountDue: stored.amountDue, currency: stored.currency, status }
@@ -52,9 +61,8 @@ function reconcile(
     ];
   }
   if (change.kind === 'photo' && change.data && stored?.kind === 'photo' && stored.data) {
-    // A stamp never changes, so only these can.
-    const { caption, phase, order } = change.data;
-    return [{ ...change, data: { ...stored.data, caption, phase, order } }, stored];
+    // A stamp never changes.
+    return [{ ...change, data: { ...stored.data, ...pickFields(photoEditsSchema, change.data) } }, stored];
   }
   // A report never changes, and a deleted record keeps its data until the purge.
   return [
@@ -70,7 +78,7 @@ export function mergeChange(
   writer: string,
   now: number,
 ): Merged {
-  const [proposed, kept] = reconcile(change, stored);
+  const [proposed, kept] = reconcile(keepMissingFields(change, stored), stored);
   const pushedAt = Math.min(change.updatedAt, now);
   if (!stored || !kept)
     return { outcome: 'accepted', content: { ...proposed, updatedAt: pushedAt }, replaces: 'seen' };
@@ -82,13 +90,13 @@ export function mergeChange(
     replaces,
   });
 
-  if (change.statusOnly || fingerprint(proposed) === fingerprint(stored)) return keep('accepted');
+  if (change.statusOnly || hasSameContent(proposed, stored)) return keep('accepted');
   if (stored.data === null) return keep('gone');
   if (change.kind === 'report') return stored.deleted ? keep('superseded') : take('seen');
-  if (isBlankProfile(proposed)) return keep('superseded');
+  if (holdsBlankProfile(change)) return keep('superseded');
   // A device whose reply was lost is behind only its own change.
   if (writer === stored.writer) return change.edit > stored.edit ? take('seen') : keep('accepted');
-  if (change.baseVersion === stored.version || isBlankProfile(stored)) return take('seen');
+  if (change.baseVersion === stored.version || holdsBlankProfile(stored)) return take('seen');
 
   const lead = pushedAt - stored.updatedAt;
   if (Math.abs(lead) <= CONFLICT_WINDOW_MS) return keep('conflict');

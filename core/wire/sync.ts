@@ -1,13 +1,8 @@
 import { z } from 'zod';
 
-import { MAX_PHOTOS_PER_JOB, MAX_PUSH_RECORDS } from '../limits';
-import {
-  jobDetailsSchema,
-  jobStatusSchema,
-  profileSnapshotSchema,
-  reportSnapshotSchema,
-  shownPhotoSchema,
-} from '../records';
+import { asSent, type Sent } from '../fields';
+import { MAX_PUSH_RECORDS } from '../limits';
+import { instant, jobSchema, photoSchema, profileSnapshotSchema, reportSchema } from '../records';
 import { accountSchema } from './account';
 import { paymentSchema, portalLinkSchema } from './portal';
 
@@ -21,31 +16,23 @@ export type Kind = DeviceKind | (typeof SERVER_KINDS)[number];
 /** Each account has one profile, always under this id. */
 export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
 
-/** Up to the year 9999, so that every instant can be shown as a date. */
-const instant = z.int().min(0).max(253_402_300_799_999);
-
-/** What each kind of record holds. Parsing drops everything else, local paths included, and fixes the key order. */
+/** What each kind of record holds. Parsing drops everything else, local paths included. */
 export const DATA_SCHEMAS = {
   profile: profileSnapshotSchema,
-  job: jobDetailsSchema.extend({ status: jobStatusSchema, createdAt: instant }),
-  photo: shownPhotoSchema.omit({ id: true }).extend({ jobId: z.uuid(), order: z.int(), createdAt: instant }),
-  report: z.object({
-    jobId: z.uuid(),
-    generatedAt: instant,
-    // Two devices can each fill a job, and sync drops no photo to meet the cap.
-    snapshot: reportSnapshotSchema.refine(
-      ({ photos }) => photos.length <= 10 * MAX_PHOTOS_PER_JOB,
-      'Too many photos',
-    ),
-  }),
+  job: jobSchema,
+  photo: photoSchema,
+  report: reportSchema,
   link: portalLinkSchema,
   payment: paymentSchema,
 };
 export type DataOf<K extends Kind> = z.infer<(typeof DATA_SCHEMAS)[K]>;
 
+/** A field that is missing here is left as the receiver has it, or else reads as its default. */
+export type SentData<K extends Kind> = Sent<(typeof DATA_SCHEMAS)[K]>;
+
 /** `data` is null where only the fact of a deletion is known. */
 export type Content<Kinds extends Kind = Kind> = {
-  [K in Kinds]: { kind: K; id: string; updatedAt: number; deleted: boolean; data: DataOf<K> | null };
+  [K in Kinds]: { kind: K; id: string; updatedAt: number; deleted: boolean; data: SentData<K> | null };
 }[Kinds];
 
 function contentSchema<K extends Kind, Extra extends z.ZodRawShape>(kind: K, extra: Extra) {
@@ -54,7 +41,7 @@ function contentSchema<K extends Kind, Extra extends z.ZodRawShape>(kind: K, ext
     id: z.uuid(),
     updatedAt: instant,
     deleted: z.boolean(),
-    data: z.nullable(DATA_SCHEMAS[kind]),
+    data: z.nullable(asSent(DATA_SCHEMAS[kind])),
     ...extra,
   });
 }
@@ -95,7 +82,7 @@ const history = {
   beaten: z.array(z.int()),
 };
 
-const syncedRecordSchema = z.discriminatedUnion('kind', [
+export const syncedRecordSchema = z.discriminatedUnion('kind', [
   ...deviceSchemas(history),
   contentSchema('link', history),
   contentSchema('payment', history),

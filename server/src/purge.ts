@@ -8,7 +8,7 @@ import type { Db } from './database/database';
 import { codeCounts, links, media, records, sessions, signIns } from './database/schema';
 import { mediaPath, removeFile, removeAbandonedUploads } from './media/disk';
 import { isMedia, missingMedia } from './media/media';
-import { isLiveAt } from './portal/links';
+import { selectLiveLinks } from './portal/links';
 import { toStoredRecord } from './sync/accountRecords';
 
 const KEYS_PER_DELETE = 1000;
@@ -21,10 +21,7 @@ async function purgeRecords(tx: Db, accountId: string, now: number): Promise<voi
     .select({ id: records.id })
     .from(records)
     .where(and(own, isDue, eq(records.kind, 'job')));
-  const shown = tx
-    .select({ id: links.reportId })
-    .from(links)
-    .where(and(eq(links.accountId, accountId), isLiveAt(now)));
+  const shown = (await selectLiveLinks(tx, accountId, now)).map(({ reportId }) => reportId);
   await tx.delete(links).where(and(eq(links.accountId, accountId), inArray(links.jobId, dueJobs)));
   await tx
     .update(records)
@@ -33,7 +30,7 @@ async function purgeRecords(tx: Db, accountId: string, now: number): Promise<voi
       and(
         own,
         or(isDue, inArray(records.jobId, dueJobs)),
-        sql`${records.kind} <> 'payment' and ${records.id} not in ${shown}`,
+        sql`${records.kind} <> 'payment' and ${records.id} <> all(${sql.param(shown)}::uuid[])`,
       ),
     );
 }

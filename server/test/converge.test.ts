@@ -4,7 +4,7 @@ import { after, before, test } from 'node:test';
 import { mediaOf, photoKeys } from '@/core/wire/media';
 import { createJob, deleteJob, markShared, updateJob } from '@/src/services/jobs/jobs';
 import { deletePhoto, setCaption } from '@/src/services/photos/photos';
-import { updateProfile } from '@/src/services/settings/profile';
+import { saveBusinessProfile } from '@/src/services/settings/profile';
 import { mediaPath } from '@/src/services/store/paths';
 import { listVersions, resolveConflict, restoreVersion } from '@/src/services/sync/versions';
 import { seededRandom } from '@/tests/support/random';
@@ -84,7 +84,7 @@ function createUsers(random) {
     withOne(LIVE_PHOTOS, ({ store }, { id, caption }) => setCaption(store, id, extended(caption))),
     withOne(LIVE_PHOTOS, ({ store }, { id, caption }) => setCaption(store, id, extended(caption))),
     (device) =>
-      updateProfile(device.store, {
+      saveBusinessProfile(device.store, {
         paymentInstructions: extended(shown(device).profile[0]?.paymentInstructions),
       }),
   ];

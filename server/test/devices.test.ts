@@ -4,7 +4,7 @@ import { after, before, test } from 'node:test';
 import { DAY_MS } from '@/core/limits';
 import { createJob, deleteJob, markShared, updateJob } from '@/src/services/jobs/jobs';
 import { listPhotos } from '@/src/services/photos/photos';
-import { loadProfile, updateProfile } from '@/src/services/settings/profile';
+import { loadProfile, saveBusinessProfile } from '@/src/services/settings/profile';
 import { photoPath } from '@/src/services/store/paths';
 import { purge as purgeDevice } from '@/src/services/store/purge';
 import { uploadLocalJobs } from '@/src/services/sync/addToAccount';
@@ -169,7 +169,7 @@ test('sync drops no photo to meet the cap, and one with a lost file holds up no 
 
 test('records are never pushed to another account', async () => {
   const { a, jobId, client } = await pair();
-  await updateProfile(a.store, { name: 'Quay Plumbing' });
+  await saveBusinessProfile(a.store, { name: 'Quay Plumbing' });
   await a.sync();
   const other = await signInAsPro(server);
   await a.signIn(other);
@@ -186,10 +186,10 @@ test('records are never pushed to another account', async () => {
 
 test('a blank profile never overwrites a filled one', async () => {
   const { a, b } = await pair();
-  await updateProfile(a.store, { name: 'Quay Plumbing' });
+  await saveBusinessProfile(a.store, { name: 'Quay Plumbing' });
   await a.sync();
   pass(20_000);
-  await updateProfile(b.store, { name: ' ' });
+  await saveBusinessProfile(b.store, { name: ' ' });
   await syncAll(b, a);
   assert.deepEqual(
     [(await loadProfile(a.store)).name, (await loadProfile(b.store)).name],

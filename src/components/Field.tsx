@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { z } from 'zod';
 
+import { describeText, type TextFieldName } from '@/core/fields';
 import { colors, radius, space, typeScale } from '@/src/config/theme';
+import type { Autosave } from '@/src/hooks/useAutosave';
 import { AppText } from './AppText';
 
 /** The keyboard for each kind of text. Autofill is off, as it would offer the user's own details for a client's. */
@@ -27,6 +30,18 @@ interface Props {
   hint?: string | undefined;
   error?: string | null;
   locked?: boolean;
+}
+
+/** Gives the props that bind a `Field` to one of a record's text fields. */
+export function textInputs<Schema extends z.ZodObject>(
+  schema: Schema,
+  { values, change }: Pick<Autosave<Record<TextFieldName<NoInfer<Schema>>, string>>, 'values' | 'change'>,
+) {
+  return (name: TextFieldName<Schema>) => ({
+    ...describeText(schema, name),
+    value: values[name],
+    onChange: (text: string) => change({ [name]: text } as typeof values),
+  });
 }
 
 export function Field({

@@ -3,7 +3,7 @@ import { jobs, reports } from '@/src/services/database/schema';
 import { deleteJob } from '@/src/services/jobs/jobs';
 import { deletePhoto } from '@/src/services/photos/photos';
 import { eraseDevice } from '@/src/services/settings/erase';
-import { loadProfile, updateProfile } from '@/src/services/settings/profile';
+import { loadProfile, saveBusinessProfile } from '@/src/services/settings/profile';
 import { openStore, finishLaunch } from '@/src/services/store/launch';
 import { incomingPath, logoPath, reportPath, scratchPath } from '@/src/services/store/paths';
 import { purge } from '@/src/services/store/purge';
@@ -76,7 +76,7 @@ test('a launch removes temporary files and unused logos, and never a shot', asyn
   await shoot(store, jobId, factsOf(1));
   await whenIdle(store);
   await addReport(store, jobId, { profileSnapshot: { logoName: 'printed.png' } });
-  await updateProfile(store, { logoUri: logoPath('current.png') });
+  await saveBusinessProfile(store, { logoUri: logoPath('current.png') });
   for (const path of [logoPath('current.png'), logoPath('printed.png'), incomingPath('unknown')])
     await store.files.write(path, BYTES);
   const needed = files();
@@ -98,7 +98,7 @@ test('an erase that is interrupted at any step has, after a restart, taken every
     phone.reset();
     const { store, jobId } = await launchWithPhoto();
     await addReport(store, jobId);
-    await updateProfile(store, { name: 'Northside Plumbing' });
+    await saveBusinessProfile(store, { name: 'Northside Plumbing' });
     await phone.rest();
     const contents = async (from) => [
       files(),

@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native/pure';
 import { session } from '@/src/services/account/session';
 import { jobs } from '@/src/services/database/schema';
 import { links } from '@/src/services/database/syncSchema';
+import { fixtureJson } from '../support/fixtures';
 import { phone } from './fakes/phone';
 import { appStore, control, openApp, see, startJob, tap } from './support/app';
 import { holdTime } from './support/waiting';
@@ -19,8 +20,9 @@ async function writeUnseen(work) {
 test('deleting a job warns of a link that the editor has yet to load', async () => {
   await startJob();
   await writeUnseen(async (db) => {
+    const { data } = fixtureJson('records-1.0.0/pull.json').records.find(({ kind }) => kind === 'link');
     const [job] = await db.select().from(jobs);
-    await db.insert(links).values({ id: 'link', jobId: job.id, data: { revoked: false, expiresAt: null } });
+    await db.insert(links).values({ id: 'link', jobId: job.id, data });
   });
   await tap('Delete job');
   await see('Delete this job?');

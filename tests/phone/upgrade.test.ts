@@ -2,10 +2,10 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { unzipSync } from 'fflate';
 
-import { stampFactsSchema } from '@/core/records';
+import { stampFactsSchema } from '@/core/stamp/facts';
 import { loadSession } from '@/src/services/account/session';
 import { listJobs } from '@/src/services/jobs/list';
-import { shareReport } from '@/src/services/reports/reports';
+import { shareReport } from '@/src/services/reports/pdfFile';
 import { exportEverything } from '@/src/services/settings/exportData';
 import { openStore, finishLaunch } from '@/src/services/store/launch';
 import { listVersions } from '@/src/services/sync/versions';

@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { TEXT_LIMITS } from '@/core/limits';
+import { MAX_EMAIL_LENGTH } from '@/core/limits';
 import type { Backend } from '../backend';
 import { codeCounts, signIns } from '../database/schema';
 import { HttpError } from '../http/httpError';
@@ -16,7 +16,7 @@ const HOUR_MS = 3_600_000;
 
 /** An account's spelling of a bare address. Null if it is none. */
 export const exactEmail = (address: unknown): string | null =>
-  z.email().max(TEXT_LIMITS.email).safeParse(address).data?.toLowerCase() ?? null;
+  z.email().max(MAX_EMAIL_LENGTH).safeParse(address).data?.toLowerCase() ?? null;
 
 /** The same, however the address was typed or pasted. */
 export const normalEmail = (typed: string): string | null =>

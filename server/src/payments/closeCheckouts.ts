@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { DataOf } from '@/core/wire/sync';
+import { jobSchema } from '@/core/records';
 import type { Backend } from '../backend';
 import { payments, records } from '../database/schema';
 import { recordOutcome } from './payments';
@@ -28,7 +28,7 @@ export async function closeCheckouts(
     .where(and(eq(payments.accountId, accountId), eq(payments.status, 'pending')));
 
   for (const { payment, data, deletedAt } of open) {
-    const job = deletedAt === null ? (data as DataOf<'job'>) : null;
+    const job = deletedAt === null ? jobSchema.parse(data) : null;
     const matchesJob =
       job?.amountDue === payment.amount && job.currency === payment.currency && job.status !== 'paid';
     // If the provider cannot be reached and the client pays after all, the callback records it.

@@ -1,22 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import { laterStatus } from '@/core/jobs';
 import { DAY_MS } from '@/core/limits';
 import { portalMedia } from '@/core/wire/media';
-import { portalLinkSchema, type PortalLink, type PublishRequest } from '@/core/wire/portal';
+import { isLive, portalLinkSchema, type PortalLink, type PublishRequest } from '@/core/wire/portal';
 import { requirePro } from '../accounts/accounts';
 import type { Backend } from '../backend';
+import type { Db } from '../database/database';
 import { links } from '../database/schema';
 import { HttpError } from '../http/httpError';
 import { randomToken } from '../http/secrets';
 import { missingMedia } from '../media/media';
 import { withAccountRecords, type AccountRecords } from '../sync/accountRecords';
 
-export const isLiveAt = (now: number) =>
-  and(eq(links.revoked, false), or(isNull(links.expiresAt), gt(links.expiresAt, now)));
+/** An account's live links, or those of one of its jobs. */
+export async function selectLiveLinks(db: Db, accountId: string, now: number, jobId?: string) {
+  const ofJob = jobId === undefined ? undefined : eq(links.jobId, jobId);
+  const rows = await db
+    .select()
+    .from(links)
+    .where(and(eq(links.accountId, accountId), ofJob));
+  return rows.filter((link) => isLive(link, now));
+}
 
 /** Sends a link, as it now stands, to the account's devices. */
 function putLinkRecord(
@@ -73,8 +81,9 @@ export function publish(
       expiresInDays,
       expiresAt: expiresInDays === null ? null : now + expiresInDays * DAY_MS,
     };
-    const [live] = await updateLinks(accountRecords, and(eq(links.jobId, jobId), isLiveAt(now)), target, now);
-    if (live) return live;
+    const [live] = await selectLiveLinks(accountRecords.tx, accountId, now, jobId);
+    const [updated] = live ? await updateLinks(accountRecords, eq(links.id, live.id), target, now) : [];
+    if (updated) return updated;
 
     const token = randomToken(128);
     const row = {

@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import type { ReportSnapshot } from '@/core/records';
+import { jobSchema, reportSchema, type ReportSnapshot } from '@/core/records';
 import { isLive } from '@/core/wire/portal';
 import type { DataOf } from '@/core/wire/sync';
 import { isPro, type AccountRow } from '../accounts/accounts';
@@ -29,7 +29,7 @@ export const readSnapshot: SnapshotReader = async (db, { accountId, reportId }) 
     .from(records)
     .where(and(eq(records.accountId, accountId), eq(records.id, reportId), eq(records.kind, 'report')));
   if (!report?.data) throw linkIsGone();
-  return (report.data as DataOf<'report'>).snapshot;
+  return reportSchema.parse(report.data).snapshot;
 };
 
 /**
@@ -59,7 +59,7 @@ export function createPortalLoader(
   return async (token, now) => {
     const [row] = TOKEN.test(token) ? await byToken.execute({ token }) : [];
     if (!row || !isLive(row.link, now) || !isPro(row.account, now)) throw linkIsGone();
-    return { ...row, job: row.job as DataOf<'job'>, snapshot: await snapshotOf(db, row.link) };
+    return { ...row, job: jobSchema.parse(row.job), snapshot: await snapshotOf(db, row.link) };
   };
 }
 

@@ -1,6 +1,6 @@
-import { PHASE_NAMES, PHASES, type Phase } from '@/core/jobs';
+import { inPhase, PHASE_NAMES, PHASES, type Phase } from '@/core/jobs';
 import { markup, cleanText, type Markup } from '@/core/markup';
-import type { ProfileSnapshot, ShownPhoto } from '@/core/records';
+import { isBlankProfile, type ProfileSnapshot, type ShownPhoto } from '@/core/records';
 import { stampLines } from '@/core/stamp/text';
 import { photoKey, reportKey } from '@/core/wire/media';
 import type { Page } from '../pages/page';
@@ -10,14 +10,13 @@ import type { PortalData } from './portalData';
 const typed = (text: string, style = '') =>
   cleanText(text) !== '' && markup`<p class="typed ${style}" dir="auto">${cleanText(text)}</p>`;
 
-function businessHeader(
-  { name, phone, email, website, licenceNo, logoName }: ProfileSnapshot,
-  files: string,
-): Markup | null {
+function businessHeader(profile: ProfileSnapshot, files: string): Markup | null {
+  // The payment card shows the instructions.
+  if (isBlankProfile({ ...profile, paymentInstructions: '' })) return null;
+  const { name, phone, email, website, licenceNo, logoName } = profile;
   const contacts = [phone, email, website, licenceNo.trim() && `Licence ${licenceNo}`]
     .map(cleanText)
     .filter(Boolean);
-  if (logoName === null && name.trim() === '' && contacts.length === 0) return null;
   return markup`<header class="card business">
 ${logoName !== null && markup`<img src="${files}/${logoName}" alt="Logo">`}
 <div>${name.trim() !== '' && markup`<h2 dir="auto">${name}</h2>`}${contacts.map((line) => typed(line, 'hint'))}</div>
@@ -25,14 +24,12 @@ ${logoName !== null && markup`<img src="${files}/${logoName}" alt="Logo">`}
 }
 
 function gallery(phase: Phase, photos: ShownPhoto[], files: string): Markup | null {
-  const figures = photos
-    .filter((photo) => photo.phase === phase)
-    .map(
-      (photo, index) => markup`<figure>
+  const figures = inPhase(photos, phase).map(
+    (photo, index) => markup`<figure>
 <a href="${files}/${photoKey(photo.id, 'stamped')}"><img src="${files}/${photoKey(photo.id, 'thumb')}" loading="lazy" alt="${PHASE_NAMES[phase]} photo ${index + 1}"></a>
 <figcaption>${typed(photo.caption)}${typed(stampLines(photo).join('\n'), 'stamp')}</figcaption>
 </figure>`,
-    );
+  );
   if (figures.length === 0) return null;
   return markup`<section class="card"><h2>${PHASE_NAMES[phase]}</h2><div class="gallery">${figures}</div></section>`;
 }

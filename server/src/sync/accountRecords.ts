@@ -1,6 +1,13 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import { jobIdOf, keyOf, type Content, type Kind, type SyncedRecord } from '@/core/wire/sync';
+import {
+  jobIdOf,
+  keyOf,
+  syncedRecordSchema,
+  type Content,
+  type Kind,
+  type SyncedRecord,
+} from '@/core/wire/sync';
 import { updateAccount, withAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
@@ -31,8 +38,11 @@ export interface AccountRecords {
   put(content: Content, version?: NewVersion): StoredRecord;
 }
 
-export const toStoredRecord = (row: Row): StoredRecord =>
-  ({ ...row, deleted: row.deletedAt !== null }) as StoredRecord;
+/** Parsing gives a report's snapshot the defaults of fields that were added since. */
+export const toStoredRecord = (row: Row): StoredRecord => ({
+  ...row,
+  ...syncedRecordSchema.parse({ ...row, deleted: row.deletedAt !== null }),
+});
 
 export function toWire({
   kind,

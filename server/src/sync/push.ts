@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { mergeChange } from '@/core/sync/merge';
 import { mediaOf } from '@/core/wire/media';
 import { changeSchema, jobIdOf, type Change, type PushResult } from '@/core/wire/sync';
@@ -33,8 +35,7 @@ async function apply({ accountRecords, writer, now, missing }: Push, change: Cha
   const { outcome, content, replaces } = mergeChange(change, stored, writer, now);
   const key = replaces && mediaOf(content).find((each) => missing.has(each));
   if (key) return { outcome: 'needsMedia', message: `Upload ${key} first.` };
-  if (stored && !replaces && JSON.stringify(content.data) === JSON.stringify(stored.data))
-    return { outcome, record: toWire(stored) };
+  if (stored && !replaces && isEqual(content.data, stored.data)) return { outcome, record: toWire(stored) };
 
   const record = accountRecords.put(content, replaces ? { replaces, writer, edit: change.edit } : undefined);
   if (stored?.kind === 'job' && stored.deleted !== record.deleted) {

@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 
 import { missingForReport, PHASES } from '@/core/jobs';
-import { TEXT_LIMITS } from '@/core/limits';
+import { jobDetailsSchema } from '@/core/records';
 import { AppText } from '@/src/components/AppText';
 import { StatusBadge } from '@/src/components/Badge';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { Card } from '@/src/components/Card';
-import { Field } from '@/src/components/Field';
+import { Field, textInputs } from '@/src/components/Field';
 import { Loaded } from '@/src/components/Loaded';
 import { Page } from '@/src/components/Page';
 import { SaveFailure } from '@/src/components/SaveFailure';
@@ -54,10 +54,7 @@ function JobForm({
     photoCount: photos.length,
   });
 
-  const textOf = (key: 'clientName' | 'clientPhone' | 'clientEmail' | 'address' | 'notes') => ({
-    value: job[key],
-    onChange: (text: string) => form.change({ [key]: text }),
-  });
+  const textOf = textInputs(jobDetailsSchema, form);
 
   const openReport = async (generate: boolean) => {
     if (await form.flush()) navigation.navigate('Report', { jobId, generate });
@@ -109,23 +106,17 @@ function JobForm({
           </>
         }
       >
-        <Field label="Client name" kind="name" limit={TEXT_LIMITS.name} {...textOf('clientName')} />
-        <Field label="Job address" kind="name" lines={2} limit={TEXT_LIMITS.address} {...textOf('address')} />
+        <Field kind="name" {...textOf('clientName')} />
+        <Field kind="name" lines={2} {...textOf('address')} />
       </Card>
       {PHASES.map((phase) => (
         <PhaseCard key={phase} navigation={navigation} jobId={jobId} phase={phase} photos={photos} />
       ))}
       <Card title="Details">
-        <Field
-          label="Notes"
-          lines={5}
-          hint="Shown to your client"
-          limit={TEXT_LIMITS.notes}
-          {...textOf('notes')}
-        />
+        <Field lines={5} hint="Shown to your client" {...textOf('notes')} />
         <AmountFields job={job} onChange={form.change} />
-        <Field label="Phone" kind="phone" limit={TEXT_LIMITS.phone} {...textOf('clientPhone')} />
-        <Field label="Email" kind="email" limit={TEXT_LIMITS.email} {...textOf('clientEmail')} />
+        <Field kind="phone" {...textOf('clientPhone')} />
+        <Field kind="email" {...textOf('clientEmail')} />
       </Card>
       <ButtonRow>
         {(portal.link || portal.queued || portal.revoking) && (

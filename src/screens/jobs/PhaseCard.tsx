@@ -1,4 +1,4 @@
-import { PHASE_NAMES, type Phase } from '@/core/jobs';
+import { inPhase, PHASE_NAMES, type Phase } from '@/core/jobs';
 import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
@@ -11,7 +11,6 @@ import { usePhotoActions } from '@/src/hooks/usePhotoActions';
 import { useTask } from '@/src/hooks/useTask';
 import { importFromLibrary } from '@/src/services/photos/importPhotos';
 import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
-import { inPhase } from '@/src/services/photos/photos';
 import type { ScreenProps } from '@/src/types/routes';
 import type { Photo } from '@/src/types/rows';
 import { pluralize } from '@/src/utils/pluralize';

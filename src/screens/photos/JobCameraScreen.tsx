@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { inPhase } from '@/core/jobs';
 import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
 import { Banner } from '@/src/components/Banner';
 import { Button } from '@/src/components/Button';
@@ -11,7 +12,7 @@ import { colors, space } from '@/src/config/theme';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useWarmTracker } from '@/src/hooks/useWarmTracker';
 import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
-import { inPhase, listPhotos, photoName } from '@/src/services/photos/photos';
+import { listPhotos, photoName } from '@/src/services/photos/photos';
 import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
 import { ShutterBar, type Flash } from './ShutterBar';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TEXT_LIMITS } from '@/core/limits';
+import { photoDetailsSchema } from '@/core/records';
 import { stampDetails } from '@/core/stamp/details';
 import { stampLines } from '@/core/stamp/text';
 import { AppText } from '@/src/components/AppText';
@@ -9,7 +9,7 @@ import { Banner } from '@/src/components/Banner';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { Card } from '@/src/components/Card';
-import { Field } from '@/src/components/Field';
+import { Field, textInputs } from '@/src/components/Field';
 import { Loaded } from '@/src/components/Loaded';
 import { Page } from '@/src/components/Page';
 import { PhasePills } from '@/src/components/PhasePills';
@@ -81,13 +81,7 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
           />
         }
       >
-        <Field
-          label="Caption"
-          lines={2}
-          limit={TEXT_LIMITS.caption}
-          value={form.values.caption}
-          onChange={(caption) => form.change({ caption })}
-        />
+        <Field lines={2} {...textInputs(photoDetailsSchema, form)('caption')} />
       </Card>
       <Card title="Stamp">
         <AppText kind="strong" selectable>

@@ -1,12 +1,11 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PHASE_NAMES, type Phase } from '@/core/jobs';
+import { inPhase, PHASE_NAMES, type Phase } from '@/core/jobs';
 import { AppText } from '@/src/components/AppText';
 import { PhotoStrip } from '@/src/components/PhotoStrip';
 import { colors } from '@/src/config/theme';
 import { usePhotoActions } from '@/src/hooks/usePhotoActions';
-import { inPhase } from '@/src/services/photos/photos';
 import type { Photo } from '@/src/types/rows';
 
 const THUMB_SIZE = 60;

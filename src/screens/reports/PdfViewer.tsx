@@ -6,7 +6,7 @@ import { Icon } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
 import { colors, radius, space } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
-import { readPdfBase64 } from '@/src/services/reports/reports';
+import { readPdfBase64 } from '@/src/services/reports/pdfFile';
 import { errorMessage } from '@/src/utils/errors';
 import { loadPdfPages } from './preload';
 

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { TEXT_LIMITS } from '@/core/limits';
-import type { BusinessDetails } from '@/core/records';
+import { businessDetailsSchema } from '@/core/records';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { Card } from '@/src/components/Card';
-import { Field } from '@/src/components/Field';
+import { Field, textInputs } from '@/src/components/Field';
 import { Loaded } from '@/src/components/Loaded';
 import { Page } from '@/src/components/Page';
 import { SaveFailure } from '@/src/components/SaveFailure';
@@ -16,20 +15,16 @@ import { useAutosave } from '@/src/hooks/useAutosave';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useTask } from '@/src/hooks/useTask';
 import { chooseLogo } from '@/src/services/settings/logo';
-import { loadProfile, updateProfile } from '@/src/services/settings/profile';
+import { loadProfile, saveBusinessProfile } from '@/src/services/settings/profile';
 import type { BusinessProfile } from '@/src/types/rows';
 
 function ProfileForm({ stored }: { stored: BusinessProfile }) {
   const store = useStore();
   const logo = useTask('The logo was not changed');
   const form = useAutosave(stored, (changes, previousValues) =>
-    updateProfile(store, changes, previousValues),
+    saveBusinessProfile(store, changes, previousValues),
   );
-  const textOf = (key: keyof BusinessDetails) => ({
-    limit: TEXT_LIMITS[key],
-    value: form.values[key],
-    onChange: (text: string) => form.change({ [key]: text }),
-  });
+  const textOf = textInputs(businessDetailsSchema, form);
 
   return (
     <Page footer={form.error !== null && <SaveFailure form={form} />}>
@@ -50,18 +45,18 @@ function ProfileForm({ stored }: { stored: BusinessProfile }) {
             <Button
               label="Remove logo"
               look="quietDanger"
-              onPress={() => logo.run(() => updateProfile(store, { logoUri: null }))}
+              onPress={() => logo.run(() => saveBusinessProfile(store, { logoUri: null }))}
             />
           )}
         </ButtonRow>
       </Card>
       <Card>
-        <Field label="Business name" kind="name" {...textOf('name')} />
-        <Field label="Phone" kind="phone" {...textOf('phone')} />
-        <Field label="Email" kind="email" {...textOf('email')} />
-        <Field label="Website" kind="url" {...textOf('website')} />
-        <Field label="Licence number" kind="code" {...textOf('licenceNo')} />
-        <Field label="Payment instructions" lines={5} {...textOf('paymentInstructions')} />
+        <Field kind="name" {...textOf('name')} />
+        <Field kind="phone" {...textOf('phone')} />
+        <Field kind="email" {...textOf('email')} />
+        <Field kind="url" {...textOf('website')} />
+        <Field kind="code" {...textOf('licenceNo')} />
+        <Field lines={5} {...textOf('paymentInstructions')} />
       </Card>
     </Page>
   );

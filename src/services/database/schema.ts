@@ -1,8 +1,9 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { JOB_STATUSES, PHASES, SYNC_STATES } from '@/core/jobs';
-import type { ProfileSnapshot, ReportSnapshot } from '@/core/records';
+import { profileSnapshotSchema, reportSnapshotSchema } from '@/core/records';
 import { DATE_FORMATS, NO_GPS_REASONS, PHOTO_SOURCES } from '@/core/stamp/facts';
+import { jsonColumn } from './jsonColumn';
 
 // The tables as they stand after the last migration. Every `…Uri` is relative to the app's files.
 
@@ -67,8 +68,8 @@ export const reports = sqliteTable('reports', {
   remoteKey: text(),
   generatedAt: integer().notNull(),
   photoIds: text({ mode: 'json' }).$type<string[]>().notNull(),
-  profileSnapshot: text({ mode: 'json' }).$type<ProfileSnapshot>().notNull(),
-  snapshot: text({ mode: 'json' }).$type<ReportSnapshot>().notNull(),
+  profileSnapshot: jsonColumn(profileSnapshotSchema),
+  snapshot: jsonColumn(reportSnapshotSchema),
   ...changeTimes(),
 });
 

@@ -1,8 +1,10 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { z } from 'zod';
 
 import type { DeviceContent } from '@/core/sync/merge';
-import type { LinkLifetime, Payment, PortalLink } from '@/core/wire/portal';
+import { paymentSchema, portalLinkSchema, type LinkLifetime } from '@/core/wire/portal';
 import { DEVICE_KINDS } from '@/core/wire/sync';
+import { jsonColumn } from './jsonColumn';
 
 /** A row for each record that belongs to an account. It outlives the purge, as the record's tombstone. */
 export const syncRecords = sqliteTable('syncRecords', {
@@ -36,16 +38,16 @@ export const versions = sqliteTable('versions', {
   keptAt: integer().notNull(),
 });
 
-const fromServer = <Data>() => ({
+const fromServer = <Data>(schema: z.ZodType<Data>) => ({
   id: text().primaryKey(),
   jobId: text().notNull(),
-  data: text({ mode: 'json' }).$type<Data>().notNull(),
+  data: jsonColumn(schema),
   /** Null until a pull brings it. */
   revision: integer(),
 });
 
-export const links = sqliteTable('links', fromServer<PortalLink>());
-export const payments = sqliteTable('payments', fromServer<Payment>());
+export const links = sqliteTable('links', fromServer(portalLinkSchema));
+export const payments = sqliteTable('payments', fromServer(paymentSchema));
 
 export const publishes = sqliteTable('publishes', {
   jobId: text().primaryKey(),

@@ -1,7 +1,7 @@
 import { and, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 
 import { laterStatus, type JobStatus } from '@/core/jobs';
-import type { JobDetails } from '@/core/records';
+import { isBlankJob, type JobDetails } from '@/core/records';
 import type { Job } from '@/src/types/rows';
 import { hasChanges } from '@/src/utils/hasChanges';
 import { touched } from '../database/changes';
@@ -81,16 +81,17 @@ export function deleteJob({ database, now }: Store, id: string): Promise<void> {
  */
 export async function discardBlankNewJobs({ database, now }: Store): Promise<void> {
   const isNew = sql`${jobs.isNew} = 1`;
-  const typed = sql`${jobs.searchText} || ${jobs.clientPhone} || ${jobs.clientEmail} || ${jobs.notes}`;
-  const hasNoText = sql`trim(${typed}, char(32, 9, 10, 13)) = '' and ${jobs.amountDue} is null and ${jobs.amountDraft} is null`;
   await database.write(async (db) => {
-    const settled = and(isNew, ne(jobs.id, (await pendingImport.get(db))?.jobId ?? ''));
+    const leftByUser = and(isNew, ne(jobs.id, (await pendingImport.get(db))?.jobId ?? ''));
     const ownPhotos = and(eq(photos.jobId, jobs.id), isNull(photos.deletedAt));
     const hasNoPhoto = notExists(db.select({ id: photos.id }).from(photos).where(ownPhotos));
-    await db
-      .update(jobs)
-      .set({ deletedAt: now(), ...touched(jobs, now()) })
-      .where(and(settled, hasNoText, hasNoPhoto));
-    await db.update(jobs).set({ isNew: false }).where(settled);
+    for (const job of await db.select().from(jobs).where(and(leftByUser, hasNoPhoto))) {
+      if (!isBlankJob(job) || job.amountDraft !== null) continue;
+      await db
+        .update(jobs)
+        .set({ deletedAt: now(), ...touched(jobs, now()) })
+        .where(eq(jobs.id, job.id));
+    }
+    await db.update(jobs).set({ isNew: false }).where(leftByUser);
   });
 }

@@ -1,7 +1,7 @@
 import { and, asc, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
-import { PHASE_NAMES, type Phase } from '@/core/jobs';
+import { inPhase, PHASE_NAMES, type Phase } from '@/core/jobs';
 import type { PhotoCopy } from '@/core/photoCopies';
 import type { Photo } from '@/src/types/rows';
 import { groupBy } from '@/src/utils/groupBy';
@@ -26,9 +26,6 @@ export const selectPhotosByJob = async (db: Sql): Promise<Map<string, Photo[]>> 
 
 export const listPhotos = ({ database }: Store, jobId: string): Promise<Photo[]> =>
   database.read((db) => selectPhotos(db, jobId));
-
-export const inPhase = <T extends { phase: Phase }>(all: readonly T[], phase: Phase): T[] =>
-  all.filter((photo) => photo.phase === phase);
 
 /** Where a photo stands in its own strip, from 0. */
 export const stripIndex = (photo: Photo, all: readonly Photo[]): number =>

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import {
   DEFAULT_LINK_LIFETIME,
@@ -13,7 +13,7 @@ import type { Sql } from '../database/database';
 import { jobs, reports } from '../database/schema';
 import { links, payments, publishes, revocations, syncRecords } from '../database/syncSchema';
 import type { Store } from '../store/store';
-import { isSyncRow } from '../sync/remoteRecords';
+import { isSyncRow } from '../sync/syncRows';
 import { addJobsToAccount } from '../sync/addToAccount';
 
 export interface PortalState {
@@ -44,10 +44,13 @@ export async function selectPortal(db: Sql, jobId: string, now: number): Promise
 export const loadPortal = ({ database, now }: Store, jobId: string): Promise<PortalState> =>
   database.read((db) => selectPortal(db, jobId, now()));
 
-/** The ids of the reports that a live link or a queued publish shows. */
-export const shownReports = (now: number): SQL => sql`(
-  select reportId from publishes
-  union select data ->> '$.reportId' from links where not data ->> '$.revoked' and coalesce(data ->> '$.expiresAt' > ${now}, 1))`;
+/** The ids of the reports that a live link or a queued publish shows, for the jobs that `jobIds` selects. */
+export async function selectShownReportIds(db: Sql, jobIds: SQL, now: number): Promise<string[]> {
+  const queued = await db.select().from(publishes).where(inArray(publishes.jobId, jobIds));
+  const linked = await db.select().from(links).where(inArray(links.jobId, jobIds));
+  const live = linked.map(({ data }) => data).filter((link) => isLive(link, now));
+  return [...queued, ...live].map(({ reportId }) => reportId);
+}
 
 /** Whether the job's link shows this photo. If its report is not on this device, it is taken to. */
 export function isPublished({ database, now }: Store, { id, jobId }: Photo): Promise<boolean> {

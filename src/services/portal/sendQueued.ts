@@ -11,7 +11,7 @@ import type { Sql } from '../database/database';
 import { reports } from '../database/schema';
 import { publishes, revocations, syncRecords } from '../database/syncSchema';
 import { mediaPath } from '../store/paths';
-import { storeServerRecord } from '../sync/pull';
+import { storeServerRecord } from '../sync/remoteRecords';
 import { isRevoking, revokeLinksOf } from './revocations';
 
 const storeLink = (db: Sql, link: PortalLink) =>

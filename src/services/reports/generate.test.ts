@@ -9,9 +9,10 @@ import { openDatabase } from '../database/database';
 import { photos, reports } from '../database/schema';
 import { createJob, deleteJob, updateJob } from '../jobs/jobs';
 import { deletePhoto, setCaption, setPhase } from '../photos/photos';
-import { updateProfile } from '../settings/profile';
+import { saveBusinessProfile } from '../settings/profile';
 import { generateReport } from './generate';
-import { loadReportState, shareReport } from './reports';
+import { shareReport } from './pdfFile';
+import { loadReportState } from './reports';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('./fonts', () => ({ loadReportFonts: async () => ({ regular: '', semibold: '' }) }));
@@ -127,8 +128,8 @@ test('a job that is deleted during the print is left no file', async () => {
 test.each([
   ['the notes change', () => updateJob(store, jobId, { notes: 'More' })],
   ['the amount is not one', () => updateJob(store, jobId, { amountDraft: '8o' })],
-  ['the profile changes', () => updateProfile(store, { phone: '555' })],
-  ['a logo is chosen', () => updateProfile(store, { logoUri: `logos/${randomUUID()}.png` })],
+  ['the profile changes', () => saveBusinessProfile(store, { phone: '555' })],
+  ['a logo is chosen', () => saveBusinessProfile(store, { logoUri: `logos/${randomUUID()}.png` })],
   ['a caption changes', () => setCaption(store, photo.id, 'Sink')],
   ['a photo changes phase', () => setPhase(store, photo, 'after')],
   ['a photo is deleted', () => deletePhoto(store, photo.id)],

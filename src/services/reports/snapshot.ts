@@ -1,11 +1,13 @@
-import { PHASES } from '@/core/jobs';
+import isEqual from 'fast-deep-equal';
+
+import { inPhase, PHASES } from '@/core/jobs';
 import { reportSnapshotSchema, type ReportSnapshot } from '@/core/records';
 import type { BusinessProfile, Job, Photo } from '@/src/types/rows';
 import type { Sql } from '../database/database';
 import { selectJob } from '../jobs/jobs';
-import { inPhase, selectPhotos } from '../photos/photos';
+import { selectPhotos } from '../photos/photos';
 import { selectProfile } from '../settings/profile';
-import { nameOf } from '../store/paths';
+import { withLogoName } from '../store/paths';
 
 /** The rows that a report is made from. */
 export interface ReportSource {
@@ -27,15 +29,12 @@ export const isStamped = ({ photos }: ReportSource): boolean =>
 export function takeSnapshot({ job, photos, profile }: ReportSource): ReportSnapshot {
   return reportSnapshotSchema.parse({
     job,
-    profile: { ...profile, logoName: profile.logoUri && nameOf(profile.logoUri) },
+    profile: withLogoName(profile),
     photos: PHASES.flatMap((phase) => inPhase(photos, phase)),
   });
 }
 
-/** Parsing puts the keys in the schema's order, so equal values give equal text. */
-const canonical = (snapshot: ReportSnapshot) => JSON.stringify(reportSnapshotSchema.parse(snapshot));
-
 export function isStale(snapshot: ReportSnapshot, source: ReportSource): boolean {
   const settled = source.job.amountDraft === null && isStamped(source);
-  return !settled || canonical(snapshot) !== canonical(takeSnapshot(source));
+  return !settled || !isEqual(snapshot, takeSnapshot(source));
 }

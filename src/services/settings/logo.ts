@@ -4,7 +4,7 @@ import { encodeWithin, mayBeTransparent, withPicture } from '../photos/bitmaps';
 import { pickFiles, withPickedFile } from '../photos/picker';
 import { logoPath } from '../store/paths';
 import type { Store } from '../store/store';
-import { updateProfile } from './profile';
+import { saveBusinessProfile } from './profile';
 
 /** Lets the user pick a logo, and stores it small and with its transparency. The purge removes the last one. */
 export async function chooseLogo(store: Store): Promise<void> {
@@ -18,7 +18,7 @@ export async function chooseLogo(store: Store): Promise<void> {
       );
       const logoUri = logoPath(`${store.newId()}.${png ? 'png' : 'jpg'}`);
       await store.files.write(logoUri, bytes);
-      await updateProfile(store, { logoUri });
+      await saveBusinessProfile(store, { logoUri });
     });
   } finally {
     store.files.discardTemporary(file.uri);

@@ -1,3 +1,5 @@
+import { getTableColumns } from 'drizzle-orm';
+
 import { PROFILE_ID } from '@/core/wire/sync';
 import type { BusinessProfile } from '@/src/types/rows';
 import { hasChanges } from '@/src/utils/hasChanges';
@@ -9,17 +11,14 @@ import { saveVersionIfChanged } from '../sync/saveVersion';
 
 export type ProfileChanges = Partial<Omit<BusinessProfile, 'id' | 'updatedAt'>>;
 
-const BLANK_PROFILE: BusinessProfile = {
+/** The row as it will be on the first edit. */
+const BLANK_PROFILE = {
+  ...Object.fromEntries(
+    Object.entries(getTableColumns(profiles)).map(([name, column]) => [name, column.default ?? null]),
+  ),
   id: PROFILE_ID,
-  name: '',
-  logoUri: null,
-  phone: '',
-  email: '',
-  website: '',
-  licenceNo: '',
-  paymentInstructions: '',
   updatedAt: 0,
-};
+} as BusinessProfile;
 
 export async function selectProfile(db: Sql): Promise<BusinessProfile> {
   const [profile] = await db.select().from(profiles);
@@ -28,7 +27,7 @@ export async function selectProfile(db: Sql): Promise<BusinessProfile> {
 
 export const loadProfile = ({ database }: Store): Promise<BusinessProfile> => database.read(selectProfile);
 
-export function updateProfile(
+export function saveBusinessProfile(
   store: Store,
   changes: ProfileChanges,
   previousValues: ProfileChanges = {},

@@ -39,3 +39,9 @@ export function mediaPath(key: string): string {
 export const scratchPath = (name: string): string => `${FOLDERS.scratch}/${name}`;
 
 export const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
+/** A profile's row in the form that devices share, which names the logo's file and not its path. */
+export const withLogoName = <Row extends { logoUri: string | null }>(profile: Row) => ({
+  ...profile,
+  logoName: profile.logoUri && nameOf(profile.logoUri),
+});

@@ -2,7 +2,7 @@ import { and, eq, inArray, lt, not, or, sql } from 'drizzle-orm';
 
 import { DELETED_RETENTION_MS } from '@/core/limits';
 import { jobs, photos, reports } from '../database/schema';
-import { shownReports } from '../portal/portal';
+import { selectShownReportIds } from '../portal/portal';
 import { selectProfile } from '../settings/profile';
 import { allPhotoPaths, FOLDERS, nameOf } from './paths';
 import type { Store } from './store';
@@ -17,7 +17,9 @@ export async function purge({ database, files, now }: Store): Promise<void> {
   const cutoff = now() - DELETED_RETENTION_MS;
   const due = await database.read(async (db) => {
     const oldJobs = db.select({ id: jobs.id }).from(jobs).where(lt(jobs.deletedAt, cutoff));
-    const shown = shownReports(now());
+    const jobsWithDeletions = sql`(select jobId from reports where deletedAt is not null union select jobId from photos where deletedAt < ${cutoff})`;
+    const shownIds = await selectShownReportIds(db, jobsWithDeletions, now());
+    const shown = sql`(select value from json_each(${JSON.stringify(shownIds)}))`;
     const isShownPhoto = sql`photos.id in (select value from reports, json_each(reports.photoIds) where reports.id in ${shown})`;
     const isSuperseded = sql`reports.deletedAt is not null and reports.id not in ${shown}`;
     return {

@@ -7,7 +7,7 @@ import { isPermanentError } from '../backend/http';
 import { downloadMedia } from '../backend/media';
 import { syncRecords } from '../database/syncSchema';
 import { mediaPath } from '../store/paths';
-import { isSyncRow } from './remoteRecords';
+import { isSyncRow } from './syncRows';
 import { readLocalRecords, type Key } from './localRecords';
 
 /** The records whose files have yet to be fetched, newest first. */

@@ -1,19 +1,20 @@
 import { inArray, sql } from 'drizzle-orm';
 
+import { pickFields } from '@/core/fields';
 import type { DeviceContent } from '@/core/sync/merge';
 import { photoKey, reportKey } from '@/core/wire/media';
-import { DATA_SCHEMAS, keyOf, type DataOf, type DeviceKind } from '@/core/wire/sync';
-import { replacing } from '../database/changes';
+import { DATA_SCHEMAS, keyOf, type SentData, type DeviceKind } from '@/core/wire/sync';
+import { upsert } from '../database/changes';
 import type { Sql } from '../database/database';
 import { jobs, photos, profiles, reports } from '../database/schema';
 import { searchTextOf } from '../jobs/searchText';
-import { logoPath, nameOf, photoPath, reportPath } from '../store/paths';
+import { logoPath, photoPath, reportPath, withLogoName } from '../store/paths';
 
 // Between this device's rows and the records that all devices share.
 
 export type Key = Pick<DeviceContent, 'kind' | 'id'>;
 
-const TABLES = { profile: profiles, job: jobs, photo: photos, report: reports };
+export const RECORD_TABLES = { profile: profiles, job: jobs, photo: photos, report: reports };
 
 const idsOf = (keys: Key[], kind: DeviceKind) => keys.filter((key) => key.kind === kind).map(({ id }) => id);
 
@@ -21,16 +22,12 @@ const idsOf = (keys: Key[], kind: DeviceKind) => keys.filter((key) => key.kind =
 export async function readLocalRecords(db: Sql, keys: Key[]): Promise<Map<string, DeviceContent>> {
   const contents = new Map<string, DeviceContent>();
   for (const kind of new Set(keys.map((key) => key.kind))) {
-    const table = TABLES[kind];
+    const table = RECORD_TABLES[kind];
     for (const row of await db
       .select()
       .from(table)
       .where(inArray(table.id, idsOf(keys, kind)))) {
-      const fields: Record<string, unknown> =
-        'logoUri' in row ? { ...row, logoName: row.logoUri && nameOf(String(row.logoUri)) } : row;
-      const data = Object.fromEntries(
-        Object.keys(DATA_SCHEMAS[kind].shape).map((name) => [name, fields[name]]),
-      );
+      const data = pickFields(DATA_SCHEMAS[kind], 'logoUri' in row ? withLogoName(row) : row);
       const deleted = 'deletedAt' in row && row.deletedAt !== null;
       contents.set(keyOf({ kind, id: row.id }), {
         kind,
@@ -44,31 +41,31 @@ export async function readLocalRecords(db: Sql, keys: Key[]): Promise<Map<string
   return contents;
 }
 
-function live<K extends DeviceKind>(contents: DeviceContent[], kind: K) {
+function rowsOf<K extends DeviceKind>(contents: DeviceContent[], kind: K) {
   return contents
     .filter((content) => content.kind === kind && !content.deleted && content.data)
-    .map(({ id, updatedAt, data }) => ({ ...(data as DataOf<K>), id, updatedAt }));
+    .map(({ id, updatedAt, data }) => ({ ...(data as SentData<K>), id, updatedAt }));
 }
 
-/** Puts records in the place of the local rows. A deleted one only hides its row, if there is one. */
+/** Puts records in the place of the local rows. A field that one lacks is left as it is, and a deleted one only hides its row. */
 export async function writeLocalRecords(db: Sql, contents: DeviceContent[], now: number): Promise<void> {
-  const profileRows = live(contents, 'profile').map(({ logoName, ...row }) => ({
+  const profileRows = rowsOf(contents, 'profile').map(({ logoName, ...row }) => ({
     ...row,
     logoUri: logoName && logoPath(logoName),
   }));
-  const jobRows = live(contents, 'job').map((row) => ({
+  const jobRows = rowsOf(contents, 'job').map((row) => ({
     ...row,
     searchText: searchTextOf(row),
     deletedAt: null,
   }));
-  const photoRows = live(contents, 'photo').map((row) => ({
+  const photoRows = rowsOf(contents, 'photo').map((row) => ({
     ...row,
     state: 'ready' as const,
     localUri: photoPath(row.id, 'stamped'),
     remoteKey: photoKey(row.id, 'stamped'),
     deletedAt: null,
   }));
-  const reportRows = live(contents, 'report').map((row) => ({
+  const reportRows = rowsOf(contents, 'report').map((row) => ({
     ...row,
     pdfUri: reportPath(row.id),
     remoteKey: reportKey(row.id),
@@ -77,18 +74,10 @@ export async function writeLocalRecords(db: Sql, contents: DeviceContent[], now:
     deletedAt: null,
   }));
 
-  if (profileRows[0])
-    await db
-      .insert(profiles)
-      .values(profileRows)
-      .onConflictDoUpdate({ target: profiles.id, set: replacing(profileRows[0]) });
-  if (jobRows[0]) {
-    const amountDraft = sql`iif(excluded.amountDue is null, amountDraft, null)`;
-    await db
-      .insert(jobs)
-      .values(jobRows)
-      .onConflictDoUpdate({ target: jobs.id, set: { ...replacing(jobRows[0]), amountDraft } });
-  }
+  await upsert(db, profiles, [profiles.id], profileRows);
+  await upsert(db, jobs, [jobs.id], jobRows, {
+    amountDraft: sql`iif(excluded.amountDue is null, amountDraft, null)`,
+  });
   // A photo can arrive before its job does, so a hidden row stands in for the job until then.
   const standIns = [...new Set([...photoRows, ...reportRows].map(({ jobId }) => jobId))].map((id) => ({
     id,
@@ -98,20 +87,16 @@ export async function writeLocalRecords(db: Sql, contents: DeviceContent[], now:
     deletedAt: now,
   }));
   if (standIns[0]) await db.insert(jobs).values(standIns).onConflictDoNothing();
-  if (photoRows[0])
-    await db
-      .insert(photos)
-      .values(photoRows)
-      .onConflictDoUpdate({ target: photos.id, set: replacing(photoRows[0]) });
-  if (reportRows[0])
-    await db
-      .insert(reports)
-      .values(reportRows)
-      .onConflictDoUpdate({ target: reports.id, set: replacing(reportRows[0]) });
+  await upsert(db, photos, [photos.id], photoRows);
+  // A snapshot never changes, and an older server's copy lacks the fields that it does not know.
+  await upsert(db, reports, [reports.id], reportRows, {
+    snapshot: sql`snapshot`,
+    profileSnapshot: sql`profileSnapshot`,
+  });
 
   const deleted = contents.filter((content) => content.deleted);
   for (const kind of ['job', 'photo', 'report'] as const) {
-    const table = TABLES[kind];
+    const table = RECORD_TABLES[kind];
     const ids = idsOf(deleted, kind);
     if (ids.length > 0)
       await db

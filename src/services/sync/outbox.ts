@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { DEVICE_KINDS, keyOf, type Change, type DeviceKind } from '@/core/wire/sync';
 import type { SyncSession } from '../account/session';
 import type { Sql } from '../database/database';
-import { readSyncRows } from './remoteRecords';
+import { readSyncRows } from './syncRows';
 import { readLocalRecords, type Key } from './localRecords';
 
 export interface Outgoing extends Key {

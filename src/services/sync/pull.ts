@@ -1,39 +1,25 @@
 import { eq } from 'drizzle-orm';
 
-import { keyOf, type PullResponse, type SyncedRecord } from '@/core/wire/sync';
+import { keyOf, type PullResponse } from '@/core/wire/sync';
 import { changeSession, loadSession, type SyncSession } from '../account/session';
 import { fetchChanges } from '../backend/records';
 import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
-import { links, payments, syncRecords } from '../database/syncSchema';
+import { syncRecords } from '../database/syncSchema';
 import {
   applyRemoteRecords,
   saveConflict,
-  isSyncRow,
-  readSyncRows,
   type IncomingRecord,
-  type DeviceRecord,
+  isDeviceRecord,
+  storeServerRecord,
 } from './remoteRecords';
+import { isSyncRow, readSyncRows } from './syncRows';
 import { resendIfServerRestored } from './serverRestore';
 
 export interface Pulled {
   isPro: boolean;
   /** How far this device's clock is ahead of the server's. */
   clockSkewMs: number;
-}
-
-type ServerRecord = Exclude<SyncedRecord, DeviceRecord>;
-
-const isDeviceRecord = (record: SyncedRecord): record is DeviceRecord =>
-  record.kind !== 'link' && record.kind !== 'payment';
-
-export async function storeServerRecord(
-  db: Sql,
-  { kind, id, data, revision }: Pick<ServerRecord, 'kind' | 'id' | 'data'> & { revision?: number },
-): Promise<void> {
-  const table = kind === 'link' ? links : payments;
-  await db.delete(table).where(eq(table.id, id));
-  if (data) await db.insert(table).values({ id, jobId: data.jobId, data: data as never, revision });
 }
 
 async function applyPage(

@@ -1,5 +1,5 @@
 import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '@/core/limits';
-import { fingerprint } from '@/core/sync/merge';
+import { hasSameContent } from '@/core/sync/merge';
 import { mediaOf } from '@/core/wire/media';
 import { keyOf, type Change, type PushResult } from '@/core/wire/sync';
 import { allFinished } from '@/src/utils/async';
@@ -9,14 +9,8 @@ import { uploadMedia } from '../backend/media';
 import { sendChanges } from '../backend/records';
 import type { Sql } from '../database/database';
 import { syncRecords } from '../database/syncSchema';
-import {
-  applyRemoteRecords,
-  saveConflict,
-  isSyncRow,
-  readSyncRows,
-  type IncomingRecord,
-  type DeviceRecord,
-} from './remoteRecords';
+import { applyRemoteRecords, saveConflict, type IncomingRecord, type DeviceRecord } from './remoteRecords';
+import { isSyncRow, readSyncRows } from './syncRows';
 import type { Key } from './localRecords';
 import { readChanges } from './outbox';
 
@@ -42,7 +36,7 @@ async function applyPushResults(
 
     if (syncRow.edit !== change.edit) {
       // Edited during the push, so it stays pending: on the version just sent, if that is what the server holds.
-      if (result.outcome === 'accepted' && fingerprint(result.record) === fingerprint(change)) {
+      if (result.outcome === 'accepted' && hasSameContent(result.record, change)) {
         await db.update(syncRecords).set({ version: result.record.version }).where(isSyncRow(change));
       }
     } else if (!('record' in result)) await markRefused(db, change, result.message);

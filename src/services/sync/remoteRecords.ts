@@ -1,17 +1,18 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import { fingerprint } from '@/core/sync/merge';
+import { hasSameContent } from '@/core/sync/merge';
 import { mediaOf } from '@/core/wire/media';
 import { jobIdOf, keyOf, type DeviceKind, type SyncedRecord } from '@/core/wire/sync';
 import type { SyncRow, Version } from '@/src/types/rows';
 import type { SyncSession } from '../account/session';
-import { replacing } from '../database/changes';
+import { upsert } from '../database/changes';
 import type { Sql } from '../database/database';
-import { syncRecords, versions } from '../database/syncSchema';
+import { links, payments, syncRecords, versions } from '../database/syncSchema';
 import { defineSetting } from '../settings/settings';
 import type { Store } from '../store/store';
-import { readLocalRecords, writeLocalRecords, type Key } from './localRecords';
+import { readLocalRecords, writeLocalRecords } from './localRecords';
 import { saveVersion } from './saveVersion';
+import { isSyncRow } from './syncRows';
 
 export type DeviceRecord = Extract<SyncedRecord, { kind: DeviceKind }>;
 
@@ -27,19 +28,18 @@ export interface IncomingRecord {
 /** While this is set, the triggers do not take a write for a local edit. */
 const applyingRemote = defineSetting<true>('adopting');
 
-export const isSyncRow = ({ kind, id }: Key) => and(eq(syncRecords.id, id), eq(syncRecords.kind, kind));
+type ServerRecord = Exclude<SyncedRecord, DeviceRecord>;
 
-export async function readSyncRows(db: Sql, keys: Key[]): Promise<Map<string, SyncRow>> {
-  const rows = await db
-    .select()
-    .from(syncRecords)
-    .where(
-      inArray(
-        syncRecords.id,
-        keys.map(({ id }) => id),
-      ),
-    );
-  return new Map(rows.map((row) => [keyOf(row), row]));
+export const isDeviceRecord = (record: SyncedRecord): record is DeviceRecord =>
+  record.kind !== 'link' && record.kind !== 'payment';
+
+export async function storeServerRecord(
+  db: Sql,
+  { kind, id, data, revision }: Pick<ServerRecord, 'kind' | 'id' | 'data'> & { revision?: number },
+): Promise<void> {
+  const table = kind === 'link' ? links : payments;
+  await db.delete(table).where(eq(table.id, id));
+  if (data) await db.insert(table).values({ id, jobId: data.jobId, data: data as never, revision });
 }
 
 /** Holds the server's side of a conflict beside the local row, until the user picks one. */
@@ -79,7 +79,7 @@ export async function applyRemoteRecords(
   for (const item of incoming) {
     const losing = local.get(keyOf(item.record));
     const reason = reasonToKeep(item);
-    if (reason && losing && !losing.deleted && fingerprint(losing) !== fingerprint(item.record))
+    if (reason && losing && !losing.deleted && !hasSameContent(losing, item.record))
       await saveVersion(db, store, losing, reason);
   }
 
@@ -105,8 +105,5 @@ export async function applyRemoteRecords(
     needsFiles: mediaOf(record).length > 0 && (!isOwn || Boolean(syncRow?.needsFiles)),
     failure: null,
   }));
-  await db
-    .insert(syncRecords)
-    .values(rows)
-    .onConflictDoUpdate({ target: [syncRecords.id, syncRecords.kind], set: replacing(rows[0] ?? {}) });
+  await upsert(db, syncRecords, [syncRecords.id, syncRecords.kind], rows);
 }

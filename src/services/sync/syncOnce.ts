@@ -1,6 +1,7 @@
 import { loadSession, type SyncSession } from '../account/session';
 import { sendPublishes, sendRevocations } from '../portal/sendQueued';
 import type { Key } from './localRecords';
+import { backfillFields, findMissedFields } from './backfill';
 import { downloadFiles, listDownloads } from './downloads';
 import { addProfileToAccount } from './addToAccount';
 import { listOutbox } from './outbox';
@@ -26,7 +27,9 @@ export async function syncOnce(sync: SyncSession): Promise<boolean> {
   await sendRevocations(sync);
   // Before the pull, so that a profile on the server meets this one as an equal and does not just replace it.
   if ((await loadSession(store))?.account.plan === 'pro') await addProfileToAccount(store, accountId);
+  const missedFields = await findMissedFields(sync);
   const { isPro, clockSkewMs } = await pullAll(sync);
+  await backfillFields(sync, missedFields);
   // The pull queues some if it finds that the server was restored.
   await sendRevocations(sync);
 

@@ -1,13 +1,14 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import { fingerprint, type DeviceContent } from '@/core/sync/merge';
+import { hasSameContent, type DeviceContent } from '@/core/sync/merge';
 import { keyOf } from '@/core/wire/sync';
 import type { Version } from '@/src/types/rows';
 import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
 import { syncRecords, versions } from '../database/syncSchema';
 import type { Store } from '../store/store';
-import { applyRemoteRecords, isSyncRow, readSyncRows, type DeviceRecord } from './remoteRecords';
+import { applyRemoteRecords, type DeviceRecord } from './remoteRecords';
+import { isSyncRow, readSyncRows } from './syncRows';
 import { readLocalRecords, writeLocalRecords } from './localRecords';
 import { saveVersion } from './saveVersion';
 
@@ -79,7 +80,7 @@ export function restoreVersion(store: Store, id: string): Promise<void> {
     const current = content && (await readLocalRecords(db, [content])).get(keyOf(content));
     if (!content || !current) return;
     const asIfKept = { ...current, deleted: false };
-    if (fingerprint(asIfKept) !== fingerprint(content)) await saveVersion(db, store, asIfKept, 'setAside');
+    if (!hasSameContent(asIfKept, content)) await saveVersion(db, store, asIfKept, 'setAside');
 
     const data = current.kind === 'job' ? { ...content.data, status: current.data?.status } : content.data;
     await writeLocalRecords(

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { PHASES } from '@/core/jobs';
+import { inPhase, PHASES } from '@/core/jobs';
 import { markup, cleanText, type Markup } from '@/core/markup';
 import { formatMoney } from '@/core/money/format';
 import type { ReportSnapshot } from '@/core/records';
@@ -58,13 +58,7 @@ export function renderReport(
 ): string {
   const notes = cleanText(snapshot.job.notes);
   const payment = cleanText(snapshot.profile.paymentInstructions);
-  const grids = PHASES.map((phase) =>
-    photoGrid(
-      phase,
-      snapshot.photos.filter((photo) => photo.phase === phase),
-      images.photos,
-    ),
-  );
+  const grids = PHASES.map((phase) => photoGrid(phase, inPhase(snapshot.photos, phase), images.photos));
   return markup`<!DOCTYPE html>
 <html lang="en">
 <head>
