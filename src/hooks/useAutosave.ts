@@ -13,14 +13,20 @@ export interface Autosave<T> {
   error: string | null;
 }
 
-/** A form over a stored record. It saves as the user types, on leaving and on going to the background. */
-export function useAutosave<T extends object>(stored: T, save: Save<T>): Autosave<T> {
+/**
+ * A form over a stored record. It saves as the user types, on leaving and on going to the background.
+ * Given another record, it saves what was typed to the last one and starts afresh.
+ */
+export function useAutosave<T extends { id: string }>(stored: T, save: Save<T>): Autosave<T> {
   const navigation = useNavigation();
   const { showConfirm } = useDialogs();
-  const [draft] = useState(() => createDraft(save));
+  const start = () => ({ id: stored.id, draft: createDraft(save) });
+  const [{ id, draft }, setForm] = useState(start);
+  if (id !== stored.id) setForm(start);
   const { edits, error } = useSyncExternalStore(draft.subscribe, draft.state);
 
   useEffect(() => draft.setStored(stored), [draft, stored]);
+  useEffect(() => draft.setSave(save), [draft, save]);
 
   useEffect(() => {
     const stops = [

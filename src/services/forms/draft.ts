@@ -17,12 +17,14 @@ export interface Draft<T> {
   flush(): Promise<boolean>;
   /** Drops the edits that the stored record now shows, so that its later changes show through. */
   setStored(stored: T): void;
+  setSave(save: Save<T>): void;
   state(): DraftState<T>;
   subscribe(listener: () => void): () => void;
 }
 
-/** Typed changes on their way to `save`. Only the fields that were touched are written. */
-export function createDraft<T extends object>(save: Save<T>): Draft<T> {
+/** Typed changes on their way to one record. Only the fields that were touched are written. */
+export function createDraft<T extends object>(firstSave: Save<T>): Draft<T> {
+  let save = firstSave;
   const changed = createEmitter();
   let state: DraftState<T> = { edits: {}, error: null };
   let unsaved: Partial<T> = {};
@@ -68,6 +70,7 @@ export function createDraft<T extends object>(save: Save<T>): Draft<T> {
       seen = { ...stored, ...filterKeys(seen, (key) => key in edits) };
       if (Object.keys(edits).length < Object.keys(state.edits).length) update({ edits });
     },
+    setSave: (next) => void (save = next),
     state: () => state,
     subscribe: changed.subscribe,
   };
