@@ -60,6 +60,18 @@ module.exports = defineConfig([
   },
   { files: ['{core,tests,e2e,bench,src/*}/*.{ts,tsx}'], rules: requireAlias('../') },
   {
+    files: ['{src,server/src}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CatchClause[param=null], CallExpression[callee.property.name='catch'] > :function[params.length=0]`,
+          message: 'Log the error or pass it on.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{screens,components,navigation}/**'],
     rules: {
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest'],

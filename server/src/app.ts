@@ -9,6 +9,7 @@ import { authRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
 import type { Backend } from './backend';
 import { toErrorResponse } from './http/errors';
+import { log } from './log';
 import { mediaRoutes } from './media/routes';
 import { assetRoutes } from './pages/page';
 import { paymentRoutes, providerRoutes } from './payments/routes';
@@ -35,13 +36,7 @@ export async function buildApp(
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
-    logger: {
-      level: config.logLevel,
-      // The route's pattern stands for the address, which can hold a token.
-      serializers: {
-        req: ({ method, routeOptions, ip }) => ({ method, url: routeOptions.url, remoteAddress: ip }),
-      },
-    },
+    loggerInstance: log.child({}, { level: config.logLevel }),
   });
 
   app.addHook('onRequest', async (_request, reply) => void reply.headers(PRIVATE_HEADERS));

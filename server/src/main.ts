@@ -3,6 +3,7 @@ import { buildApp } from './app';
 import { assembleBackend } from './assemble';
 import { readConfig } from './config';
 import { openDatabase } from './database/database';
+import { log } from './log';
 import { purge } from './purge';
 
 const PURGE_EVERY_MS = 3_600_000;
@@ -11,6 +12,7 @@ const GRACE_MS = 8000;
 
 async function main(): Promise<void> {
   const config = readConfig(process.env);
+  log.level = config.logLevel;
   const database = await openDatabase(config);
   const backend = assembleBackend(config, database.db);
   const app = await buildApp(backend);

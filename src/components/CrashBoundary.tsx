@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
 import { FailureView } from './FailureView';
 
 type Props = PropsWithChildren<{ goBack?: (() => void) | undefined }>;
@@ -10,7 +10,7 @@ export class CrashBoundary extends Component<Props, { message: string | null }> 
   state = { message: null };
 
   static getDerivedStateFromError(error: unknown) {
-    return { message: errorMessage(error) };
+    return { message: logAndDescribe('Drawing a screen', error) };
   }
 
   render() {

@@ -8,7 +8,8 @@ import { StoreProvider } from '@/src/context/StoreContext';
 import { offlineFontSource } from '@/src/services/device/fontSource';
 import { openStore } from '@/src/services/store/launch';
 import type { Store } from '@/src/services/store/store';
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
+import { logAs } from '@/src/utils/log';
 import { FailureView } from './FailureView';
 import { iconFont } from './Icon';
 
@@ -16,13 +17,16 @@ async function loadFonts(): Promise<void> {
   const { [fonts.stamp]: stampFont, ...others } = fontFiles;
   const loadStampFont = async () => loadAsync(fonts.stamp, await offlineFontSource(stampFont));
   // The app is usable in the system's font.
-  await Promise.allSettled([loadAsync({ ...others, ...iconFont }), loadStampFont()]);
+  await Promise.all([
+    loadAsync({ ...others, ...iconFont }).catch(logAs('Loading fonts')),
+    loadStampFont().catch(logAs('Loading the stamp font')),
+  ]);
 }
 
 /** Shows nothing, behind the splash screen, until the data is open and the fonts are loaded. */
 export function StartupGate({ children }: PropsWithChildren) {
   const [fontsSettled, setFontsSettled] = useState(false);
-  const [opened, setOpened] = useState<{ store: Store } | { error: unknown } | null>(null);
+  const [opened, setOpened] = useState<{ store: Store } | { error: string } | null>(null);
   const settled = opened !== null && fontsSettled;
 
   useEffect(() => {
@@ -33,7 +37,7 @@ export function StartupGate({ children }: PropsWithChildren) {
     if (opened === null)
       openStore().then(
         (store) => setOpened({ store }),
-        (error: unknown) => setOpened({ error }),
+        (error: unknown) => setOpened({ error: logAndDescribe('Opening the data', error) }),
       );
   }, [opened]);
 
@@ -46,7 +50,7 @@ export function StartupGate({ children }: PropsWithChildren) {
   return (
     <FailureView
       title="Your jobs could not be opened"
-      message={`${errorMessage(opened.error)} Nothing has been deleted.`}
+      message={`${opened.error} Nothing has been deleted.`}
       action="Try again"
       onAction={() => setOpened(null)}
     />

@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import type { ImportOutcome } from '@/src/services/photos/importPhotos';
-import { createStampRenderer, type StampRenderer } from '@/src/services/photos/stampRenderer';
 import { createStampQueue, type StampQueue } from '@/src/services/photos/stampQueue';
+import { createStampRenderer, type StampRenderer } from '@/src/services/photos/stampRenderer';
 import { finishLaunch } from '@/src/services/store/launch';
-import { errorMessage } from '@/src/utils/errors';
-import { requiredContext } from '@/src/utils/requiredContext';
+import { logAndDescribe } from '@/src/utils/errors';
 import { pluralize } from '@/src/utils/pluralize';
+import { requiredContext } from '@/src/utils/requiredContext';
 import { useDialogs } from './DialogContext';
 import { useStore } from './StoreContext';
 
@@ -28,7 +28,11 @@ export function StampProvider({ children }: PropsWithChildren) {
     createStampQueue(
       store,
       renderer.capture,
-      (error) => void showAlert('Stamping is paused', `${errorMessage(error)} Your photos are kept.`),
+      (error) =>
+        void showAlert(
+          'Stamping is paused',
+          `${logAndDescribe('Running the stamp queue', error)} Your photos are kept.`,
+        ),
     ),
   );
 
@@ -47,7 +51,7 @@ export function StampProvider({ children }: PropsWithChildren) {
   useEffect(() => queue.start(), [queue]);
   useEffect(() => {
     finishLaunch(store).then(stamping.reportImport, (error: unknown) =>
-      showAlert('The photos were not imported', errorMessage(error)),
+      showAlert('The photos were not imported', logAndDescribe('Resuming an import', error)),
     );
   }, [stamping, store, showAlert]);
 

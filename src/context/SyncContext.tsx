@@ -2,9 +2,9 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
 import { isInForeground, onAppStateChange } from '@/src/services/device/foreground';
-import { syncOnce } from '@/src/services/sync/syncOnce';
 import { createScheduler, type SyncStatus } from '@/src/services/sync/scheduler';
 import { hasPendingWork, retryRefused } from '@/src/services/sync/summary';
+import { syncOnce } from '@/src/services/sync/syncOnce';
 import { requiredContext } from '@/src/utils/requiredContext';
 import { useAccount } from './AccountContext';
 import { useStore } from './StoreContext';

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useStore } from '@/src/context/StoreContext';
+import { logAs } from '@/src/utils/log';
 
 /** The address of a stored file: undefined at first, null while there is no such file. */
 export function useFileUri(path: string): string | null | undefined {
@@ -10,7 +11,7 @@ export function useFileUri(path: string): string | null | undefined {
   useEffect(() => {
     let wanted = true;
     const look = async () => {
-      const found = await files.uriOf(path).catch(() => null);
+      const found = (await files.uriOf(path).catch(logAs('Finding a file'))) ?? null;
       if (wanted) setUri(found);
       if (found !== null) unsubscribe();
     };

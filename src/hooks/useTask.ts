@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { useDialogs } from '@/src/context/DialogContext';
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
 
 /** Each step renders the whole screen again, which takes longer than a file takes to zip. */
 const PROGRESS_STEPS = 20;
@@ -22,7 +22,7 @@ export function useAttempt(failureTitle: string): (work: () => Promise<unknown>)
       try {
         await work();
       } catch (error) {
-        void showAlert(failureTitle, errorMessage(error));
+        void showAlert(failureTitle, logAndDescribe(failureTitle, error));
       }
     },
     [failureTitle, showAlert],

@@ -5,7 +5,7 @@ export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
   let last: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = last.then(task);
-    last = result.catch(() => undefined);
+    last = Promise.allSettled([result]);
     return result;
   };
 }

@@ -1,3 +1,6 @@
+import { causesOf } from '@/core/errorTrace';
+import { logError } from './log';
+
 /** An error whose message was written for the user. */
 export class UserError extends Error {}
 
@@ -8,18 +11,19 @@ export function throwLoadError(cause: unknown): never {
 
 const DISK_FULL = /ENOSPC|SQLITE_FULL|disk is full|no space left|enough space|out of space|quota/i;
 
-/** The error and, in order, what caused it. */
-function chainOf(error: unknown): unknown[] {
-  return error instanceof Error && error.cause ? [error, ...chainOf(error.cause)] : [error];
-}
-
 /** One sentence for the user about anything that was thrown. */
 export function errorMessage(error: unknown): string {
   if (error instanceof UserError) return error.message;
-  const chain = chainOf(error);
+  const chain = causesOf(error);
   if (chain.some((link) => DISK_FULL.test(String(link)))) {
     return 'This device’s storage is full. Free some space, then try again.';
   }
   const root = chain.at(-1);
   return root instanceof Error ? root.message : String(root);
+}
+
+/** Logs an error that is about to be shown, and gives its sentence for the user. */
+export function logAndDescribe(action: string, error: unknown): string {
+  logError(action, error);
+  return errorMessage(error);
 }

@@ -119,6 +119,14 @@ describe('the camera', () => {
     },
   );
 
+  test('a failure that the user is not told of is logged', async () => {
+    impactAsync.mockRejectedValueOnce(new Error('No vibrator'));
+    await atCamera();
+    await tap('Shutter');
+    expect(await stampedPhotos(1)).toMatchObject([{ state: 'ready' }]);
+    expect(console.warn).toHaveBeenCalledWith(expect.stringMatching(/^\[Vibrating] Error No vibrator/));
+  });
+
   test('a full disk says so', async () => {
     await atCamera();
     phone.fault = (name) => name.startsWith('move') && 'full';

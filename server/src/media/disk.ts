@@ -78,10 +78,8 @@ export async function removeAbandonedUploads(config: Config, now: number): Promi
   await makeFolder(incomingFolder(config));
   for (const name of await readdir(incomingFolder(config))) {
     const path = join(incomingFolder(config), name);
-    const written = await stat(path).then(
-      ({ mtimeMs }) => mtimeMs,
-      () => now,
-    );
-    if (now - written > DAY_MS) await removeFile(path);
+    // An upload that ends meanwhile takes its file away.
+    const [found] = await Promise.allSettled([stat(path)]);
+    if (found.status === 'fulfilled' && now - found.value.mtimeMs > DAY_MS) await removeFile(path);
   }
 }

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { jobSchema } from '@/core/records';
 import type { Backend } from '../backend';
 import { payments, records } from '../database/schema';
+import { logAs } from '../log';
 import { recordOutcome } from './payments';
 
 /** Cancels a checkout, and gives whether the provider confirmed that. */
@@ -32,6 +33,7 @@ export async function closeCheckouts(
     const matchesJob =
       job?.amountDue === payment.amount && job.currency === payment.currency && job.status !== 'paid';
     // If the provider cannot be reached and the client pays after all, the callback records it.
-    if (which === 'all' || !matchesJob) await closeCheckout(backend, payment.id).catch(() => false);
+    if (which === 'all' || !matchesJob)
+      await closeCheckout(backend, payment.id).catch(logAs('cancelling a checkout'));
   }
 }

@@ -17,10 +17,10 @@ import { receiptOf } from '../payments/payments';
 import { payFormSchema } from '../payments/tips';
 import { publish, revoke } from './links';
 import type { PaymentState } from './paymentCard';
+import { linkIsGone, payableAmount, createPortalLoader, type PortalData } from './portalData';
 import { portalPage } from './portalPage';
 import { createSnapshotCache } from './snapshotCache';
 import { createViewCounter } from './viewCounter';
-import { linkIsGone, payableAmount, createPortalLoader, type PortalData } from './portalData';
 
 type PortalRoute = { Params: { token: string; key?: string } };
 

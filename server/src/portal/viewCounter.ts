@@ -12,7 +12,7 @@ export function createViewCounter(backend: Backend): (link: PortalData['link']) 
       return last.written;
     }
     const write = async () => {
-      await last?.written.catch(() => undefined);
+      await Promise.allSettled([last?.written]);
       batch.started = true;
       await countViews(backend, accountId, id, batch.views).finally(
         () => latest.get(id) === batch && latest.delete(id),

@@ -22,6 +22,7 @@ import { createJob, discardBlankNewJobs } from '@/src/services/jobs/jobs';
 import { listJobs, type JobFilter } from '@/src/services/jobs/list';
 import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
+import { logAs } from '@/src/utils/log';
 import { JobCard } from './JobCard';
 
 const EVERYTHING: JobFilter = { search: '', status: null };
@@ -39,7 +40,7 @@ export function JobListScreen({ navigation }: ScreenProps<'Jobs'>) {
   useFocusEffect(
     useCallback(() => {
       // If this cannot be written, the blank job is merely listed until the next time.
-      discardBlankNewJobs(store).catch(() => undefined);
+      discardBlankNewJobs(store).catch(logAs('Discarding blank jobs'));
     }, [store]),
   );
 

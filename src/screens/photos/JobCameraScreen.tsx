@@ -11,10 +11,11 @@ import { PhasePills } from '@/src/components/PhasePills';
 import { colors, space } from '@/src/config/theme';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useWarmTracker } from '@/src/hooks/useWarmTracker';
-import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
 import { listPhotos, photoName } from '@/src/services/photos/photos';
+import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
 import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
+import { logAndDescribe } from '@/src/utils/errors';
 import { ShutterBar, type Flash } from './ShutterBar';
 import { Tray } from './Tray';
 import { TrayPreview } from './TrayPreview';
@@ -43,9 +44,9 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
   const tray = inPhase(photos, phase);
   const preview = tray.find(({ id }) => id === previewId);
   const isFull = photos.length >= MAX_PHOTOS_PER_JOB;
-  const fail = (message: string) => {
+  const fail = (error: unknown) => {
     setReady(false);
-    setFailure(`The camera could not start. ${message}`);
+    setFailure(`The camera could not start. ${logAndDescribe('Starting the camera', error)}`);
   };
 
   return (

@@ -11,7 +11,6 @@ import { colors } from '@/src/config/theme';
 import { measureFrame } from '@/src/services/device/viewfinder';
 import { PHONE_FRAME } from '@/src/services/device/viewfinder.types';
 import type { Tracker } from '@/src/services/location/tracker';
-import { errorMessage } from '@/src/utils/errors';
 import { GpsStatus } from './GpsStatus';
 import { useLiveFacts } from './useLiveFacts';
 
@@ -26,7 +25,7 @@ interface Props {
   /** True while something lies over it. */
   covered: boolean;
   onReady(): void;
-  onFailed(message: string): void;
+  onFailed(error: unknown): void;
 }
 
 /** The live view in the shape of the photo, under the band as it will be burned. */
@@ -57,8 +56,8 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
             flash={flash}
             animateShutter={false}
             responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => measure().catch((error: unknown) => onFailed(errorMessage(error)))}
-            onMountError={({ message }) => onFailed(message)}
+            onCameraReady={() => measure().catch(onFailed)}
+            onMountError={({ message }) => onFailed(new Error(message))}
             style={[
               styles.camera,
               { left: photo.x * scale, width: photo.width * scale, height: photo.height * scale },

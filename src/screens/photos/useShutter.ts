@@ -10,9 +10,10 @@ import { useStamping } from '@/src/context/StampContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useTask } from '@/src/hooks/useTask';
 import type { Tracker } from '@/src/services/location/tracker';
-import { takePhoto } from '@/src/services/photos/takePhoto';
-import { savePhoto } from '@/src/services/photos/savePhoto';
 import type { JobPhase } from '@/src/services/photos/pendingImport';
+import { savePhoto } from '@/src/services/photos/savePhoto';
+import { takePhoto } from '@/src/services/photos/takePhoto';
+import { logAs } from '@/src/utils/log';
 
 const BLINK_MS = 90;
 /** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
@@ -48,9 +49,9 @@ export function useShutter(tracker: Tracker, jobPhase: JobPhase) {
         savePhoto(store, jobPhase, facts, takePhoto(camera.current, view.current)),
         QUIET_MS,
       );
-      saving.current = shot.catch(() => undefined).then(() => (saving.current = null));
+      saving.current = Promise.allSettled([shot]).then(() => (saving.current = null));
       // Not every device can vibrate.
-      impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
+      impactAsync(ImpactFeedbackStyle.Medium).catch(logAs('Vibrating'));
       blink.setValue(0.8);
       setTimeout(() => blink.setValue(0), BLINK_MS);
       await shot;

@@ -7,7 +7,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { colors, radius, space } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
 import { readPdfBase64 } from '@/src/services/reports/pdfFile';
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
 import { loadPdfPages } from './preload';
 
 /** A web view is sent each answer as a script, so the file crosses in pieces rather than as one of 10 MB. */
@@ -30,7 +30,7 @@ export function PdfViewer({ pdfUri }: { pdfUri: string }) {
     if (source || error !== null) return;
     Promise.all([loadPdfPages(), readPdfBase64(store, pdfUri)]).then(
       ([Pages, base64]) => setSource({ Pages, base64 }),
-      (failure: unknown) => setError(errorMessage(failure)),
+      (failure: unknown) => setError(logAndDescribe('Loading a PDF', failure)),
     );
   }, [store, pdfUri, source, error]);
 
@@ -53,7 +53,7 @@ export function PdfViewer({ pdfUri }: { pdfUri: string }) {
           zoomed={zoomed}
           readPiece={async (offset) => source.base64.slice(offset, offset + PIECE_LENGTH)}
           onOpen={async () => setOpen(true)}
-          onError={async (message) => setError(message)}
+          onError={async (message) => setError(logAndDescribe('Drawing a PDF', message))}
         />
       )}
       {open ? (

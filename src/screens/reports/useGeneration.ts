@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useStore } from '@/src/context/StoreContext';
 import { generateReport, type ReportProgress } from '@/src/services/reports/generate';
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
 
 export interface Generation {
   /** Null unless a report is being made. */
@@ -26,7 +26,7 @@ export function useGeneration(jobId: string, startAtOnce: boolean): Generation {
     let over = false;
     // After one picture fails to load, the others still report in.
     generateReport(store, jobId, (next) => over || setProgress(next))
-      .catch((failure: unknown) => setError(errorMessage(failure)))
+      .catch((failure: unknown) => setError(logAndDescribe('Generating a report', failure)))
       .finally(() => {
         over = true;
         setProgress(null);

@@ -6,7 +6,7 @@ import { useStore } from '@/src/context/StoreContext';
 import { useTask } from '@/src/hooks/useTask';
 import { loadSession } from '@/src/services/account/session';
 import { exportEverything } from '@/src/services/settings/exportData';
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
 import { pluralize } from '@/src/utils/pluralize';
 
 export function DataCard({ onErased }: { onErased(): void }) {
@@ -28,7 +28,7 @@ export function DataCard({ onErased }: { onErased(): void }) {
       await connection.eraseOnServer();
       return true;
     } catch (error) {
-      const message = `${errorMessage(error)} You can wipe this device only. Your account, its copy on the server and its links then stay as they are.`;
+      const message = `${logAndDescribe('Erasing the account', error)} You can wipe this device only. Your account, its copy on the server and its links then stay as they are.`;
       return showConfirm({
         title: 'The account was not erased',
         message,

@@ -2,6 +2,7 @@ import type { SignInMethod } from '@/core/wire/account';
 import { BACKEND_URL } from '@/src/config/backend';
 import { createQueue } from '@/src/utils/async';
 import { createEmitter, type Emitter } from '@/src/utils/emitter';
+import { logAs } from '@/src/utils/log';
 import { closeSession, eraseAccount, sendReceipt } from '../backend/accounts';
 import { createHttp, type Http } from '../backend/http';
 import { readSecret, writeSecret } from '../device/secrets';
@@ -34,7 +35,8 @@ export function createBackendConnection(store: Store): BackendConnection {
   // iOS keeps secrets through an uninstall, so a token without a session is from an earlier install.
   let token = loadSession(store)
     .then((current) => (current ? readSecret(TOKEN) : writeSecret(TOKEN, null).then(() => null)))
-    .catch(() => null);
+    .catch(logAs('Reading the session token'))
+    .then((stored) => stored ?? null);
 
   const http = createHttp({
     baseURL: BACKEND_URL,
@@ -79,7 +81,9 @@ export function createBackendConnection(store: Store): BackendConnection {
     },
     // Offline, the token is forgotten here and left to expire on the server.
     signOut: () =>
-      switchTo(null, () => forgetSession().then(() => closeSession(http).catch(() => undefined))),
+      switchTo(null, () =>
+        forgetSession().then(() => closeSession(http).catch(logAs('Closing the session'))),
+      ),
     redeem: async (receipt) => updateSession(store, { account: await sendReceipt(http, receipt) }),
     eraseOnServer: () => switchTo(null, () => eraseAccount(http).then(forgetSession)),
     eraseOnDevice: () => switchTo(null, () => eraseDevice(store)),

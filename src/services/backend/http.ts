@@ -11,8 +11,9 @@ export class BackendError extends UserError {
   constructor(
     message: string,
     readonly status: number | null,
+    cause?: unknown,
   ) {
-    super(message);
+    super(message, { cause });
   }
 }
 
@@ -41,7 +42,7 @@ export function createHttp({ baseURL, token, signal, onUnauthorized }: Options):
 
   http.interceptors.response.use(undefined, async (error: unknown) => {
     if (!isAxiosError(error)) throw error;
-    if (!error.response) throw new BackendError('The server cannot be reached.', null);
+    if (!error.response) throw new BackendError('The server cannot be reached.', null, error);
     const { status, data } = error.response;
     if (status === 401) await onUnauthorized();
     throw new BackendError(

@@ -17,7 +17,7 @@ function fromFile(http: Http, files: FileStore, key: string): AxiosAdapter {
       TRANSFER_TIMEOUT_MS,
       'The upload took too long.',
     ).catch((error: Error) => {
-      throw new AxiosError(error.message, AxiosError.ERR_NETWORK, config);
+      throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
     });
     const response = { status, statusText: '', data: body, headers: {}, config };
     if (status >= 300)

@@ -2,8 +2,9 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { createQueue } from '@/src/utils/async';
-import { UserError } from '@/src/utils/errors';
 import { createEmitter } from '@/src/utils/emitter';
+import { UserError } from '@/src/utils/errors';
+import { logAs } from '@/src/utils/log';
 import { MIGRATIONS } from './migrations';
 import { createQuery, type Query } from './statements';
 
@@ -33,7 +34,7 @@ async function inTransaction<T>(connection: SqliteConnection, work: () => Promis
     return result;
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back.
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    await connection.execAsync('ROLLBACK').catch(logAs('Rolling back'));
     throw error;
   }
 }

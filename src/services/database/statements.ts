@@ -7,7 +7,7 @@ const MAX_CACHED = 128;
 export type Query = (text: string, params?: SQLiteBindValue[]) => Promise<unknown[][]>;
 
 // Finalizing repeats the statement's own error, which is already on its way to the caller.
-const finalize = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
+const finalize = (statement: SQLiteStatement) => Promise.allSettled([statement.finalizeAsync()]);
 
 /** Preparing and finalizing each cost a trip to the database's thread, so statements are kept for reuse. */
 export function createQuery(connection: Pick<SQLiteDatabase, 'prepareAsync'>): Query {

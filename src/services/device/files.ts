@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
+import { logError } from '@/src/utils/log';
 import type { FileStore } from './files.types';
 
 /** The camera's folder is not among these: only Delete all data removes a shot. */
@@ -74,8 +75,9 @@ export const deviceFiles: FileStore = {
   discardTemporary(uri) {
     try {
       deleteIfPresent(new File(uri));
-    } catch {
+    } catch (error) {
       // The system empties its temporary folders by itself.
+      logError('Deleting a temporary file', error);
     }
   },
   async clearTemporary(options) {

@@ -8,7 +8,7 @@ interface Position {
 
 export interface Receiver {
   /** Resolves to the function that stops it. `onEnded` means that no more fixes will come. */
-  watch(onFix: (fix: Fix) => void, onEnded: () => void): Promise<() => void>;
+  watch(onFix: (fix: Fix) => void, onEnded: (error: unknown) => void): Promise<() => void>;
   freshFix(): Promise<Fix>;
 }
 

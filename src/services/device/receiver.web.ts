@@ -8,7 +8,7 @@ export const receiver: Receiver = {
   async watch(onFix, onEnded) {
     const id = navigator.geolocation.watchPosition(
       (position) => onFix(toFix(position)),
-      (error) => error.code === error.PERMISSION_DENIED && onEnded(),
+      (error) => error.code === error.PERMISSION_DENIED && onEnded(error),
       OPTIONS,
     );
     return () => navigator.geolocation.clearWatch(id);

@@ -1,3 +1,4 @@
+import { logError } from '@/src/utils/log';
 import type { OpenShareSheet } from './share.types';
 import { blobOf } from './web/blobs';
 
@@ -7,7 +8,7 @@ export const openShareSheet: OpenShareSheet = async ({ uri, name, mimeType }) =>
   if (navigator.canShare?.({ files })) {
     const returned = await navigator.share({ files }).then(
       () => true,
-      (error: Error) => error.name === 'AbortError',
+      (error: Error) => error.name === 'AbortError' || logError('Opening the share sheet', error),
     );
     if (returned) return;
   }

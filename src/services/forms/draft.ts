@@ -1,6 +1,6 @@
 import { AUTOSAVE_MS } from '@/src/config/limits';
-import { errorMessage } from '@/src/utils/errors';
 import { createEmitter } from '@/src/utils/emitter';
+import { logAndDescribe } from '@/src/utils/errors';
 
 interface DraftState<T> {
   /** What was typed and is not yet seen in the stored record. */
@@ -53,7 +53,7 @@ export function createDraft<T extends object>(firstSave: Save<T>): Draft<T> {
       return true;
     } catch (error) {
       seen = { ...seen, ...previousValues };
-      update({ error: errorMessage(error) });
+      update({ error: logAndDescribe('Saving a form', error) });
       return false;
     }
   }

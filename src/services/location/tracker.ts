@@ -13,6 +13,7 @@ import {
 } from '@/core/stamp/fix';
 import { coalesce, withTimeout } from '@/src/utils/async';
 import { createEmitter } from '@/src/utils/emitter';
+import { logAs, logError } from '@/src/utils/log';
 import { isInForeground, onAppStateChange } from '../device/foreground';
 import { receiver } from '../device/receiver';
 
@@ -71,7 +72,10 @@ export function createTracker(): Tracker {
   function startWatch(): void {
     watch?.stop?.();
     const own: NonNullable<typeof watch> = {};
-    const end = () => void (own.ended = true);
+    const end = (error: unknown) => {
+      logError('Watching the position', error);
+      own.ended = true;
+    };
     watch = own;
     receiver
       .watch((fix) => addFix(own, fix), end)
@@ -84,15 +88,12 @@ export function createTracker(): Tracker {
     if (!own || own.refreshing || (last && Date.now() - last.fix.timestamp <= REFRESH_AFTER_MS)) return;
     own.refreshing = true;
     withTimeout(receiver.freshFix(), RECEIVER_TIMEOUT_MS, 'No fix came.')
-      .then(
-        (fix) => addFix(own, fix),
-        () => undefined,
-      )
+      .then((fix) => addFix(own, fix), logAs('Asking for a fix'))
       .finally(() => (own.refreshing = false));
   }
 
   const check = coalesce(async () => {
-    if (isWanted()) block = await readBlock().catch(() => block);
+    if (isWanted()) await readBlock().then((read) => (block = read), logAs('Reading location settings'));
     if (!isWanted() || block) switchOff();
     else {
       if (!watch || watch.ended) startWatch();
@@ -124,9 +125,9 @@ export function createTracker(): Tracker {
     },
     async askPermission() {
       // Android may pause the app for any request, even of what is granted, and a pause drops the warm fixes.
-      const isBlocked = await readBlock().then(Boolean, () => true);
+      const isBlocked = (await readBlock().catch(logAs('Reading location settings'))) !== null;
       // A refusal shows as a block on the next check.
-      if (isBlocked) await requestForegroundPermissionsAsync().catch(() => undefined);
+      if (isBlocked) await requestForegroundPermissionsAsync().catch(logAs('Asking for location'));
       await check();
     },
     state: () => ({

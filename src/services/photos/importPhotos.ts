@@ -3,13 +3,14 @@ import { Platform } from 'react-native';
 
 import type { StampFacts } from '@/core/stamp/facts';
 import { MAX_IMPORTS_AT_ONCE } from '@/src/config/limits';
-import { errorMessage, UserError } from '@/src/utils/errors';
+import { logAndDescribe, UserError } from '@/src/utils/errors';
+import { logAs } from '@/src/utils/log';
 import { pluralize } from '@/src/utils/pluralize';
 import { loadPreferences } from '../settings/preferences';
 import type { Store } from '../store/store';
-import { savePhoto, JOB_IS_FULL, countFreePhotoSlots } from './savePhoto';
 import { pendingImport, type JobPhase } from './pendingImport';
 import { pickerError, pickFiles, withPickedFile, type PickedFile } from './picker';
+import { savePhoto, JOB_IS_FULL, countFreePhotoSlots } from './savePhoto';
 
 export interface ImportOutcome {
   added: number;
@@ -44,7 +45,9 @@ async function importFiles(
       await savePhoto(store, jobPhase, facts, Promise.resolve(file.uri));
       outcome.added += 1;
     } catch (error) {
-      outcome.skipped.push(`${file.fileName ?? `Photo ${index + 1}`}: ${errorMessage(error)}`);
+      outcome.skipped.push(
+        `${file.fileName ?? `Photo ${index + 1}`}: ${logAndDescribe('Importing a photo', error)}`,
+      );
     } finally {
       store.files.discardTemporary(file.uri);
     }
@@ -76,7 +79,7 @@ export async function importFromLibrary(
     );
   } finally {
     // If this cannot be written, the next launch clears it.
-    await setPending(store, null).catch(() => undefined);
+    await setPending(store, null).catch(logAs('Ending an import'));
   }
 }
 

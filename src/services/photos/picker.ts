@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 
 import { readMetadata, type PhotoMetadata } from '@/core/exif/read';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_MEGAPIXELS } from '@/src/config/limits';
-import { errorMessage, UserError } from '@/src/utils/errors';
+import { logAndDescribe, UserError } from '@/src/utils/errors';
 import type { FileStore } from '../device/files.types';
 import { openPicture } from '../device/pictures';
 import type { Picture } from '../device/pictures.types';
@@ -35,7 +35,7 @@ export async function pickFiles(limit: number): Promise<PickedFile[]> {
     });
     return assets ?? [];
   } catch (error) {
-    throw pickerError(errorMessage(error));
+    throw pickerError(logAndDescribe('Picking photos', error));
   }
 }
 
@@ -55,11 +55,12 @@ export async function withPickedFile<T>(
   const metadata = readMetadata(await files.readTemporary(uri));
   if (!metadata) throw new UserError('The file is not a JPEG, HEIC, PNG or WebP image.');
 
-  const undecodable = (): never => {
+  const undecodable = (cause: unknown): never => {
     throw new UserError(
       metadata.format === 'heic' && Platform.OS === 'web'
         ? 'This browser cannot decode HEIC. Import it in the phone app, or save it as a JPEG.'
         : 'The image is damaged, or this device cannot decode it.',
+      { cause },
     );
   };
   return runInImageQueue(() =>

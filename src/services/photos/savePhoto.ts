@@ -3,6 +3,7 @@ import { and, count, eq, isNull } from 'drizzle-orm';
 import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
 import type { StampFacts } from '@/core/stamp/facts';
 import { errorMessage, UserError } from '@/src/utils/errors';
+import { logAs } from '@/src/utils/log';
 import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
 import { incomingPath } from '../store/paths';
@@ -69,15 +70,16 @@ export async function savePhoto(
     await store.files.moveIn(uri, path);
   } catch (error) {
     if (!(await store.files.exists(path))) {
-      temporaryUri.then(store.files.discardTemporary, () => undefined);
+      temporaryUri.then(store.files.discardTemporary, logAs('Taking a photo'));
       // A row that cannot be dropped now is dropped at the next launch.
-      await finishPendingRow(store, id, false).catch(() => undefined);
+      await finishPendingRow(store, id, false).catch(logAs('Dropping an unsaved photo'));
       throw error;
     }
   }
   await finishPendingRow(store, id, true).catch((error: unknown) => {
     throw new UserError(
       `${errorMessage(error)} The photo is kept, and will appear when the app is next opened.`,
+      { cause: error },
     );
   });
   return id;

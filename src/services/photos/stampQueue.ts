@@ -3,7 +3,8 @@ import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
 import type { Photo } from '@/src/types/rows';
 import { coalesce } from '@/src/utils/async';
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
+import { logAs } from '@/src/utils/log';
 import { touched } from '../database/changes';
 import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
@@ -11,8 +12,8 @@ import { isInForeground, onAppStateChange } from '../device/foreground';
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
 import { runInImageQueue } from './bitmaps';
-import { stampPhoto } from './stampPhoto';
 import type { CaptureDrawing } from './drawing';
+import { stampPhoto } from './stampPhoto';
 
 const MAX_ATTEMPTS = 3;
 const DATABASE_RETRY_MS = 5000;
@@ -80,14 +81,13 @@ export function createStampQueue(
       };
       await database.write(updatePhoto(id, ready));
     } catch (error) {
+      const failure = logAndDescribe('Stamping a photo', error);
       // A capture waits for frames, which stop in the background. That is no fault of the photo's.
-      await database.write(
-        updatePhoto(id, interrupted ? { attempts } : { state: 'failed', failure: errorMessage(error) }),
-      );
+      await database.write(updatePhoto(id, interrupted ? { attempts } : { state: 'failed', failure }));
       return;
     }
     // Only now is the incoming file unneeded. If it stays, the purge takes it.
-    await store.files.remove(photo.localUri).catch(() => undefined);
+    await store.files.remove(photo.localUri).catch(logAs('Removing an incoming file'));
   }
 
   const wake: () => Promise<void> = coalesce(async () => {

@@ -13,8 +13,8 @@ import type { Sql } from '../database/database';
 import { jobs, reports } from '../database/schema';
 import { links, payments, publishes, revocations, syncRecords } from '../database/syncSchema';
 import type { Store } from '../store/store';
-import { isSyncRow } from '../sync/syncRows';
 import { addJobsToAccount } from '../sync/addToAccount';
+import { isSyncRow } from '../sync/syncRows';
 
 export interface PortalState {
   /** The link that a client can open, unless it is about to be revoked. */

@@ -3,6 +3,7 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import { portalMedia } from '@/core/wire/media';
 import type { PortalLink } from '@/core/wire/portal';
 import type { QueuedPublish } from '@/src/types/rows';
+import { logError } from '@/src/utils/log';
 import type { SyncSession } from '../account/session';
 import { isPermanentError } from '../backend/http';
 import { uploadMedia } from '../backend/media';
@@ -24,10 +25,10 @@ export async function sendRevocations({ store: { database }, http, accountId }: 
   for (const { linkId } of queued) {
     // A link that the server does not know is as dead as a revoked one.
     const link = await revokeLink(http, linkId).catch((error: unknown) =>
-      isPermanentError(error) ? null : Promise.reject(error),
+      isPermanentError(error) ? logError('Revoking a link', error) : Promise.reject(error),
     );
     await database.write(async (db) => {
-      await storeServerRecord(db, { kind: 'link', id: linkId, data: link });
+      await storeServerRecord(db, { kind: 'link', id: linkId, data: link ?? null });
       await db.delete(revocations).where(eq(revocations.linkId, linkId));
     });
   }
@@ -89,6 +90,7 @@ export async function sendPublishes(sync: SyncSession): Promise<boolean> {
       published = true;
     } catch (error) {
       if (!isPermanentError(error)) throw error;
+      logError('Publishing a link', error);
       const failure = waiting[0]?.failure ?? error.message;
       await database.write((db) =>
         db.update(publishes).set({ failure }).where(eq(publishes.jobId, publish.jobId)),

@@ -4,6 +4,7 @@ import { missingForReport } from '@/core/jobs';
 import type { ReportSnapshot } from '@/core/records';
 import { createQueue, withTimeout } from '@/src/utils/async';
 import { throwLoadError, UserError } from '@/src/utils/errors';
+import { logAs } from '@/src/utils/log';
 import { touched } from '../database/changes';
 import { reports } from '../database/schema';
 import { printer } from '../device/print';
@@ -118,6 +119,6 @@ export async function generateReport(
     onProgress({ step: 'printing' });
     await saveReport(store, jobId, snapshot, await print(snapshot, images));
     // The report is made either way, and the next purge takes what this one leaves.
-    await purge(store).catch(() => undefined);
+    await purge(store).catch(logAs('Purging'));
   });
 }

@@ -30,7 +30,7 @@ async function share(
   const path = scratchPath(name);
   await make(path);
   const uri = await files.uriOf(path);
-  if (uri === null) throw new Error(`${name} could not be written.`);
+  if (uri === null) throw new Error('The file to share could not be written.');
   await openShareSheet({ uri, name, mimeType: MEDIA_TYPES[parts.extension] });
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { logAs } from '@/src/utils/log';
 import { openDatabase } from '../database/database';
 import { deviceFiles } from '../device/files';
 import { resumeImport, type ImportOutcome } from '../photos/importPhotos';
@@ -21,13 +22,13 @@ export async function openStore(): Promise<Store> {
   await finishErasing(store);
   // The others wait for the next launch if they fail: on a full disk the jobs must still open.
   for (const recover of [removeUnusedFiles, recoverPendingPhotos, requeueFailedStamps])
-    await recover(store).catch(() => undefined);
+    await recover(store).catch(logAs('Repairing at launch'));
   return store;
 }
 
 /** The launch work that the first screen need not wait for. Gives the outcome of an import that it resumed. */
 export async function finishLaunch(store: Store): Promise<ImportOutcome | null> {
   const outcome = await resumeImport(store);
-  await purge(store).catch(() => undefined);
+  await purge(store).catch(logAs('Purging'));
   return outcome;
 }

@@ -1,5 +1,5 @@
 import { coalesce } from '@/src/utils/async';
-import { errorMessage } from '@/src/utils/errors';
+import { logAndDescribe } from '@/src/utils/errors';
 import type { Store } from './store';
 
 export interface QueryState<T> {
@@ -17,7 +17,7 @@ export const loadInto = <T>(setState: SetQueryState<T>, loading: Promise<T>): Pr
   loading.then(
     (data) => setState(() => ({ data, error: null })),
     (cause: unknown) => {
-      const error = errorMessage(cause);
+      const error = logAndDescribe('Loading a screen’s data', cause);
       setState(({ data }) => ({ data, error }));
     },
   );

@@ -2,13 +2,14 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { mediaOf } from '@/core/wire/media';
 import { allFinished } from '@/src/utils/async';
+import { logError } from '@/src/utils/log';
 import type { SyncSession } from '../account/session';
 import { isPermanentError } from '../backend/http';
 import { downloadMedia } from '../backend/media';
 import { syncRecords } from '../database/syncSchema';
 import { mediaPath } from '../store/paths';
-import { isSyncRow } from './syncRows';
 import { readLocalRecords, type Key } from './localRecords';
+import { isSyncRow } from './syncRows';
 
 /** The records whose files have yet to be fetched, newest first. */
 export function listDownloads({ store, accountId }: SyncSession): Promise<Key[]> {
@@ -31,7 +32,7 @@ export async function downloadFiles(
     if (await files.exists(mediaPath(mediaKey))) return;
     // A file that the server has lost shows as missing, and must not hold up the others.
     await downloadMedia(http, files, mediaKey).catch((error: unknown) =>
-      isPermanentError(error) ? undefined : Promise.reject(error),
+      isPermanentError(error) ? logError('Downloading a file', error) : Promise.reject(error),
     );
   };
   await allFinished([...contents.values()].flatMap(mediaOf).map(fetchIfAbsent));

@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import { DEVICE_KINDS, keyOf, type Change, type DeviceKind } from '@/core/wire/sync';
 import type { SyncSession } from '../account/session';
 import type { Sql } from '../database/database';
-import { readSyncRows } from './syncRows';
 import { readLocalRecords, type Key } from './localRecords';
+import { readSyncRows } from './syncRows';
 
 export interface Outgoing extends Key {
   deleted: boolean;

@@ -13,8 +13,8 @@ import {
   isDeviceRecord,
   storeServerRecord,
 } from './remoteRecords';
-import { isSyncRow, readSyncRows } from './syncRows';
 import { resendIfServerRestored } from './serverRestore';
+import { isSyncRow, readSyncRows } from './syncRows';
 
 export interface Pulled {
   isPro: boolean;

@@ -3,16 +3,17 @@ import { hasSameContent } from '@/core/sync/merge';
 import { mediaOf } from '@/core/wire/media';
 import { keyOf, type Change, type PushResult } from '@/core/wire/sync';
 import { allFinished } from '@/src/utils/async';
+import { logError } from '@/src/utils/log';
 import type { SyncSession } from '../account/session';
 import { isPermanentError } from '../backend/http';
 import { uploadMedia } from '../backend/media';
 import { sendChanges } from '../backend/records';
 import type { Sql } from '../database/database';
 import { syncRecords } from '../database/syncSchema';
-import { applyRemoteRecords, saveConflict, type IncomingRecord, type DeviceRecord } from './remoteRecords';
-import { isSyncRow, readSyncRows } from './syncRows';
 import type { Key } from './localRecords';
 import { readChanges } from './outbox';
+import { applyRemoteRecords, saveConflict, type IncomingRecord, type DeviceRecord } from './remoteRecords';
+import { isSyncRow, readSyncRows } from './syncRows';
 
 /** A character takes at most three bytes, and this leaves room to spare. */
 const BATCH_CHARACTERS = MAX_PUSH_BYTES / 4;
@@ -85,6 +86,7 @@ export async function pushWithFiles(sync: SyncSession, key: Key, clockSkewMs: nu
     await allFinished(changes.flatMap(mediaOf).map((mediaKey) => uploadMedia(http, store.files, mediaKey)));
   } catch (error) {
     if (!isPermanentError(error)) throw error;
+    logError('Uploading a file', error);
     await store.database.write((db) => markRefused(db, key, error.message));
     return;
   }

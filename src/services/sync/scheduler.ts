@@ -1,6 +1,7 @@
 import { coalesce } from '@/src/utils/async';
-import { errorMessage } from '@/src/utils/errors';
 import { createEmitter } from '@/src/utils/emitter';
+import { errorMessage } from '@/src/utils/errors';
+import { logAs, logError } from '@/src/utils/log';
 import { BackendError } from '../backend/http';
 
 const MAX_TRIES = 5;
@@ -55,10 +56,11 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
 
   async function recover(error: unknown): Promise<void> {
     const unanswered = error instanceof BackendError && error.status === null;
-    if (unanswered && (await options.isOffline().catch(() => false))) {
+    if (unanswered && (await options.isOffline().catch(logAs('Reading the network state')))) {
       show(true, null);
       return runIn(POLL_MS);
     }
+    logError('Syncing', error);
     failures += 1;
     show(false, failures < MAX_TRIES ? null : errorMessage(error));
     if (failures < MAX_TRIES) runIn(FIRST_BACKOFF_MS * 2 ** (failures - 1));
@@ -88,7 +90,12 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
       afterEdit ??= setTimeout(async () => {
         afterEdit = undefined;
         // While it is backing off, an edit waits its turn and uses up no try.
-        if (!stopped && (await options.hasPendingWork().catch(() => false)) && failures === 0) void run();
+        if (
+          !stopped &&
+          (await options.hasPendingWork().catch(logAs('Looking for pending work'))) &&
+          failures === 0
+        )
+          void run();
       }, AFTER_EDIT_MS);
     },
     stop() {

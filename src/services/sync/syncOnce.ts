@@ -1,9 +1,9 @@
 import { loadSession, type SyncSession } from '../account/session';
 import { sendPublishes, sendRevocations } from '../portal/sendQueued';
-import type { Key } from './localRecords';
+import { addProfileToAccount } from './addToAccount';
 import { backfillFields, findMissedFields } from './backfill';
 import { downloadFiles, listDownloads } from './downloads';
-import { addProfileToAccount } from './addToAccount';
+import type { Key } from './localRecords';
 import { listOutbox } from './outbox';
 import { pullAll } from './pull';
 import { pushRecords, pushWithFiles } from './push';

@@ -7,10 +7,10 @@ import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
 import { syncRecords, versions } from '../database/syncSchema';
 import type { Store } from '../store/store';
-import { applyRemoteRecords, type DeviceRecord } from './remoteRecords';
-import { isSyncRow, readSyncRows } from './syncRows';
 import { readLocalRecords, writeLocalRecords } from './localRecords';
+import { applyRemoteRecords, type DeviceRecord } from './remoteRecords';
 import { saveVersion } from './saveVersion';
+import { isSyncRow, readSyncRows } from './syncRows';
 
 const SHOWN_VERSIONS = 200;
 

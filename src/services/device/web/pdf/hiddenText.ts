@@ -1,7 +1,7 @@
 import type { jsPDF } from 'jspdf';
 
-import type { Run } from './runs';
 import { goToPage } from './pages';
+import type { Run } from './runs';
 
 /** The part of jsPDF's plug-in interface that its types leave out. */
 interface PluginApi {

@@ -3,8 +3,8 @@ import type { jsPDF } from 'jspdf';
 import { drawPicture } from './boxes';
 import { createHiddenText } from './hiddenText';
 import type { PagedDocument } from './pagedFrame';
-import { runsOf, type Run } from './runs';
 import { pointsOf, rgbOf, goToPage } from './pages';
+import { runsOf, type Run } from './runs';
 
 /** 216 dots to the inch. */
 const PIXELS_PER_POINT = 3;
