@@ -3,10 +3,11 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 /** Published only as ES modules. */
 const ES_MODULES = 'client-zip|country-to-currency';
 
-const project = (displayName, platform, testMatch) => ({
+const project = (displayName, platform, testMatch, setup = []) => ({
   displayName,
   preset: `jest-expo/${platform}`,
   testMatch,
+  setupFilesAfterEnv: ['<rootDir>/tests/support/quietLog.ts', ...setup],
   // The platform presets name no Babel preset, and this project has no Babel file.
   transform: {
     '\\.[jt]sx?$': [
@@ -25,10 +26,8 @@ const project = (displayName, platform, testMatch) => ({
 });
 
 /** The phone's code paths, against fakes of its native modules. */
-const phone = (platform) => ({
-  ...project(platform, platform, ['<rootDir>/tests/phone/**/*.test.ts?(x)']),
-  setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
-});
+const phone = (platform) =>
+  project(platform, platform, ['<rootDir>/tests/phone/**/*.test.ts?(x)'], ['<rootDir>/tests/phone/setup.ts']);
 
 module.exports = {
   testTimeout: 60_000,

@@ -47,9 +47,6 @@ jest.requireActual('./fakes/screen');
 // The app updates itself from native events, and tests wait for the result as a user would.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-// Tests cause failures on purpose, and read the log where it matters.
-jest.spyOn(console, 'warn').mockImplementation(() => {});
-
 beforeEach(() => {
   jest.clearAllMocks();
   phone.reset();
