@@ -10,6 +10,10 @@ export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
 export const PHONE_REDIRECT = 'jobdocumentation://signed-in';
 export const DEFAULT_SERVER_PORT = 4000;
 
+/** The server's pages that the app links to, and that a store listing names. */
+export const PRIVACY_PATH = '/privacy';
+export const DELETE_ACCOUNT_PATH = '/delete-account';
+
 export const accountSchema = z.object({
   userId: z.uuid(),
   email: z.string(),
@@ -38,6 +42,8 @@ export const authorizeQuerySchema = z.object({
   code_challenge: z.string().regex(/^[\w-]{43}$/),
   code_challenge_method: z.literal('S256'),
   method: z.enum(SIGN_IN_METHODS),
+  /** Goes on with the same request's sign-in, if that is waiting for its code. */
+  resume: z.stringbool().default(false),
 });
 
 export const tokenRequestSchema = z.object({

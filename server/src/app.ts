@@ -4,6 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 
+import { deletionRoutes } from './accounts/deletionPages';
 import { accountRoutes } from './accounts/routes';
 import { authRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
@@ -12,6 +13,7 @@ import { toErrorResponse } from './http/errors';
 import { log } from './log';
 import { mediaRoutes } from './media/routes';
 import { assetRoutes } from './pages/page';
+import { privacyRoutes } from './pages/privacyPage';
 import { paymentRoutes, providerRoutes } from './payments/routes';
 import { linkRoutes, portalRoutes } from './portal/routes';
 import { syncRoutes } from './sync/routes';
@@ -60,7 +62,7 @@ export async function buildApp(
   });
   assetRoutes(app);
   authRoutes(app, backend);
-  for (const routes of [portalRoutes, providerRoutes])
+  for (const routes of [portalRoutes, providerRoutes, privacyRoutes, deletionRoutes])
     await app.register(async (scope) => routes(scope, backend));
   for (const routes of [accountRoutes, syncRoutes, mediaRoutes, linkRoutes, paymentRoutes]) {
     await app.register(async (scope) => {

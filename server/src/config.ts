@@ -7,6 +7,9 @@ import { DEFAULT_SERVER_PORT } from '@/core/wire/account';
 /** This file and the bundle both lie one folder below the package. */
 export const PACKAGE_ROOT = join(__dirname, '..');
 
+/** It refuses to give an email address by any response mode but `form_post`. */
+const APPLE = 'appleid.apple.com';
+
 const webAddress = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
@@ -26,6 +29,8 @@ const environmentSchema = z
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
     OIDC_NAME: z.string().optional(),
+    OIDC_RESPONSE_MODE: z.enum(['query', 'form_post']).optional(),
+    OPERATOR: z.string().optional(),
     STORAGE_GB: z.coerce.number().positive().default(20),
     REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -55,7 +60,17 @@ export function readConfig(environment: Record<string, string | undefined>) {
     appUrls: env.APP_URLS,
     trustedProxies: env.TRUSTED_PROXIES,
     smtp: env.SMTP_URL ? { url: env.SMTP_URL, from: env.MAIL_FROM ?? '' } : null,
-    oidc: issuer ? { issuer, clientId, clientSecret, name: env.OIDC_NAME ?? new URL(issuer).hostname } : null,
+    oidc: issuer
+      ? {
+          issuer,
+          clientId,
+          clientSecret,
+          name: env.OIDC_NAME ?? new URL(issuer).hostname,
+          responseMode:
+            env.OIDC_RESPONSE_MODE ?? (new URL(issuer).hostname === APPLE ? 'form_post' : 'query'),
+        }
+      : null,
+    operator: env.OPERATOR ?? env.MAIL_FROM ?? null,
     storageBytes: Math.round(env.STORAGE_GB * 1e9),
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL,

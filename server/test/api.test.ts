@@ -15,7 +15,8 @@ import { bytesFor, deleted, edited, jobChange, photoChange, profileChange } from
 import { clientFor, signIn, signInAsPro } from './support/client';
 import { startStandIn, TEST_DATABASE_URL } from './support/standIn';
 
-const OPEN_ROUTES = /^\/(health$|auth\/|assets\/|p\/|sandbox\/|payments\/(callback|onboarded)$)/;
+const OPEN_ROUTES =
+  /^\/(health$|privacy$|delete-account|auth\/|assets\/|p\/|sandbox\/|payments\/(callback|onboarded)$)/;
 const routes = [];
 let server;
 before(async () => {

@@ -8,9 +8,10 @@ import { after, before, beforeEach, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 
 import { normalEmail } from '../src/auth/emailCodes';
+import { readConfig } from '../src/config';
 import { sessions } from '../src/database/schema';
 import { hashOf } from '../src/http/secrets';
-import { authorizeUrl, exchange, grantIn, openSignIn, postForm, signIn } from './support/client';
+import { authorizeUrl, exchange, formIn, grantIn, openSignIn, postForm, signIn } from './support/client';
 import { startStandIn } from './support/standIn';
 
 const codes = new Map();
@@ -23,23 +24,25 @@ const smtp = new SMTPServer({
   },
 });
 const issuer = createServer();
-let server, url, person;
+let server, formPostServer, url, person;
 
 before(async () => {
   await Promise.all([smtp, issuer].map((each) => once(each.listen(0, '127.0.0.1'), 'listening')));
   const OIDC_ISSUER = `http://127.0.0.1:${issuer.address().port}`;
   const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
+  const env = {
+    SANDBOX: 'false',
+    PUBLIC_URL: 'https://example.com',
+    TRUSTED_PROXIES: '127.0.0.1',
+    SMTP_URL,
+    MAIL_FROM: 'codes@example.com',
+    OIDC_ISSUER,
+    OIDC_CLIENT_ID: 'app',
+    OIDC_CLIENT_SECRET: 'secret',
+  };
+  formPostServer = await startStandIn({ env: { ...env, OIDC_RESPONSE_MODE: 'form_post' } });
   server = await startStandIn({
-    env: {
-      SANDBOX: 'false',
-      PUBLIC_URL: 'https://example.com',
-      TRUSTED_PROXIES: '127.0.0.1',
-      SMTP_URL,
-      MAIL_FROM: 'codes@example.com',
-      OIDC_ISSUER,
-      OIDC_CLIENT_ID: 'app',
-      OIDC_CLIENT_SECRET: 'secret',
-    },
+    env,
     // Each test comes from an address of its own, and so has its own rate limit.
     prepare: (app) =>
       app.server.prependListener(
@@ -64,7 +67,7 @@ before(async () => {
 });
 let caller = 0;
 beforeEach(() => void caller++);
-after(() => Promise.all([server.close(), smtp.close(), issuer.close()]));
+after(() => Promise.all([server.close(), formPostServer.close(), smtp.close(), issuer.close()]));
 
 const newEmail = () => `${randomUUID()}@example.com`;
 const enter = (id, code) => postForm(`${url}/auth/code`, { id, code });
@@ -78,22 +81,24 @@ async function newGrant() {
   return grantIn(await enter(id, code));
 }
 
-/** Goes through the provider's login and consent forms, and gives the callback's address on the server. */
-async function visitProvider(claims) {
+/** Goes through the provider's login and consent forms, and gives the callback's address on the server, or the form that posts to it. */
+async function visitProvider(claims, from = url) {
   person = claims;
   const cookies = new Map();
-  let address = authorizeUrl(url, { method: 'social' });
+  let address = authorizeUrl(from, { method: 'social' });
   const prompts = ['login', 'consent'];
   for (let step = 0; step < 10 && !address.startsWith('https:'); step++) {
     const form = address.includes('/interaction/') && {
       method: 'POST',
       body: new URLSearchParams({ prompt: prompts.shift(), login: 'owner' }),
     };
-    const { headers } = await fetch(address, {
+    const response = await fetch(address, {
       ...form,
       redirect: 'manual',
       headers: { cookie: [...cookies.values()].join('; ') },
     });
+    const { headers } = response;
+    if (!headers.has('location')) return formIn(await response.text());
     for (const cookie of headers.getSetCookie()) cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
     address = new URL(headers.get('location'), address).href;
   }
@@ -183,4 +188,47 @@ test('social sign-in trusts only the exact address that was verified', async () 
     { email: `x<${newEmail()}`, email_verified: true },
   ])
     assert.equal((await fetch(await visitProvider(claims), { redirect: 'manual' })).status, 403);
+});
+
+test('social sign-in by form_post, with the verified flag as text, reaches the account once', async () => {
+  const email = newEmail();
+  const { action, fields } = await visitProvider({ email, email_verified: 'true' }, formPostServer.url);
+  assert.equal(action, 'https://example.com/auth/social/callback');
+  const post = () =>
+    postForm(`${formPostServer.url}/auth/social/callback`, {
+      ...fields,
+      user: '{"email":"other@example.com"}',
+    });
+  const { body } = await exchange(formPostServer.url, grantIn(await post()));
+  assert.equal(body.account.email, email);
+  assert.equal((await post()).status, 400);
+});
+
+test('a form_post that was cancelled, unverified or empty signs nobody in', async () => {
+  const { fields } = await visitProvider({ email: newEmail(), email_verified: 'false' }, formPostServer.url);
+  const statusOf = async (form) =>
+    (await postForm(`${formPostServer.url}/auth/social/callback`, form)).status;
+  const cancelled = { state: fields.state, error: 'user_cancelled_authorize' };
+  assert.deepEqual([await statusOf(cancelled), await statusOf(fields), await statusOf({})], [403, 403, 400]);
+});
+
+test('Apple is asked for form_post by default, and other providers are not', () => {
+  const modeOf = (OIDC_ISSUER) =>
+    readConfig({ OIDC_ISSUER, OIDC_CLIENT_ID: 'app', OIDC_CLIENT_SECRET: 'secret' }).oidc.responseMode;
+  assert.deepEqual(['https://appleid.apple.com', 'https://example.com'].map(modeOf), ['form_post', 'query']);
+});
+
+test('a repeated request resumes at its code, which can still be used or sent elsewhere', async () => {
+  const state = randomUUID();
+  const address = authorizeUrl(url, { state, resume: true });
+  const open = async (at) => (await fetch(at)).text();
+  const email = newEmail();
+  await postForm(`${url}/auth/email`, { ...formIn(await open(address)).fields, email });
+  for (const other of [{ state }, { state: 'other', resume: true }])
+    assert.doesNotMatch(await open(authorizeUrl(url, other)), /Enter your code/);
+
+  const { fields } = formIn(await open(address));
+  assert.match(await (await postForm(`${url}/auth/change-email`, fields)).text(), /Send code/);
+  assert.equal((await exchange(url, grantIn(await enter(fields.id, codes.get(email))))).status, 200);
+  assert.doesNotMatch(await open(address), /Enter your code/);
 });

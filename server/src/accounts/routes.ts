@@ -4,11 +4,10 @@ import type { FastifyInstance } from 'fastify';
 import { purchaseRequestSchema } from '@/core/wire/account';
 import { endSession } from '../auth/sessions';
 import type { Backend } from '../backend';
-import { accounts, purchases } from '../database/schema';
+import { purchases } from '../database/schema';
 import { parseInput, HttpError } from '../http/httpError';
-import { removeAccountFiles } from '../media/disk';
-import { closeCheckouts } from '../payments/closeCheckouts';
 import { describeAccount, updateAccount, withAccount, type AccountRow } from './accounts';
+import { eraseAccount } from './erase';
 
 async function redeem({ db, verifier }: Backend, accountId: string, receipt: string): Promise<AccountRow> {
   if (!verifier)
@@ -43,9 +42,7 @@ export function accountRoutes(api: FastifyInstance, backend: Backend): void {
   });
 
   api.delete('/account', async ({ caller: { account } }, reply) => {
-    await closeCheckouts(backend, account.id, 'all');
-    await backend.db.delete(accounts).where(eq(accounts.id, account.id));
-    await removeAccountFiles(backend.config, account.id);
+    await eraseAccount(backend, account.id);
     return reply.code(204).send();
   });
 }

@@ -38,6 +38,7 @@ ${error !== undefined && notice('error', error)}
 <label class="label">Code<input name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus></label>
 <button>Sign in</button>
 <button class="secondary" formaction="${baseUrl}/auth/email" formnovalidate>Send a new code</button>
+<button class="secondary" formaction="${baseUrl}/auth/change-email" formnovalidate>Use another address</button>
 </form>`,
   };
 }

@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 
-import { PHONE_REDIRECT } from '@/core/wire/account';
+import { DELETE_ACCOUNT_PATH, PHONE_REDIRECT } from '@/core/wire/account';
 import type { Config } from '../config';
 
 /** Expo's development server, on any port of the machine that the sandbox runs on. */
@@ -13,10 +13,13 @@ function isDevelopmentServer(address: string): boolean {
   return ['http:', 'exp:'].includes(protocol) && ['localhost', ...own].includes(hostname);
 }
 
+/** The server's own page that asks for a sign-in. */
+export const confirmDeletionUrl = (baseUrl: string): string => `${baseUrl}${DELETE_ACCOUNT_PATH}/confirm`;
+
 /** Whether a sign-in may be handed to this address. */
-export function isAllowedRedirect({ appUrls, sandbox }: Config, address: string): boolean {
+export function isAllowedRedirect({ appUrls, sandbox }: Config, baseUrl: string, address: string): boolean {
   return (
-    [PHONE_REDIRECT, ...appUrls].includes(address.replace(/\/$/, '')) ||
+    [PHONE_REDIRECT, confirmDeletionUrl(baseUrl), ...appUrls].includes(address.replace(/\/$/, '')) ||
     (sandbox && isDevelopmentServer(address))
   );
 }

@@ -11,12 +11,20 @@ import { checkCode, normalEmail, sendCode } from './emailCodes';
 import { codePage, emailPage } from './pages';
 import { isAllowedRedirect } from './redirects';
 import { startSession } from './sessions';
-import { beginSignIn, findSignIn, grantSignIn, redeemGrant, signInExpired } from './signIns';
+import {
+  beginSignIn,
+  findSignIn,
+  findSignInAwaitingCode,
+  grantSignIn,
+  redeemGrant,
+  signInExpired,
+} from './signIns';
 import { createSocialSignIn } from './social';
 
 const RATE_LIMITED = { config: { rateLimit: { max: 30, timeWindow: 60_000 } } };
 
 const signInId = z.string().regex(/^[\w-]{32}$/);
+const callbackSchema = z.object({ state: signInId }).catchall(z.string());
 const formSchema = z.object({
   id: signInId,
   email: z.string().max(500).default(''),
@@ -41,18 +49,27 @@ function browserRoutes(pages: FastifyInstance, backend: Backend): void {
       state,
       code_challenge: challenge,
       method,
+      resume,
     } = parseInput(authorizeQuerySchema, request.query);
-    if (!isAllowedRedirect(config, redirectUri))
+    const baseUrl = publicUrl(config, request);
+    if (!isAllowedRedirect(config, baseUrl, redirectUri))
       throw new HttpError(400, 'This app’s address is not in the server’s APP_URLS');
     if (method === 'email') {
-      const signIn = await beginSignIn(backend, { redirectUri, state, challenge, socialVerifier: null });
-      return sendPage(config, reply, emailPage({ baseUrl: publicUrl(config, request), signIn, email: '' }));
+      const asked = { redirectUri, state, challenge };
+      const waiting = resume ? await findSignInAwaitingCode(backend, asked) : undefined;
+      const signIn = waiting ?? (await beginSignIn(backend, { ...asked, socialVerifier: null }));
+      const step = { baseUrl, signIn, email: signIn.email ?? '' };
+      return sendPage(config, reply, waiting ? codePage(step, isPrinted) : emailPage(step));
     }
     if (!social) throw new HttpError(404, 'This server has no social sign-in');
     const socialVerifier = randomToken(256);
     const { id } = await beginSignIn(backend, { redirectUri, state, challenge, socialVerifier });
     return reply.redirect(await social.addressFor(callbackUrl(request), id, socialVerifier));
   });
+
+  pages.post('/auth/change-email', RATE_LIMITED, async (request, reply) =>
+    sendPage(config, reply, emailPage(await readForm(request))),
+  );
 
   pages.post('/auth/email', RATE_LIMITED, async (request, reply) => {
     const step = await readForm(request);
@@ -78,13 +95,18 @@ function browserRoutes(pages: FastifyInstance, backend: Backend): void {
     );
   });
 
-  pages.get('/auth/social/callback', RATE_LIMITED, async (request, reply) => {
-    const signIn = await findSignIn(backend, parseInput(z.object({ state: signInId }), request.query).state);
-    if (!social || signIn.socialVerifier === null) throw signInExpired();
-    const callback = new URL(callbackUrl(request));
-    callback.search = new URL(request.url, callback).search;
-    const email = await social.verifiedEmail(callback, signIn.id, signIn.socialVerifier);
-    return reply.redirect(await grantSignIn(backend, signIn, email));
+  pages.route({
+    ...RATE_LIMITED,
+    method: ['GET', 'POST'],
+    url: '/auth/social/callback',
+    async handler(request, reply) {
+      const answer = parseInput(callbackSchema, request.method === 'POST' ? request.body : request.query);
+      const signIn = await findSignIn(backend, answer.state);
+      if (!social || signIn.socialVerifier === null) throw signInExpired();
+      const callback = new URL(`${callbackUrl(request)}?${new URLSearchParams(answer)}`);
+      const email = await social.verifiedEmail(callback, signIn.id, signIn.socialVerifier);
+      return reply.redirect(await grantSignIn(backend, signIn, email), 303);
+    },
   });
 }
 

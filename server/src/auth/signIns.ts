@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull } from 'drizzle-orm';
 
 import type { TokenRequest } from '@/core/wire/account';
 import type { Backend } from '../backend';
@@ -35,6 +35,27 @@ export async function beginSignIn(
   return signIn;
 }
 
+/** The sign-in of an earlier, identical request, if its code was sent and can still be entered. */
+export async function findSignInAwaitingCode(
+  { db, now }: Backend,
+  request: Pick<SignIn, 'redirectUri' | 'state' | 'challenge'>,
+): Promise<SignIn | undefined> {
+  const [open] = await db
+    .select()
+    .from(signIns)
+    .where(
+      and(
+        eq(signIns.challenge, request.challenge),
+        eq(signIns.state, request.state),
+        eq(signIns.redirectUri, request.redirectUri),
+        isNotNull(signIns.codeHash),
+        gt(signIns.expiresAt, now()),
+      ),
+    )
+    .orderBy(desc(signIns.expiresAt));
+  return open;
+}
+
 export async function findSignIn({ db, now }: Backend, id: string): Promise<SignIn> {
   const [signIn] = await db.select().from(signIns).where(isOpen(id, now()));
   if (!signIn) throw signInExpired();
@@ -55,16 +76,27 @@ export async function grantSignIn({ db, now }: Backend, signIn: SignIn, email: s
   return redirect.href;
 }
 
-/** Spends a grant, and gives its address if the caller is the app that began the sign-in. */
-export async function redeemGrant(
-  { db, now }: Backend,
-  { code, codeVerifier, redirectUri }: TokenRequest,
-): Promise<string> {
-  const [signIn] = await db
-    .delete(signIns)
-    .where(eq(signIns.grantHash, hashOf(code)))
-    .returning();
+/** A grant's address, if the caller is the app that began the sign-in. */
+function grantedEmail(
+  signIn: SignIn | undefined,
+  { codeVerifier, redirectUri }: TokenRequest,
+  now: number,
+): string {
   const isOwn = signIn?.challenge === hashOf(codeVerifier) && signIn.redirectUri === redirectUri;
-  if (!isOwn || signIn.email === null || signIn.expiresAt <= now()) throw signInExpired();
+  if (!isOwn || signIn.email === null || signIn.expiresAt <= now) throw signInExpired();
   return signIn.email;
+}
+
+const hasGrant = ({ code }: TokenRequest) => eq(signIns.grantHash, hashOf(code));
+
+/** Gives a grant's address, and leaves it unspent. */
+export async function readGrant({ db, now }: Backend, request: TokenRequest): Promise<string> {
+  const [signIn] = await db.select().from(signIns).where(hasGrant(request));
+  return grantedEmail(signIn, request, now());
+}
+
+/** Spends a grant, and gives its address. */
+export async function redeemGrant({ db, now }: Backend, request: TokenRequest): Promise<string> {
+  const [signIn] = await db.delete(signIns).where(hasGrant(request)).returning();
+  return grantedEmail(signIn, request, now());
 }

@@ -16,6 +16,7 @@ export function createSocialSignIn({
   clientId,
   clientSecret,
   name,
+  responseMode,
 }: NonNullable<Config['oidc']>): SocialSignIn {
   const url = new URL(issuer);
   const onThisMachine = ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname);
@@ -34,6 +35,7 @@ export function createSocialSignIn({
         state,
         code_challenge: hashOf(verifier),
         code_challenge_method: 'S256',
+        ...(responseMode === 'form_post' && { response_mode: responseMode }),
       };
       return openid.buildAuthorizationUrl(await provider(), parameters).href;
     },
@@ -50,7 +52,9 @@ export function createSocialSignIn({
         claims && !('email' in claims)
           ? await openid.fetchUserInfo(config, tokens.access_token, claims.sub)
           : claims;
-      const email = person?.email_verified === true ? exactEmail(person.email) : null;
+      // Apple may send the flag as text.
+      const isVerified = person?.email_verified === true || person?.email_verified === 'true';
+      const email = isVerified ? exactEmail(person.email) : null;
       if (email === null) throw new HttpError(403, `${name} has not verified your email address`);
       return email;
     },

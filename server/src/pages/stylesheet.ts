@@ -20,6 +20,7 @@ input { width: 100%; min-height: 48px; padding: 12px; border: 1px solid ${c.neut
 button, .button { display: grid; place-content: center; width: 100%; min-height: 48px; padding: 8px 12px; border: 0; border-radius: 8px; background: ${c.deep}; color: ${c.card}; font: 600 1rem Inter, system-ui, sans-serif; text-align: center; text-decoration: none; cursor: pointer; }
 button:active, .button:active { opacity: .65; }
 .secondary { background: ${c.tint}; color: ${c.deep}; }
+.danger { background: ${c.dangerText}; }
 .notice { padding: 10px 12px; border-radius: 8px; background: ${c.warningTint}; color: ${c.warningText}; font-size: .875rem; font-weight: 600; }
 .notice.error { background: ${c.dangerTint}; color: ${c.dangerText}; }
 .notice.success { background: ${c.successTint}; color: ${c.successText}; }

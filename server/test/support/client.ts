@@ -11,6 +11,14 @@ const VERIFIER = 'v'.repeat(43);
 export const postForm = (url, fields) =>
   fetch(url, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' });
 
+/** A page's form: where it posts, and its hidden fields. */
+export const formIn = (html) => ({
+  action: /<form[^>]* action="(.+?)"/.exec(html)[1],
+  fields: Object.fromEntries(
+    [...html.matchAll(/type="hidden" name="(.+?)" value="(.*?)"/g)].map((match) => match.slice(1)),
+  ),
+});
+
 export function authorizeUrl(url, changes = {}) {
   const query = {
     redirect_uri: PHONE_REDIRECT,
@@ -26,7 +34,7 @@ export function authorizeUrl(url, changes = {}) {
 /** Opens the email sign-in page, and gives the id in its form. */
 export async function openSignIn(url) {
   const page = await (await fetch(authorizeUrl(url))).text();
-  return /name="id" value="(.+?)"/.exec(page)[1];
+  return formIn(page).fields.id;
 }
 
 export const grantIn = (response) => new URL(response.headers.get('location')).searchParams.get('code');
