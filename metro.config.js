@@ -8,6 +8,15 @@ config.resolver.assetExts.push('wasm');
 // Compiled files hold both of these, yet Metro's cache, which the whole machine shares, is keyed by neither.
 config.cacheVersion = JSON.stringify([__dirname, process.env.EXPO_PUBLIC_BACKEND_URL]);
 
+// Only a debug build may use http://, so a release that named such a backend could never reach it.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entryFiles, options, getDependenciesOf) => {
+  const address = process.env.EXPO_PUBLIC_BACKEND_URL?.trim();
+  if (address && !options.dev && options.platform !== 'web' && !/^https:\/\//i.test(address))
+    throw new Error(`A release build needs an https:// address in EXPO_PUBLIC_BACKEND_URL, not ${address}`);
+  return getTransformOptions(entryFiles, options, getDependenciesOf);
+};
+
 if (process.env.BENCH_BASELINE) config.resolver.resolveRequest = require('./bench/support/resolveBaseline');
 
 module.exports = config;

@@ -54,3 +54,16 @@ test('iOS has notices for the camera, location in use, motion and photos, and no
 test('Android’s cloud backup is off, as its 25 MB cannot hold the photos', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
+
+test('iOS adopts scenes, without which iOS 27 closes the app at launch', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+});
+
+test('both platforms keep the light theme', () => {
+  const style = android.strings.resources.string.find(
+    ({ $ }) => $.name === 'expo_system_ui_user_interface_style',
+  );
+  expect([style?._, ios.infoPlist.UIUserInterfaceStyle]).toEqual(['light', 'Light']);
+});

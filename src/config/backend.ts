@@ -1,13 +1,14 @@
-import Constants from 'expo-constants';
+import { NativeModules, Platform } from 'react-native';
 
 import { DEFAULT_SERVER_PORT } from '@/core/wire/account';
 
-function onOwnHost(): string | null {
-  const { location } = globalThis as { location?: Location };
-  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? location?.hostname;
-  return host ? `http://${host}:${DEFAULT_SERVER_PORT}` : null;
+/** A development build loads its script from the development server. A release build's is a file, and gives null. */
+function onServingHost(): string | null {
+  const source: string | null =
+    Platform.OS === 'web' ? location.href : NativeModules.SourceCode.getConstants().scriptURL;
+  return source?.startsWith('http') ? `http://${new URL(source).hostname}:${DEFAULT_SERVER_PORT}` : null;
 }
 
 /** The backend's address. Unless a build names one, it is on the machine that serves the app. */
 export const BACKEND_URL: string | null =
-  process.env.EXPO_PUBLIC_BACKEND_URL?.replace(/\/+$/, '') || onOwnHost();
+  process.env.EXPO_PUBLIC_BACKEND_URL?.trim().replace(/\/+$/, '') || onServingHost();
