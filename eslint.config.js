@@ -10,6 +10,42 @@ const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'serv
 );
 const SCREEN_AREAS = readdirSync(`${__dirname}/src/screens`);
 
+/** What Node and browsers have, and so no test misses, but Hermes with Expo's runtime lacks. */
+const HERMES_LACKS = {
+  globals: ['Iterator', 'crypto', 'WebAssembly', 'CompressionStream', 'DecompressionStream'],
+  methods: ['toSorted', 'throwIfAborted'],
+  statics: {
+    Object: ['groupBy'],
+    Map: ['groupBy'],
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  },
+};
+const message = 'Hermes lacks this, so it would throw on a phone.';
+const MISSING_GLOBALS = HERMES_LACKS.globals.map((name) => ({ name, message }));
+const MISSING_PROPERTIES = [
+  ...HERMES_LACKS.methods.map((property) => ({ property, message })),
+  ...Object.entries({ ...HERMES_LACKS.statics, globalThis: HERMES_LACKS.globals }).flatMap(
+    ([object, properties]) => properties.map((property) => ({ object, property, message })),
+  ),
+];
+/** These run in a browser, a web view or Node. */
+const NEVER_ON_HERMES = [
+  '**/*.web.*',
+  'src/services/device/web/**',
+  'src/screens/reports/pdfEngine.ts',
+  '**/*.test.*',
+];
+
 const forbid = (target, from, except) => ({ target, from, ...(except && { except }) });
 
 /** Imports that begin with `prefix` must use the alias. */
@@ -72,9 +108,17 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{core,src}/**', 'App.tsx', 'index.ts'],
+    ignores: NEVER_ON_HERMES,
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+    },
+  },
+  {
     files: ['src/{screens,components,navigation}/**'],
     rules: {
-      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest'],
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', ...MISSING_GLOBALS],
       'no-restricted-imports': [
         'error',
         { patterns: ['drizzle-orm*', 'expo-sqlite', 'expo-file-system', 'axios'] },

@@ -10,6 +10,9 @@ export interface Rect extends Size {
 
 export const longEdge = ({ width, height }: Size): number => Math.max(width, height);
 
+export const turned = ({ width, height }: Size, quarterTurns: number): Size =>
+  quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+
 export const sameSize = (a: Size, b: Size): boolean => a.width === b.width && a.height === b.height;
 
 /** The whole-pixel size of the same shape whose long edge is at most `edge`. Never enlarges. */

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { sceneFile } from '@/tests/support/scenes';
 import { expectAccessible } from './support/access';
-import { buyPro, EMAIL, expect, makeConflict, refresh, signIn, test } from './support/pro';
+import { EMAIL, expect, makeConflict, refresh, signIn, submitCode, test } from './support/pro';
 
 const GONE = 'This link is no longer available';
 const NARROW = { width: 320, height: 568 };
@@ -268,10 +268,15 @@ test.describe(() => {
     await popup.close();
     await expect(app.button('Continue with email')).toBeEnabled();
     await check('sign-in');
-    await app.back();
-    await app.back();
+    const [resumed] = await Promise.all([page.waitForEvent('popup'), app.tap('Continue with email')]);
+    await submitCode(resumed, server);
 
-    await buyPro(app, server);
+    await app.tap(/^Upgrade/);
+    await app.tap('Buy Monthly');
+    await app.answer('Confirm purchase');
+    await expect(app.text(/You have Pro until/)).toBeVisible();
+    await check('plans');
+    await app.back();
     await app.tap(/^Account/);
     await check('account');
     await app.back();

@@ -1,5 +1,6 @@
 import { sceneFile } from '@/tests/support/scenes';
-import { expect, test } from './support/fixtures';
+import { expectAccessible } from './support/access';
+import { EMAIL, expect, refresh, signInOnPages, test } from './support/pro';
 
 async function reportedJob(app, clientName) {
   await app.newJob(clientName);
@@ -7,13 +8,16 @@ async function reportedJob(app, clientName) {
   await app.generateReport();
 }
 
-test('check 8: Publish portal link opens Upgrade for a free user', async ({ app }) => {
+test('check 8: Publish portal link opens Upgrade for a free user', async ({ app, server: _sandbox }) => {
   await reportedJob(app, 'Harbour Cafe');
   await app.tap('Publish portal link');
   await expect(app.button('Buy Yearly')).toBeVisible();
 });
 
-test('Pro rows lead to Upgrade, where a cancelled purchase changes nothing', async ({ app }) => {
+test('Pro rows lead to Upgrade, where a cancelled purchase changes nothing', async ({
+  app,
+  server: _sandbox,
+}) => {
   await app.tap('Settings');
   await app.tap(/Payments setup/);
   await expect(app.text(/These are test purchases/)).toBeVisible();
@@ -66,4 +70,51 @@ test('an export holds every job, photo and report, and deleting all data leaves 
   for (const folder of ['photos', 'reports', 'logos', 'scratch'])
     expect(await app.storedPaths(folder)).toEqual([]);
   expect(await app.exportAll()).toMatchObject({ jobs: [], businessProfile: { name: '' } });
+});
+
+test('the privacy policy leads to deleting the account on the web, which leaves the device’s jobs', async ({
+  pro,
+  server,
+}) => {
+  await pro.newJob('Harbour Cafe');
+  await pro.back();
+  await pro.tap('Settings');
+  const [page] = await Promise.all([pro.page.waitForEvent('popup'), pro.tap(/Privacy policy/)]);
+  await page.setViewportSize({ width: 320, height: 568 });
+  async function check(name) {
+    await page.getByRole('heading', { name, level: 1 }).waitFor();
+    await page.waitForLoadState();
+    await expectAccessible(page, name);
+  }
+  await check('Privacy policy');
+  await page.getByRole('link', { name: 'delete your account' }).click();
+  await check('Delete your Job Documentation account');
+  await page.getByRole('link', { name: 'Continue with email' }).click();
+  await signInOnPages(page, server);
+  await check('Delete this account');
+  await expect(page.getByText(EMAIL)).toBeVisible();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await check('The account is deleted');
+
+  await refresh(pro);
+  await expect(pro.text(/Sign in again as/)).toBeVisible();
+  await pro.back();
+  await pro.back();
+  await expect(pro.card('Harbour Cafe')).toBeVisible();
+});
+
+test.describe('with a production server', () => {
+  test.use({ serverOptions: { env: { SANDBOX: 'false' } } });
+
+  test('Upgrade offers no test purchase, and says how Pro is had', async ({
+    app,
+    page,
+    server: _production,
+  }) => {
+    await app.tap('Settings');
+    await app.tap(/^Upgrade/);
+    await expect(app.text(/Whoever runs your server/)).toBeVisible();
+    await expect(app.button(/^Buy|^Restore/)).toHaveCount(0);
+    await expectAccessible(page, 'upgrade without plans');
+  });
 });

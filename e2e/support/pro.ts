@@ -19,14 +19,22 @@ async function freePort() {
   return port;
 }
 
+export async function submitCode(page, server, email = EMAIL) {
+  await page.getByLabel('Code').waitFor();
+  await page.getByLabel('Code').fill(server.codes.get(email));
+  await page.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
+}
+
+export async function signInOnPages(page, server, email = EMAIL) {
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await submitCode(page, server, email);
+}
+
 /** From the Sign-in screen, through the server's pages in their pop-up. */
 export async function enterCode(app, server, email = EMAIL) {
   const [popup] = await Promise.all([app.page.waitForEvent('popup'), app.tap('Continue with email')]);
-  await popup.getByLabel('Email').fill(email);
-  await popup.getByRole('button', { name: 'Send code' }).click();
-  await popup.getByLabel('Code').waitFor();
-  await popup.getByLabel('Code').fill(server.codes.get(email));
-  await popup.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
+  await signInOnPages(popup, server, email);
   await expect(app.button('Continue with email')).toBeHidden();
 }
 

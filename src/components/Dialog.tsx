@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Sheet } from './Sheet';
 
-export function Dialog({ title, message, confirm, cancel = 'Cancel', destructive, onAnswer }: DialogProps) {
+export function Dialog({ title, message, confirm, cancel, destructive, onAnswer }: DialogProps) {
   return (
     <Sheet title={title} onClose={() => onAnswer(false)}>
       <ScrollView tabIndex={0}>

@@ -1,15 +1,8 @@
-import { useMemo, useState, type ComponentType, type PropsWithChildren } from 'react';
+import { useState, type ComponentType, type PropsWithChildren } from 'react';
 
+import { showSystemAlert, type DialogText } from '@/src/services/device/systemAlert';
+import { createQueue } from '@/src/utils/async';
 import { requiredContext } from '@/src/utils/requiredContext';
-
-interface DialogText {
-  title: string;
-  message: string;
-  confirm: string;
-  /** Null for a dialog that only informs. */
-  cancel?: string | null;
-  destructive?: boolean;
-}
 
 export interface DialogProps extends DialogText {
   onAnswer(confirmed: boolean): void;
@@ -17,7 +10,7 @@ export interface DialogProps extends DialogText {
 
 interface Dialogs {
   /** Resolves to whether the user confirmed. */
-  showConfirm(question: DialogText): Promise<boolean>;
+  showConfirm(question: Omit<DialogText, 'cancel'> & { cancel?: string }): Promise<boolean>;
   showAlert(title: string, message: string): Promise<unknown>;
 }
 
@@ -29,27 +22,23 @@ export function DialogProvider({
   Dialog,
   children,
 }: PropsWithChildren<{ Dialog: ComponentType<DialogProps> }>) {
-  const [waiting, setWaiting] = useState<{ text: DialogText; resolve(confirmed: boolean): void }[]>([]);
-  const [shown] = waiting;
+  const [shown, setShown] = useState<DialogProps | null>(null);
 
-  const dialogs = useMemo<Dialogs>(() => {
-    const showConfirm = (text: DialogText) =>
-      new Promise<boolean>((resolve) => setWaiting((all) => [...all, { text, resolve }]));
+  const [dialogs] = useState((): Dialogs => {
+    const enqueue = createQueue();
+    const showOwn = (text: DialogText) =>
+      new Promise<boolean>((onAnswer) => setShown({ ...text, onAnswer })).finally(() => setShown(null));
+    const show = (text: DialogText) => enqueue(() => (showSystemAlert ?? showOwn)(text));
     return {
-      showConfirm,
-      showAlert: (title, message) => showConfirm({ title, message, confirm: 'OK', cancel: null }),
+      showConfirm: (question) => show({ cancel: 'Cancel', ...question }),
+      showAlert: (title, message) => show({ title, message, confirm: 'OK', cancel: null }),
     };
-  }, []);
-
-  const answer = (confirmed: boolean) => {
-    setWaiting((all) => all.filter((entry) => entry !== shown));
-    shown?.resolve(confirmed);
-  };
+  });
 
   return (
     <Context value={dialogs}>
       {children}
-      {shown && <Dialog {...shown.text} onAnswer={answer} />}
+      {shown && <Dialog {...shown} />}
     </Context>
   );
 }

@@ -1,7 +1,7 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
 import { isInForeground, onAppStateChange } from '@/src/services/device/foreground';
+import { isOffline, onConnectionChange } from '@/src/services/device/network';
 import { createScheduler, type SyncStatus } from '@/src/services/sync/scheduler';
 import { hasPendingWork, retryRefused } from '@/src/services/sync/summary';
 import { syncOnce } from '@/src/services/sync/syncOnce';
@@ -17,11 +17,6 @@ interface SyncState extends SyncStatus {
 
 const [Context, useSync] = requiredContext<SyncState>('SyncProvider');
 export { useSync };
-
-async function isOffline(): Promise<boolean> {
-  const { isConnected, isInternetReachable } = await getNetworkStateAsync();
-  return isConnected === false || isInternetReachable === false;
-}
 
 /** Syncs while signed in: after edits, on reconnecting and on returning to the foreground. */
 export function SyncProvider({ children }: PropsWithChildren) {
@@ -41,9 +36,8 @@ export function SyncProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (accountId === null) return;
-    const network = addNetworkStateListener(scheduler.restart);
     const stops = [
-      () => network.remove(),
+      onConnectionChange(scheduler.restart),
       onAppStateChange(() => isInForeground() && scheduler.restart()),
       store.database.subscribe(scheduler.onWrite),
       scheduler.stop,

@@ -23,6 +23,7 @@ import { StampStyleScreen } from '@/src/screens/settings/StampStyleScreen';
 import { resumeScrolling } from '@/src/services/device/scrolling';
 import type { Routes } from '@/src/types/routes';
 import { HeaderButton, headerOptions } from './header';
+import { useSignInLinks } from './useSignInLinks';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -35,6 +36,7 @@ const THEME = {
 export function AppStack() {
   const container = useNavigationContainerRef<Routes>();
   useSignInOnExpiry(container);
+  useSignInLinks(container);
   useUploadOffer();
   useEffect(preloadReports, []);
   return (

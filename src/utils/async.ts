@@ -10,10 +10,12 @@ export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
   };
 }
 
+export class TimeoutError extends UserError {}
+
 /** Some native calls never settle, so each of those is given a time limit. */
 export function withTimeout<T>(work: Promise<T>, ms: number, message: string): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new UserError(message)), ms);
+    const timer = setTimeout(() => reject(new TimeoutError(message)), ms);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

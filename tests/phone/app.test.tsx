@@ -15,7 +15,7 @@ import { gps, moveTo } from './fakes/location';
 import { phone } from './fakes/phone';
 import { databasePath } from './fakes/sqlite';
 import { captures } from './fakes/viewShot';
-import { control, openApp, openCamera, see, stampedPhotos, startJob, tap } from './support/app';
+import { atCamera, control, openApp, openCamera, see, stampedPhotos, startJob, tap } from './support/app';
 import { launchWithPhoto, quit } from './support/pipeline';
 import { copyOf, decode, expectWhole, stored } from './support/pixels';
 import { holdTime, pass, until } from './support/waiting';
@@ -23,11 +23,6 @@ import { holdTime, pass, until } from './support/waiting';
 const AT_HARBOUR = { localTime: '2027-01-06T14:03:27', offsetMinutes: 345, lat: -33.868824, lng: 151.209296 };
 
 beforeEach(() => holdTime('2027-01-06T08:18:27Z'));
-
-async function atCamera() {
-  await startJob();
-  await openCamera();
-}
 
 describe('the camera', () => {
   test('a shot comes out upright at 2,560 px, with the band of the live view and the same facts as EXIF', async () => {

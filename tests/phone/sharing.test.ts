@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { unzipSync } from 'fflate';
 
 import { shareJobPhotos, shareOnePhoto } from '@/src/services/photos/sharePhotos';
@@ -49,6 +50,30 @@ test('an archive is written as it is read, with at most eight files in memory', 
     .map((step) => step.split(' ')[0])
     .filter((verb) => verb === 'read' || verb === 'write');
   expect(traffic.join(' ')).toMatch(/^((read ){8}(write ){16,}){2}(read ){4}(write ?)+$/);
+});
+
+test('a large archive is whole, and lets other work run while it is written', async () => {
+  const { store } = await launchWithPhoto();
+  const bytes = randomBytes(3_000_001);
+  await store.files.write('photos/large.jpg', bytes);
+  // The clock of a phone that checksums and writes 20 MB a second.
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => disk.bytesWritten / 20_000);
+  const turns = [performance.now()];
+  let next = setTimeout(function takeTurn() {
+    turns.push(performance.now());
+    next = setTimeout(takeTurn);
+  });
+  const entries = ['a.jpg', 'b.jpg'].map((name) => ({ name, path: 'photos/large.jpg' }));
+  await shareArchive(store, entries, { subject: 'Large', date: 0, suffix: 'photos' });
+  turns.push(performance.now());
+  clearTimeout(next);
+  clock.mockRestore();
+
+  expect(turns.filter((time, at) => time - turns[at - 1] > 50)).toEqual([]);
+  expect(Object.values(unzipSync(sheet.shared[0].bytes)).map((file) => bytes.equals(file))).toEqual([
+    true,
+    true,
+  ]);
 });
 
 test.each([

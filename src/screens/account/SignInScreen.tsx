@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import type { SignInMethod } from '@/core/wire/account';
@@ -7,23 +8,23 @@ import { Button } from '@/src/components/Button';
 import { GradientPage } from '@/src/components/GradientPage';
 import { colors } from '@/src/config/theme';
 import { useAccount } from '@/src/context/AccountContext';
-import { usePlan } from '@/src/context/PlanContext';
+import { NOT_SIGNED_IN, useFinishSignIn } from '@/src/hooks/useFinishSignIn';
 import { useSignInOptions } from '@/src/hooks/useServerQuery';
-import { useAttempt, useTask } from '@/src/hooks/useTask';
+import { useTask } from '@/src/hooks/useTask';
 import type { ScreenProps } from '@/src/types/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { session, connection } = useAccount();
-  const { entitlement } = usePlan();
   const { data: options, error, reload } = useSignInOptions();
-  const signingIn = useTask('You are not signed in');
-  const attemptActivation = useAttempt('Pro is not active yet');
+  const signingIn = useTask(NOT_SIGNED_IN);
+  const finishSignIn = useFinishSignIn();
+  const [unfinished, setUnfinished] = useState<SignInMethod | null>(null);
 
   const signIn = (method: SignInMethod) =>
     signingIn.run(async () => {
-      if (!(await connection.signIn(method))) return;
-      if (entitlement) await attemptActivation(() => connection.redeem(entitlement.receipt));
-      if (navigation.isFocused()) navigation.goBack();
+      const returnUrl = await connection.openSignIn(method);
+      if (returnUrl === null) setUnfinished(method);
+      else if ((await finishSignIn(returnUrl)) && navigation.isFocused()) navigation.goBack();
     });
 
   return (
@@ -38,6 +39,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       )}
       {!options && error === null && <ActivityIndicator color={colors.primary} aria-label="Loading" />}
       {options?.isTest && <Banner tone="warning" message="This is a test server." />}
+      {unfinished === 'email' && (
+        <Banner tone="info" message="Have your code? Continue with email to enter it." />
+      )}
       {options?.email && (
         <Button
           label="Continue with email"

@@ -1,40 +1,54 @@
 import { format } from 'date-fns/format';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Banner } from '@/src/components/Banner';
 import { Button } from '@/src/components/Button';
 import { GradientPage } from '@/src/components/GradientPage';
 import { Icon } from '@/src/components/Icon';
+import { BACKEND_URL } from '@/src/config/backend';
 import { colors, space } from '@/src/config/theme';
 import { useAccount } from '@/src/context/AccountContext';
 import { usePlan } from '@/src/context/PlanContext';
 import { usePreferences } from '@/src/context/PreferencesContext';
-import { useLiveQuery } from '@/src/hooks/useLiveQuery';
-import { useTask } from '@/src/hooks/useTask';
-import type { Entitlement } from '@/src/services/billing/billing';
-import type { ScreenProps } from '@/src/types/routes';
+import { useSignInOptions } from '@/src/hooks/useServerQuery';
+import type { Navigator, ScreenProps } from '@/src/types/routes';
+import { PlanOffers } from './PlanOffers';
 
 const BENEFITS = ['Your jobs on all your devices', 'A web link for each client', 'Card payments and tips'];
 
+/** Only a sandbox accepts a test purchase, so it is offered nowhere else. */
+function WithoutStoreBilling({ navigation }: { navigation: Navigator }) {
+  const { session } = useAccount();
+  const { data: server, error, reload } = useSignInOptions();
+  if (BACKEND_URL === null)
+    return <Banner tone="info" message="Pro needs a server, and this build of the app has none." />;
+  if (server?.isTest) return <PlanOffers navigation={navigation} />;
+  if (!server)
+    return error === null ? (
+      <ActivityIndicator color={colors.primary} aria-label="Loading" />
+    ) : (
+      <Banner tone="danger" message={error} action={{ label: 'Try again', onPress: reload }} />
+    );
+  return (
+    <>
+      <Banner
+        tone="info"
+        message="Pro is not sold in this app. Whoever runs your server gives it to your account."
+      />
+      {!session && <Button label="Sign in" onPress={() => navigation.replace('SignIn')} />}
+    </>
+  );
+}
+
 export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
-  const { session, connection } = useAccount();
-  const activating = useTask('Pro is not active yet');
-  const { entitlement, isTest, getPlans, purchase, restore } = usePlan();
+  const { session } = useAccount();
+  const { entitlement, isTest } = usePlan();
   const { dateFormat } = usePreferences();
-  const { data: plans = [], error } = useLiveQuery(getPlans);
-  const buying = useTask('Nothing was bought');
-  const restoring = useTask('Nothing was restored');
 
   const expiresAt = session ? session.account.proExpiresAt : (entitlement?.expiresAt ?? null);
   const hasLapsed = session?.account.plan === 'free';
   const expiry = expiresAt === null ? null : format(expiresAt, dateFormat);
-
-  const activate = async (bought: Entitlement | null) => {
-    if (!bought) return;
-    if (!session || session.expired) navigation.replace('SignIn');
-    else await activating.run(() => connection.redeem(bought.receipt));
-  };
 
   return (
     <GradientPage icon="star" title="Pro plan">
@@ -53,31 +67,11 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
         ) : (
           <Banner tone="success" message={`You have Pro until ${expiry}.`} />
         ))}
-      {isTest && <Banner tone="warning" message="These are test purchases. No money moves." />}
-      {error !== null && <Banner tone="danger" message={`The plans could not be loaded. ${error}`} />}
-      {plans.map(({ id, title, price }) => (
-        <View key={id} style={styles.plan}>
-          <Button
-            label={`Buy ${title}`}
-            disabled={buying.busy}
-            onPress={() => buying.run(() => purchase(id).then(activate))}
-          />
-          <AppText kind="fine" centred>
-            {price}
-          </AppText>
-        </View>
-      ))}
-      <Button
-        label="Restore purchase"
-        look="quiet"
-        busy={restoring.busy}
-        onPress={() => restoring.run(() => restore().then(activate))}
-      />
+      {isTest ? <WithoutStoreBilling navigation={navigation} /> : <PlanOffers navigation={navigation} />}
     </GradientPage>
   );
 }
 
 const styles = StyleSheet.create({
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  plan: { gap: space.xs },
 });

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { accuracyText } from '@/core/stamp/details';
 import type { NoGpsReason, StampPlace } from '@/core/stamp/facts';
-import { AppText } from '@/src/components/AppText';
 import { Banner } from '@/src/components/Banner';
-import { Icon } from '@/src/components/Icon';
-import { colors, radius, space } from '@/src/config/theme';
+import { colors, space } from '@/src/config/theme';
 import { usePreferences } from '@/src/context/PreferencesContext';
+import { CameraPill } from './CameraPill';
 import { useSystemSettings } from './useSystemSettings';
 
 const LOCATION_OFF = 'Location off — photos will not carry GPS';
@@ -27,20 +26,15 @@ const ADVICE: Record<NoGpsReason, { pill: string; banner?: string }> = {
 
 export function GpsStatus({ place: { noGpsReason, accuracyM } }: { place: StampPlace }) {
   const { units } = usePreferences();
-  const openSettings = useSystemSettings();
+  const openSettings = useSystemSettings(noGpsReason === 'servicesOff' ? 'locationServices' : 'app');
   const advice = noGpsReason === null ? null : ADVICE[noGpsReason];
   return (
     <View style={styles.status}>
-      <View style={styles.pill}>
-        <Icon
-          name={advice ? 'warning' : 'location'}
-          color={advice ? colors.warning : colors.success}
-          size={16}
-        />
-        <AppText kind="label" color={colors.white} maxFontSizeMultiplier={1.5}>
-          {advice?.pill ?? `GPS ${accuracyText(accuracyM ?? 0, units)}`}
-        </AppText>
-      </View>
+      <CameraPill
+        icon={advice ? 'warning' : 'location'}
+        iconColor={advice ? colors.warning : colors.success}
+        label={advice?.pill ?? `GPS ${accuracyText(accuracyM ?? 0, units)}`}
+      />
       {advice?.banner !== undefined && (
         <Banner
           tone="warning"
@@ -54,15 +48,4 @@ export function GpsStatus({ place: { noGpsReason, accuracyM } }: { place: StampP
 
 const styles = StyleSheet.create({
   status: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm, gap: 6 },
-  pill: {
-    alignSelf: 'center',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: space.md,
-    paddingVertical: 6,
-    borderRadius: radius.pill,
-    backgroundColor: colors.cameraPill,
-  },
 });

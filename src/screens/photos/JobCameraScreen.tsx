@@ -98,7 +98,7 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
 
 export function JobCameraScreen(props: ScreenProps<'Camera'>) {
   const access = useCameraAccess();
-  const openSettings = useSystemSettings();
+  const openSettings = useSystemSettings('app');
   return (
     <SafeAreaView style={styles.screen}>
       {access === 'granted' ? (

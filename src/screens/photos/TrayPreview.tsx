@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { stampLines } from '@/core/stamp/text';
 import { AppText } from '@/src/components/AppText';
@@ -13,6 +14,16 @@ import type { Photo } from '@/src/types/rows';
 /** Lies over the camera, which stays open beneath it. */
 export function TrayPreview({ photo, name, onClose }: { photo: Photo; name: string; onClose(): void }) {
   const { confirmDelete } = usePhotoActions();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
   return (
     <View style={styles.cover}>
       <AppText kind="title" color={colors.white} centred role="heading" aria-level={2}>

@@ -2,17 +2,18 @@ import { CameraView, type FlashMode } from 'expo-camera';
 import { useState, type Ref, type RefObject } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { fitWithin, type Size } from '@/core/geometry';
+import { fitWithin, turned, type Size } from '@/core/geometry';
 import { MAX_PHOTO_EDGE } from '@/core/limits';
 import { layOutBand } from '@/core/stamp/band';
 import { stampLines } from '@/core/stamp/text';
 import { StampBand } from '@/src/components/StampBand';
-import { colors } from '@/src/config/theme';
+import { colors, space } from '@/src/config/theme';
 import { measureFrame } from '@/src/services/device/viewfinder';
-import { PHONE_FRAME } from '@/src/services/device/viewfinder.types';
 import type { Tracker } from '@/src/services/location/tracker';
+import { CameraPill } from './CameraPill';
 import { GpsStatus } from './GpsStatus';
 import { useLiveFacts } from './useLiveFacts';
+import { useShotOrientation } from './useShotOrientation';
 
 interface Props {
   camera: Ref<CameraView>;
@@ -32,9 +33,11 @@ interface Props {
 export function Viewfinder({ camera, view, tracker, flash, blink, covered, onReady, onFailed }: Props) {
   const facts = useLiveFacts(tracker);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
-  const [frame, setFrame] = useState(PHONE_FRAME);
-  const layout = layOutBand(fitWithin(frame, MAX_PHOTO_EDGE));
-  const { canvas, photo } = layout;
+  const [frame, setFrame] = useState<Size | null>(null);
+  const { sensorFrame, quarterTurns, onCameraTurned } = useShotOrientation();
+  const onScreen = fitWithin(frame ?? sensorFrame, MAX_PHOTO_EDGE);
+  const { canvas, photo } = layOutBand(onScreen);
+  const upright = layOutBand(turned(onScreen, quarterTurns));
   const scale = Math.min(room.width / canvas.width, room.height / canvas.height);
 
   const measure = async () => {
@@ -56,6 +59,7 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
             flash={flash}
             animateShutter={false}
             responsiveOrientationWhenOrientationLocked
+            onResponsiveOrientationChanged={onCameraTurned}
             onCameraReady={() => measure().catch(onFailed)}
             onMountError={({ message }) => onFailed(new Error(message))}
             style={[
@@ -64,7 +68,20 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
             ]}
           />
           <Animated.View style={[styles.blink, { opacity: blink }]} />
-          <StampBand layout={layout} lines={stampLines(facts)} scale={scale} />
+          <View
+            style={{
+              width: upright.canvas.width * scale,
+              height: upright.canvas.height * scale,
+              transform: [{ rotate: `${quarterTurns * 90}deg` }],
+            }}
+          >
+            {quarterTurns !== 0 && (
+              <View style={styles.top}>
+                <CameraPill icon="arrow-up" iconColor={colors.white} label="Top of photo" />
+              </View>
+            )}
+            <StampBand layout={upright} lines={stampLines(facts)} scale={scale} />
+          </View>
         </View>
       )}
       {!covered && <GpsStatus place={facts} />}
@@ -74,7 +91,8 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  canvas: { position: 'absolute' },
+  canvas: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  top: { marginTop: space.sm },
   camera: { position: 'absolute', top: 0 },
   blink: { ...StyleSheet.absoluteFill, backgroundColor: colors.black, pointerEvents: 'none' },
 });

@@ -10,6 +10,7 @@ import { useAttempt } from '@/src/hooks/useTask';
 import { updatePreferences, type Preferences } from '@/src/services/settings/preferences';
 import type { ScreenProps } from '@/src/types/routes';
 import { DataCard } from './DataCard';
+import { PrivacyCard } from './PrivacyCard';
 import { ProCard } from './ProCard';
 
 const UNIT_OPTIONS = [
@@ -57,6 +58,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
       </Card>
       <ProCard navigation={navigation} />
       <DataCard onErased={navigation.goBack} />
+      <PrivacyCard />
     </Page>
   );
 }

@@ -3,13 +3,13 @@ import { BACKEND_URL } from '@/src/config/backend';
 import { createQueue } from '@/src/utils/async';
 import { createEmitter, type Emitter } from '@/src/utils/emitter';
 import { logAs } from '@/src/utils/log';
-import { closeSession, eraseAccount, sendReceipt } from '../backend/accounts';
+import { closeSession, eraseAccount, exchangeGrant, sendReceipt } from '../backend/accounts';
 import { createHttp, type Http } from '../backend/http';
 import { readSecret, writeSecret } from '../device/secrets';
 import { eraseDevice } from '../settings/erase';
 import type { Store } from '../store/store';
 import { beginSession, loadSession, session, updateSession, type SyncSession } from './session';
-import { signInThroughBrowser } from './signIn';
+import { openSignInPages, takeGrant } from './signIn';
 
 const TOKEN = 'sessionToken';
 
@@ -18,8 +18,10 @@ export interface BackendConnection {
   http: Http;
   /** Runs sync work for the signed-in account, if there is one and its session is good. A change of session aborts it. */
   withSyncSession<T>(work: (sync: SyncSession) => Promise<T>): Promise<T | null>;
-  /** Resolves to whether the user signed in. */
-  signIn(method: SignInMethod): Promise<boolean>;
+  /** Resolves to the address that the pages return to, or null if the user comes back without finishing. */
+  openSignIn(method: SignInMethod): Promise<string | null>;
+  /** Resolves to whether this address signed the user in. */
+  finishSignIn(returnUrl: string): Promise<boolean>;
   signOut(): Promise<void>;
   /** Hands a purchase to the server, which decides the plan. */
   redeem(receipt: string): Promise<void>;
@@ -70,9 +72,11 @@ export function createBackendConnection(store: Store): BackendConnection {
         const current = await loadSession(store);
         return current && !current.expired ? work({ store, http, accountId: current.account.userId }) : null;
       }),
-    async signIn(method) {
-      const granted = await signInThroughBrowser(http, method);
-      if (!granted) return false;
+    openSignIn: (method) => openSignInPages(http, method),
+    async finishSignIn(returnUrl) {
+      const grant = await takeGrant(returnUrl);
+      if (!grant) return false;
+      const granted = await exchangeGrant(http, grant);
       // The old token goes first: left beside a new session by a crash, it would send records to the wrong account.
       await switchTo(granted.token, () =>
         writeSecret(TOKEN, null).then(() => beginSession(store, granted.account)),

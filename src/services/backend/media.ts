@@ -11,14 +11,15 @@ import { BackendError, type Http } from './http';
 function fromFile(http: Http, files: FileStore, key: string): AxiosAdapter {
   return async (config) => {
     const headers = { Authorization: String(config.headers.Authorization), 'Content-Type': mediaTypeOf(key) };
-    const sending = files.upload(mediaPath(key), http.getUri(config), headers, config.signal as AbortSignal);
-    const { status, body } = await withTimeout(
-      sending,
-      TRANSFER_TIMEOUT_MS,
-      'The upload took too long.',
-    ).catch((error: Error) => {
-      throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
-    });
+    // An upload goes on until it is aborted, whether or not anyone still waits for it.
+    const waiting = new AbortController();
+    const signal = AbortSignal.any([config.signal as AbortSignal, waiting.signal]);
+    const sending = files.upload(mediaPath(key), http.getUri(config), headers, signal);
+    const { status, body } = await withTimeout(sending, TRANSFER_TIMEOUT_MS, 'The upload took too long.')
+      .catch((error: Error) => {
+        throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
+      })
+      .finally(() => waiting.abort());
     const response = { status, statusText: '', data: body, headers: {}, config };
     if (status >= 300)
       throw new AxiosError('The upload was refused.', undefined, config, undefined, response);

@@ -6,6 +6,8 @@ import type { FileStore } from './files.types';
 /** The camera's folder is not among these: only Delete all data removes a shot. */
 const LIBRARY_CACHES = ['ImageManipulator', 'ImagePicker', 'Print'];
 
+const MAX_BUSY_MS = 30;
+
 const fileAt = (path: string) => new File(Paths.document, path);
 const partOf = (path: string) => fileAt(`${path}.part`);
 
@@ -40,10 +42,16 @@ function writeWithHandle(path: string, fill: (handle: FileHandle) => void | Prom
   });
 }
 
+/** Making a chunk and writing it both run on the JavaScript thread, so this stops often for taps and drawing. */
 async function writeChunks(stream: ReadableStream<Uint8Array>, handle: FileHandle): Promise<void> {
   const reader = stream.getReader();
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read())
+  let pausedAt = performance.now();
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     handle.writeBytes(chunk.value);
+    if (performance.now() - pausedAt < MAX_BUSY_MS) continue;
+    await new Promise((resume) => setTimeout(resume, 0));
+    pausedAt = performance.now();
+  }
 }
 
 export const deviceFiles: FileStore = {

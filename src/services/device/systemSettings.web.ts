@@ -1,3 +1,4 @@
-export async function openSystemSettings(): Promise<string | null> {
-  return 'Select the icon beside the address bar and allow this site to use the camera and your location.';
-}
+import type { OpenSystemSettings } from './systemSettings.types';
+
+export const openSystemSettings: OpenSystemSettings = async () =>
+  'Select the icon beside the address bar and allow this site to use the camera and your location.';

@@ -3,11 +3,8 @@ import type { View } from 'react-native';
 
 import type { Size } from '@/core/geometry';
 
-/** iOS crops each shot to the live view, so on a phone that has the sensor's own 3:4. */
-export const PHONE_FRAME: Size = { width: 1920, height: 2560 };
-
-/** The shape of the photos that the camera inside `viewfinder` takes, once it can take one. */
-export type MeasureFrame = (viewfinder: View) => Promise<Size>;
+/** The shape of the photos that the camera inside `viewfinder` takes, once it can take one. Null for a phone's 3:4. */
+export type MeasureFrame = (viewfinder: View) => Promise<Size | null>;
 
 export const SHOT_QUALITY = 0.92;
 

@@ -112,7 +112,7 @@ test('a print that never ends is given up, and the previous report stays', async
   await generate();
   const before = await state();
   jest.useFakeTimers();
-  print.mockReturnValueOnce(new Promise(() => {}));
+  print.mockReturnValue(new Promise(() => {}));
   const failure = generate().catch((error) => error.message);
   await jest.advanceTimersByTimeAsync(120_000);
   expect(await failure).toMatch('too long');

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { missingForReport } from '@/core/jobs';
 import type { ReportSnapshot } from '@/core/records';
-import { createQueue, withTimeout } from '@/src/utils/async';
+import { createQueue } from '@/src/utils/async';
 import { throwLoadError, UserError } from '@/src/utils/errors';
 import { logAs } from '@/src/utils/log';
 import { touched } from '../database/changes';
@@ -16,6 +16,7 @@ import type { Store } from '../store/store';
 import { loadReportFonts } from './fonts';
 import { loadImages } from './images';
 import { paperFor } from './paper';
+import { printHtml } from './printHtml';
 import { isCurrentReportOf } from './reports';
 import { isStamped, selectReportSource, takeSnapshot, type ReportSource } from './snapshot';
 import type { ReportFonts } from './template/styles';
@@ -24,7 +25,6 @@ import { renderReport, type ReportImages } from './template/template';
 export type ReportProgress =
   { step: 'stamping' | 'reading'; done: number; total: number } | { step: 'printing' };
 
-const PRINT_LIMIT_MS = 120_000;
 const JOB_IS_GONE = 'This job has been deleted.';
 
 /** Overlapping prints hang on Android. The queue also keeps a single report's pictures in memory at a time. */
@@ -61,7 +61,7 @@ async function print(snapshot: ReportSnapshot, images: ReportImages): Promise<st
     fonts: await prepareToPrint(),
     paper: printer.setsMargins ? { ...paper, margin: 0 } : paper,
   });
-  return withTimeout(printer.print(html, paper), PRINT_LIMIT_MS, 'The PDF took too long to make.');
+  return printHtml(html, paper);
 }
 
 /** Puts the new report in the place of the job's others, or changes nothing. */

@@ -9,6 +9,8 @@ import type { Store } from '../store/store';
 
 /** Reading a file is mostly waiting, so several are read together. */
 const ENTRIES_AT_ONCE = 8;
+/** The ZIP's checksum of a chunk is one uninterrupted loop. */
+const CHUNK_BYTES = 256_000;
 
 /** The parts of a name such as `Harbour Cafe 2027-01-06 photos.zip`. */
 export interface ShareName {
@@ -38,6 +40,11 @@ export function shareFile(store: Store, path: string, name: ShareName): Promise<
   return share(store, name, (target) => store.files.copy(path, target));
 }
 
+async function* inChunks(bytes: Uint8Array) {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES)
+    yield bytes.subarray(start, start + CHUNK_BYTES);
+}
+
 /** Shares a ZIP, holding only a few entries in memory at a time. */
 export function shareArchive(
   store: Store,
@@ -47,7 +54,9 @@ export function shareArchive(
 ): Promise<void> {
   const read = async (entry: ArchiveEntry) => ({
     name: entry.name,
-    input: 'text' in entry ? entry.text : await store.files.read(entry.path),
+    input: inChunks(
+      'text' in entry ? new TextEncoder().encode(entry.text) : await store.files.read(entry.path),
+    ),
   });
   async function* contents() {
     for (let first = 0; first < entries.length; first += ENTRIES_AT_ONCE) {

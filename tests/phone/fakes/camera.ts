@@ -5,7 +5,8 @@ import { scene } from '@/tests/support/scenes';
 import { showPermissionPrompt } from './appState';
 import { container, uriOf } from './container';
 import { run } from './imaging';
-import { phone } from './phone';
+import { isIos, phone } from './phone';
+import { Accelerometer } from './sensors';
 
 export const lens = phone.state(() => ({
   /** `granted`, `denied` or `undecided`. */
@@ -32,11 +33,27 @@ async function shotOf(view) {
   return (await run(turned.withExifMerge({ IFD0: { Make: 'Example Optics' } }).jpeg({ quality: 92 }))).data;
 }
 
+/** Null near level, where the camera keeps its last orientation. */
+function orientationAt({ x, y }) {
+  if (Math.abs(x) >= 0.75) return x > 0 ? 'landscapeLeft' : 'landscapeRight';
+  if (Math.abs(y) >= 0.75) return y > 0 ? 'portrait' : 'portraitUpsideDown';
+  return null;
+}
+
 export class CameraView extends Component {
   taking = false;
 
   componentDidMount() {
     setImmediate(() => this.props.onCameraReady?.());
+    // Only iOS says how it will turn a shot.
+    this.tilt = Accelerometer.addListener((up) => {
+      const orientation = isIos && orientationAt(up);
+      if (orientation) this.props.onResponsiveOrientationChanged?.({ orientation });
+    });
+  }
+
+  componentWillUnmount() {
+    this.tilt.remove();
   }
 
   async takePictureAsync() {

@@ -5,7 +5,7 @@ import { basename, dirname, join } from 'node:path';
 import { container, pathOf, uriOf } from './container';
 import { isIos, phone } from './phone';
 
-export const disk = phone.state(() => ({ openHandles: 0 }));
+export const disk = phone.state(() => ({ openHandles: 0, bytesWritten: 0, uploads: new Set() }));
 
 export const halfOf = (bytes) => bytes.subarray(0, bytes.length >> 1);
 
@@ -72,6 +72,7 @@ class FileSystemFile extends Entry {
     return {
       writeBytes: (bytes) => {
         const error = phone.faultAt(this.label('write'));
+        disk.bytesWritten += bytes.length;
         fs.appendFileSync(pathOf(this.uri), error ? halfOf(bytes) : bytes);
         if (error) throw error;
       },
@@ -110,7 +111,21 @@ class FileSystemFile extends Entry {
   }
 }
 
+/** An upload on a link that has stalled. It ends only when it is cancelled. */
+class FileSystemUploadTask {
+  start() {
+    disk.uploads.add(this);
+    return new Promise((_resolve, reject) => (this.reject = reject));
+  }
+
+  cancel() {
+    disk.uploads.delete(this);
+    this.reject(new Error('The upload was cancelled.'));
+  }
+}
+
 export const native = {
+  FileSystemUploadTask,
   FileSystemFile,
   FileSystemDirectory,
   get documentDirectory() {

@@ -1,5 +1,6 @@
 import { container, uriOf } from './container';
 import { isIos, phone } from './phone';
+import { presentSheet } from './presenting';
 
 export const UIImagePickerPreferredAssetRepresentationMode = { Current: 'current' };
 
@@ -36,6 +37,7 @@ function resultOf(selection) {
 
 export async function launchImageLibraryAsync({ quality, selectionLimit }) {
   if (quality !== 1) throw new Error('A lower quality strips the metadata.');
+  presentSheet();
   const selection = await library.selection;
   if (selection instanceof Error) throw selection;
   return resultOf(selection.slice(0, selectionLimit || undefined));

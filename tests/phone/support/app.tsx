@@ -4,12 +4,19 @@ import { fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { App } from '@/App';
 import * as launching from '@/src/services/store/launch';
 import { phone } from '../fakes/phone';
+import { AlertWindow } from '../fakes/presenting';
 import { idleRows } from './pipeline';
 import { pass, until } from './waiting';
 
 const openings = jest.spyOn(launching, 'openStore');
 
-export const openApp = () => render(<App />);
+export const openApp = () =>
+  render(
+    <>
+      <App />
+      <AlertWindow />
+    </>,
+  );
 
 /** The store that the running app opened. */
 export const appStore = () => openings.mock.results.at(-1).value;
@@ -33,6 +40,8 @@ export async function openCamera() {
   await tap('Take Before photo');
   await control('Shutter');
 }
+
+export const atCamera = () => startJob().then(openCamera);
 
 /** Every photo's row, once `count` photos have been through the stamp queue. */
 export async function stampedPhotos(count) {

@@ -1,0 +1,2 @@
+/** A browser's camera turns with its screen. */
+export const watchTilt = (): (() => void) => () => {};
