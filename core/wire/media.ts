@@ -22,7 +22,7 @@ export const reportKey = (reportId: string): string => `${reportId}.pdf`;
 
 export const mediaTypeOf = (key: string): string => MEDIA_TYPES[key.slice(-3) as keyof typeof MEDIA_TYPES];
 
-const logoKeys = ({ logoName }: ProfileSnapshot) => (logoName === null ? [] : [logoName]);
+const logoKeys = ({ logoName }: Pick<ProfileSnapshot, 'logoName'>) => (logoName === null ? [] : [logoName]);
 
 /** Smallest first, so that a strip fills before the large files come. */
 export const photoKeys = (photoId: string): string[] =>
