@@ -26,11 +26,16 @@ export interface Merged {
   replaces: 'seen' | 'unseen' | null;
 }
 
+/** The record with each missing field set to its default. */
+export const withDefaults = <T extends Content>(record: T): T => ({
+  ...record,
+  data: record.data && { ...defaultsOf(DATA_SCHEMAS[record.kind]), ...record.data },
+});
+
 /** Whether the user would call two versions of a record the same. A job's status does not count. */
 export function hasSameContent(a: Content, b: Content): boolean {
   if (a.deleted || b.deleted) return a.deleted === b.deleted;
-  const defaults = defaultsOf(DATA_SCHEMAS[a.kind]);
-  return isEqual({ ...defaults, ...a.data, status: null }, { ...defaults, ...b.data, status: null });
+  return isEqual({ ...withDefaults(a).data, status: null }, { ...withDefaults(b).data, status: null });
 }
 
 const holdsBlankProfile = ({ kind, data }: DeviceContent) => kind === 'profile' && isBlankProfile(data ?? {});

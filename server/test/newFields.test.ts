@@ -5,7 +5,7 @@ import { before, test } from 'node:test';
 import { PROFILE_ID } from '@/core/wire/sync';
 import { fixtureJson, fixturePath } from '@/tests/support/fixtures';
 import { edited, jobChange, profileChange } from './support/changes';
-import { signIn } from './support/client';
+import { signIn, signInAsPro } from './support/client';
 import { buildNextRelease } from './support/nextRelease';
 import { visit } from './support/portal';
 import { editAsReleasedClient } from './support/releasedClient';
@@ -139,6 +139,18 @@ test('a server that lacks the field erases it from no record or report on the ph
   await phone.sync();
   assert.deepEqual(phone.rows('select notes, remark from jobs where id = ?', job.id), [
     { notes: 'Edited', remark: 'Side gate' },
+  ]);
+});
+
+test('one account’s value does not fill a gap in another account’s profile', async (t) => {
+  const { server, phone } = await setUp(t);
+  await next.saveBusinessProfile(phone.store, { remark: 'Since 1998' });
+  const other = await signInAsPro(server);
+  await other.push(profileChange({ name: 'Summit Cleaning' }));
+  await phone.signIn(other);
+  await phone.sync();
+  assert.deepEqual(phone.rows('select name, remark from profiles'), [
+    { name: 'Summit Cleaning', remark: '' },
   ]);
 });
 

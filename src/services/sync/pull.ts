@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { withDefaults } from '@/core/sync/merge';
 import { keyOf, type PullResponse } from '@/core/wire/sync';
 import { changeSession, loadSession, type SyncSession } from '../account/session';
 import { fetchChanges } from '../backend/records';
@@ -37,8 +38,9 @@ async function applyPage(
     }
     const syncRow = rows.get(keyOf(record));
     if (syncRow?.accountId !== sync.accountId) {
-      // Only the profile has the same id in every account.
-      if (record.kind === 'profile') incoming.push({ record, syncRow: undefined, keepAs: 'setAside' });
+      // Only the profile has the same id in every account. No field of the last one may carry over.
+      if (record.kind === 'profile')
+        incoming.push({ record: withDefaults(record), syncRow: undefined, keepAs: 'setAside' });
       else if (!syncRow) incoming.push({ record, syncRow });
     } else if (record.revision <= (syncRow.revision ?? 0)) continue;
     else if (syncRow.state === 'synced' || syncRow.state === 'gone') incoming.push({ record, syncRow });
