@@ -2,8 +2,9 @@ import { NativeModules, Platform } from 'react-native';
 
 import { DEFAULT_SERVER_PORT } from '@/core/wire/account';
 
-/** A development build loads its script from the development server. A release build's is a file, and gives null. */
+/** A development build loads its script from that machine. A phone's release build has none. */
 function onServingHost(): string | null {
+  if (Platform.OS !== 'web' && !__DEV__) return null;
   const source: string | null =
     Platform.OS === 'web' ? location.href : NativeModules.SourceCode.getConstants().scriptURL;
   return source?.startsWith('http') ? `http://${new URL(source).hostname}:${DEFAULT_SERVER_PORT}` : null;
