@@ -82,7 +82,9 @@ async function checkFile(app, readers, path, expected) {
 
   const scale = Math.min(1, 2560 / Math.max(expected.width, expected.height));
   const { Make, Model } = await readers.tags(source);
-  const kept = Object.entries({ Make, Model }).filter(([, value]) => value && metadata.kept.image.length > 0);
+  const kept = Object.entries({ Make, Model }).filter(
+    ([, value]) => value && metadata.cameraTags.image.length > 0,
+  );
   expect(await readers.tags(photo.original)).toMatchObject({
     ImageWidth: Math.round(expected.width * scale),
     ImageHeight: Math.round(expected.height * scale),
