@@ -50,3 +50,9 @@ test('a trace names each cause, and where the first was thrown', () => {
   expect(firstLine(error)).toBe('Error Not saved ← TypeError x is not a function');
   expect(errorTrace(error).split('\n')[1]).toMatch('errorTrace.test.ts');
 });
+
+test('a failed batch is logged by the start of its query and its cause', () => {
+  const query = `insert into photos values ${'(?, ?), '.repeat(2000)}`;
+  const line = firstLine(new DrizzleQueryError(query, ['Harbour Cafe'], new Error('disk is full')));
+  expect(line).toMatch(/insert into photos.{1,200}disk is full$/);
+});

@@ -1,4 +1,6 @@
 const STACK_FRAMES = 5;
+/** Enough to tell which query it was. A batch's placeholders run to pages, and are slow to search. */
+const QUERY_CHARACTERS = 200;
 
 /** Where a library's message can repeat what it was given. */
 const PRIVATE_PARTS = [
@@ -18,7 +20,9 @@ export function causesOf(error: unknown): unknown[] {
 
 function redact(message: string): string {
   // Expo puts the native cause on a line of its own.
-  const lines = message.startsWith('Failed query') ? [message] : message.split('\n→ ');
+  const lines = message.startsWith('Failed query')
+    ? [message.slice(0, QUERY_CHARACTERS)]
+    : message.split('\n→ ');
   return lines.map((line) => PRIVATE_PARTS.reduce((text, part) => text.replace(part, '…'), line)).join(' ');
 }
 
