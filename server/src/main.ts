@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { errorTrace } from '@/core/errorTrace';
 import { buildApp } from './app';
 import { assembleBackend } from './assemble';
 import { readConfig } from './config';
@@ -23,7 +24,7 @@ async function main(): Promise<void> {
     app.log.warn('Neither SMTP_URL nor OIDC_ISSUER is set, so nobody can sign in');
 
   const purgeNow = () =>
-    purge(backend).catch((error: Error) => app.log.error({ err: error.cause ?? error }, 'purge failed'));
+    purge(backend).catch((error: Error) => app.log.error({ error: errorTrace(error) }, 'purge failed'));
   let purging = purgeNow();
   const timer = setInterval(() => (purging = purgeNow()), PURGE_EVERY_MS);
 

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
 
+import { errorTrace } from '@/core/errorTrace';
 import { HttpError } from './httpError';
 
 /** The status and message that a caller gets for an error. A fault of the server's own is logged and not described. */
@@ -12,8 +13,6 @@ export function toErrorResponse(
     return { status, message: `The request is over the limit of ${request.routeOptions.bodyLimit} bytes.` };
   }
   if (error instanceof HttpError || status < 500) return { status, message };
-  // A failed query's own message lists its parameters, which hold tokens and clients' details.
-  const cause = error.cause instanceof Error ? error.cause : error;
-  request.log.error({ stack: cause.stack }, 'request failed');
+  request.log.error({ error: errorTrace(error) }, 'request failed');
   return { status: 500, message: 'The server could not do that. Try again.' };
 }
