@@ -39,7 +39,7 @@ export function PhotoStrip({ photos, size, startAtEnd, ...actions }: Props) {
       windowSize={startAtEnd ? 2 : 11}
       initialNumToRender={6}
       keyboardShouldPersistTaps="handled"
-      style={[styles.jobPhase, { height: size }]}
+      style={[styles.strip, { height: size }]}
       showsHorizontalScrollIndicator={false}
       renderItem={({ item, index }) => (
         <View style={{ width: step }}>
@@ -51,5 +51,5 @@ export function PhotoStrip({ photos, size, startAtEnd, ...actions }: Props) {
 }
 
 const styles = StyleSheet.create({
-  jobPhase: { flexGrow: 0 },
+  strip: { flexGrow: 0 },
 });
