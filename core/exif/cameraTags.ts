@@ -1,15 +1,14 @@
+import { offsetText } from '../stamp/text';
+import { exifDateText, parseOffset } from './dateText';
+import { rawNumbers, rawText, type RawTags } from './rawTags';
 import { numbersPerValue, textField, type Directories, type Field, type FieldType } from './tiff';
-import { parseClock } from './times';
+import { dateIn } from './times';
 
-/** Tags by the reader's names, each with a value of whatever shape the file gave it. */
-export type RawTags = Record<string, { id?: number; value?: unknown } | undefined>;
-
-type Shape = FieldType | 'date' | [FieldType, count: number];
+type Shape = FieldType | 'date' | 'offset' | [FieldType, count: number];
 
 /** The standard tags that an original keeps from its source. Thumbnails and maker notes are not among them. */
 const CAMERA_TAGS: Record<keyof Directories, Record<string, Shape>> = {
   image: {
-    ImageDescription: 'ascii',
     Make: 'ascii',
     Model: 'ascii',
     Software: 'ascii',
@@ -19,8 +18,8 @@ const CAMERA_TAGS: Record<keyof Directories, Record<string, Shape>> = {
   },
   exif: {
     DateTimeDigitized: 'date',
-    OffsetTime: 'ascii',
-    OffsetTimeDigitized: 'ascii',
+    OffsetTime: 'offset',
+    OffsetTimeDigitized: 'offset',
     SubSecTime: 'ascii',
     SubSecTimeOriginal: 'ascii',
     SubSecTimeDigitized: 'ascii',
@@ -68,19 +67,21 @@ const CAMERA_TAGS: Record<keyof Directories, Record<string, Shape>> = {
 /** Keeps all the text tags together well inside the 64 kB that an EXIF segment holds. */
 const MAX_TEXT_LENGTH = 600;
 
-export function rawText(value: unknown): string {
-  const [first]: unknown[] = [value].flat();
-  return typeof first === 'string' ? first.trim() : '';
+/** Dates and offsets are put into the standard's form. */
+function textOf(tags: RawTags, name: string, shape: 'ascii' | 'date' | 'offset'): string | null {
+  const text = rawText(tags[name]?.value).slice(0, MAX_TEXT_LENGTH);
+  if (shape === 'ascii') return text;
+  if (shape === 'date') return exifDateText(dateIn(tags, name)?.localTime ?? '');
+  const minutes = parseOffset(text);
+  return minutes === null ? null : offsetText(minutes);
 }
 
-export function rawNumbers(value: unknown): number[] {
-  return [value].flat(2).filter((item): item is number => typeof item === 'number');
-}
-
-function toField(tag: number, value: unknown, shape: Shape): Field | null {
-  if (shape === 'ascii' || shape === 'date') {
-    const text = rawText(value).slice(0, MAX_TEXT_LENGTH);
-    return (shape === 'date' ? parseClock(text) : text) ? textField(tag, text) : null;
+function toField(tags: RawTags, name: string, shape: Shape): Field | null {
+  const { id: tag, value } = tags[name] ?? {};
+  if (tag === undefined) return null;
+  if (shape === 'ascii' || shape === 'date' || shape === 'offset') {
+    const text = textOf(tags, name, shape);
+    return text ? textField(tag, text) : null;
   }
   const [type, count] = typeof shape === 'string' ? [shape, 1] : shape;
   const numbers = rawNumbers(value);
@@ -90,9 +91,6 @@ function toField(tag: number, value: unknown, shape: Shape): Field | null {
 /** The source's tags that are worth keeping and well formed. */
 export function readCameraTags(tags: RawTags): Directories {
   const from = (shapes: Record<string, Shape>) =>
-    Object.entries(shapes).flatMap(([name, shape]) => {
-      const { id, value } = tags[name] ?? {};
-      return (id !== undefined && toField(id, value, shape)) || [];
-    });
+    Object.entries(shapes).flatMap(([name, shape]) => toField(tags, name, shape) ?? []);
   return { image: from(CAMERA_TAGS.image), exif: from(CAMERA_TAGS.exif), gps: from(CAMERA_TAGS.gps) };
 }

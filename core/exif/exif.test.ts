@@ -1,7 +1,10 @@
+import { DOMParser } from '@xmldom/xmldom';
+import { loadView } from 'exifreader';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 
 import { NO_PLACE, NO_TIME } from '../stamp/facts';
+import { readComments } from './comments';
 import { readMetadata } from './read';
 import { withExif } from './write';
 
@@ -83,6 +86,35 @@ describe('reading', () => {
       '2020-01-02T03:04:05',
       -240,
     ],
+    [
+      'the creation date has its own offset tag',
+      { IFD2: { DateTimeDigitized: TAKEN, OffsetTimeDigitized: '-7:00', OffsetTimeOriginal: '+01:00' } },
+      '',
+      '2024-04-14T02:20:31',
+      -420,
+    ],
+    [
+      'a date of modification lends its offset to the same clock time',
+      { IFD0: { DateTime: TAKEN }, IFD2: { DateTimeOriginal: TAKEN, OffsetTime: '+02:00' } },
+      '',
+      '2024-04-14T02:20:31',
+      120,
+    ],
+    [
+      'dates that disagree lend no offset',
+      { IFD2: { DateTimeOriginal: TAKEN, DateTimeDigitized: TAKEN, OffsetTimeDigitized: '+02:00' } },
+      'xmp:CreateDate="2024-04-14T02:20:31+05:45"',
+      '2024-04-14T02:20:31',
+      null,
+    ],
+    [
+      'a driver’s constant is no date',
+      { IFD2: { DateTimeDigitized: '2002:12:08 12:00:00' } },
+      '',
+      null,
+      null,
+    ],
+    ['a clock’s zero is no date', { IFD2: { DateTimeOriginal: '1970:01:01 01:00:00' } }, '', null, null],
     ['XMP alone is enough', {}, 'exif:DateTimeOriginal="2020-01-02T03:04Z"', '2020-01-02T03:04:00', 0],
   ])('%s', async (_, exif, xmp, localTime, offsetMinutes) => {
     expect((await read({ exif, xmp })).time).toMatchObject({ localTime, offsetMinutes });
@@ -94,6 +126,31 @@ describe('reading', () => {
     ).toMatchObject({ lat: -26.5, lng: 80.26 });
     expect((await read({ exif: gps('0/1 0/1 0/1', 'N', '0/1 0/1 0/1', 'E') })).place).toEqual(NO_PLACE);
     expect((await read({ exif: gps('95/1 0/1 0/1', 'N', '1/1 0/1 0/1', 'E') })).place).toEqual(NO_PLACE);
+  });
+
+  test.each([
+    ['a description', 0x010e],
+    ['XMP', 0x02bc],
+    ['a pointer', 0x8769],
+  ])('%s that claims the whole file as its value is not read through', async (_, tag) => {
+    const count = 2_000_000;
+    const exif = Buffer.from('ffe10022457869660000' + '4d4d002a000000080001' + '00'.repeat(16), 'hex');
+    [tag, 1, count >> 16, count & 0xffff, 0, 8].forEach((value, at) =>
+      exif.writeUInt16BE(value, 20 + at * 2),
+    );
+    const jpeg = await blank().withXmp(xmpWith('xmp:CreateDate="2024-04-14T02:20:31"')).jpeg().toBuffer();
+    const file = Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2), Buffer.alloc(count, 'A')]);
+
+    const { getUint8 } = DataView.prototype;
+    let reads = 0;
+    const counting = jest.spyOn(DataView.prototype, 'getUint8').mockImplementation(function (at) {
+      if (++reads > 50_000) throw new Error('It is being read through.');
+      return getUint8.call(this, at);
+    });
+    const { time } = readMetadata(file);
+    counting.mockRestore();
+    expect(reads).toBeLessThan(50_000);
+    expect(time.localTime).toBe('2024-04-14T02:20:31');
   });
 
   test('what is no image gives null', () => {
@@ -134,6 +191,26 @@ describe('writing', () => {
     );
   });
 
+  test.each(['jpeg', 'webp'])('an original keeps the comment and description of a %s', async (format) => {
+    const description = `xmlns:dc="http://purl.org/dc/elements/1.1/" dc:description="Küche &lt;left&gt; &amp; sink"`;
+    const source = await read({ exif: { IFD2: { UserComment: 'Leak' } }, xmp: description, format });
+    const written = withExif(await blank().jpeg().toBuffer(), { ...shot, source: 'library' }, SIZE, source);
+    expect(loadView(new DataView(written.buffer), { domParser: new DOMParser() })).toMatchObject({
+      UserComment: { description: 'Leak' },
+      ImageDescription: { description: 'Küche <left> & sink' },
+      description: { description: 'Küche <left> & sink' },
+    });
+  });
+
+  test('a comment in UTF-16 takes the byte order of the file that it goes into', () => {
+    const comment = (...text) => [...Buffer.from('UNICODE\0'), ...text];
+    const kept = (value, isLittleEndian) =>
+      readComments({ UserComment: { value } }, {}, isLittleEndian).userComment;
+    expect(kept(comment(0xfc, 0), true).numbers).toEqual(comment(0, 0xfc));
+    expect(kept(comment(0, 0xfc), false).numbers).toEqual(comment(0, 0xfc));
+    expect(kept(comment(0, 0), true)).toBeNull();
+  });
+
   test('a shot without GPS keeps the camera’s tags but not the camera’s position or time', async () => {
     const exif = {
       IFD0: { Make: 'Lens & Co' },
@@ -141,13 +218,11 @@ describe('writing', () => {
       ...gps('1/1 0/1 0/1', 'N', '2/1 0/1 0/1', 'E'),
     };
     const source = await blank().withExif(exif).jpeg().toBuffer();
-    const { cameraTags } = readMetadata(source);
-    const written = withExif(
-      source,
-      { ...shot, localTime: '2027-01-06T14:03:27', offsetMinutes: 0 },
-      SIZE,
+    const { cameraTags, comments } = readMetadata(source);
+    const written = withExif(source, { ...shot, localTime: '2027-01-06T14:03:27', offsetMinutes: 0 }, SIZE, {
       cameraTags,
-    );
+      comments,
+    });
     expect(readMetadata(written)).toMatchObject({
       time: { localTime: '2027-01-06T14:03:27' },
       place: NO_PLACE,

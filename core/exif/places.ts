@@ -1,5 +1,5 @@
 import { isOnEarth, NO_PLACE, type StampPlace } from '../stamp/facts';
-import { rawNumbers, rawText, type RawTags } from './cameraTags';
+import { rawNumbers, rawText, type RawTags } from './rawTags';
 
 /** Degrees, then optional minutes and seconds, then an optional hemisphere: `26,34.951N`, `-80.2`. */
 const XMP_COORDINATE = /^([+-]?)([\d.]+)(?:,([\d.]+))?(?:,([\d.]+))?\s*([NSEW])?$/i;

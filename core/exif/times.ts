@@ -1,52 +1,49 @@
 import { timeFromClock } from '../stamp/clock';
 import { NO_TIME, type StampTime } from '../stamp/facts';
+import { parseDate, parseOffset, type FileDate } from './dateText';
+import { rawText, type RawTags } from './rawTags';
 
-const CLOCK = /^(\d{4})[:/.-](\d\d)[:/.-](\d\d)[ T](\d\d):(\d\d)(?::(\d\d)(?:\.\d+)?)?\s*(.*)$/;
-const OFFSET = /^([+-])(\d\d):?([0-5]\d)$/;
-const MAX_OFFSET_MINUTES = 14 * 60;
+/**
+ * What is written where no clock was read: a constant in some Android camera drivers, the zero of Unix time
+ * in any zone, and the zeros of other clocks.
+ */
+const PLACEHOLDER = /^(2002-12-08T12:00:00|1969-12-31|1970-01-01|(1900|1904|1980|2000|2001)-01-01T00:00:00)/;
 
-function parseOffset(text: string): number | null {
-  if (text === 'Z') return 0;
-  const parts = OFFSET.exec(text);
-  if (!parts) return null;
-  const minutes = Number(parts[2]) * 60 + Number(parts[3]);
-  if (minutes > MAX_OFFSET_MINUTES) return null;
-  return parts[1] === '-' ? 0 - minutes : minutes;
-}
+/** The EXIF dates, each with the tag that holds its offset. */
+const OFFSET_TAGS: Record<string, string> = {
+  DateTimeOriginal: 'OffsetTimeOriginal',
+  DateTimeDigitized: 'OffsetTimeDigitized',
+  DateTime: 'OffsetTime',
+};
 
-/** An EXIF or XMP date. Null for the blank, zeroed and impossible ones that cameras write. */
-export function parseClock(text: string): { localTime: string; offsetMinutes: number | null } | null {
-  const parts = CLOCK.exec(text);
-  if (!parts) return null;
-  const [, year, month, day, hour, minute, second = '00', rest = ''] = parts;
-  const localTime = `${year}-${month}-${day}T${hour}:${minute}:${second}`;
-  const instant = Date.parse(`${localTime}Z`);
-  const exists = !Number.isNaN(instant) && new Date(instant).toISOString().startsWith(localTime);
-  return exists && year !== '0000' ? { localTime, offsetMinutes: parseOffset(rest) } : null;
-}
-
-export interface FileDates {
-  exifOriginal: string;
-  exifOriginalOffset: string;
-  exifCreated: string;
-  xmpOriginal: string;
-  xmpCreated: string;
-  /** photoshop:DateCreated, which is where XMP mirrors the original date. It can only lend its offset. */
-  xmpMirrored: string;
+/** The date in a tag, unless it is unreadable or a placeholder. */
+export function dateIn(tags: RawTags, name: string): FileDate | null {
+  const date = parseDate(rawText(tags[name]?.value));
+  if (!date || PLACEHOLDER.test(date.localTime)) return null;
+  const offsetTag = tags[OFFSET_TAGS[name] ?? ''];
+  return { ...date, offsetMinutes: date.offsetMinutes ?? parseOffset(rawText(offsetTag?.value)) };
 }
 
 /** When the file says that it was taken. An offset is borrowed only from a date with the same clock time. */
-export function captureTime(dates: FileDates): StampTime {
-  const exifOriginal = parseClock(dates.exifOriginal);
-  const xmpOriginal = parseClock(dates.xmpOriginal);
-  const xmpCreated = parseClock(dates.xmpCreated);
-  const clock = exifOriginal ?? xmpOriginal ?? parseClock(dates.exifCreated) ?? xmpCreated;
-  if (!clock) return NO_TIME;
+export function captureTime(exif: RawTags, xmp: RawTags): StampTime {
+  const captures = [
+    dateIn(exif, 'DateTimeOriginal'),
+    dateIn(xmp, 'DateTimeOriginal'),
+    dateIn(exif, 'DateTimeDigitized'),
+    dateIn(xmp, 'CreateDate'),
+    dateIn(xmp, 'DateTimeDigitized'),
+  ];
+  const taken = captures.find(Boolean);
+  if (!taken) return NO_TIME;
 
-  const fromExif =
-    clock === xmpOriginal || clock === xmpCreated ? null : parseOffset(dates.exifOriginalOffset);
-  const fromXmp = [xmpOriginal, parseClock(dates.xmpMirrored), xmpCreated].find(
-    (other) => other?.localTime === clock.localTime && other.offsetMinutes !== null,
+  const lenders = [
+    ...captures,
+    dateIn(xmp, 'DateCreated'),
+    dateIn(exif, 'DateTime'),
+    dateIn(xmp, 'ModifyDate'),
+  ];
+  const [lent = null, ...disagreeing] = new Set(
+    lenders.flatMap((date) => (date?.localTime === taken.localTime ? (date.offsetMinutes ?? []) : [])),
   );
-  return timeFromClock(clock.localTime, fromExif ?? fromXmp?.offsetMinutes ?? null);
+  return timeFromClock(taken.localTime, taken.offsetMinutes ?? (disagreeing.length > 0 ? null : lent));
 }

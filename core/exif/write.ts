@@ -1,7 +1,10 @@
 import type { Size } from '../geometry';
 import type { StampFacts } from '../stamp/facts';
 import { IMPORTED_MARK, offsetText } from '../stamp/text';
-import { bytesOf, encodeTiff, textField, type Directories, type Field } from './tiff';
+import { asciiComment } from './comments';
+import { exifDateText } from './dateText';
+import type { PhotoMetadata } from './read';
+import { bytesOf, encodeTiff, textField, type Field } from './tiff';
 
 const TAG = {
   orientation: 0x0112,
@@ -13,7 +16,6 @@ const TAG = {
   dateTimeOriginal: 0x9003,
   offsetTimeOriginal: 0x9011,
   componentsConfiguration: 0x9101,
-  userComment: 0x9286,
   subSecTimeOriginal: 0x9291,
   flashpixVersion: 0xa000,
   colorSpace: 0xa001,
@@ -31,7 +33,14 @@ const APP0 = 0xe0;
 const APP1 = 0xe1;
 const APP15 = 0xef;
 const MICRO = 1_000_000;
-const NO_CAMERA_TAGS: Directories = { image: [], exif: [], gps: [] };
+
+/** What an original keeps of its source. */
+export type SourceTags = Pick<PhotoMetadata, 'cameraTags' | 'comments'>;
+
+const NO_SOURCE_TAGS: SourceTags = {
+  cameraTags: { image: [], exif: [], gps: [] },
+  comments: { image: [], userComment: null, xmp: null },
+};
 
 /** What the standard requires of every JPEG. Stored pixels are always upright. */
 const IMAGE_FIELDS: Field[] = [
@@ -42,7 +51,7 @@ const IMAGE_FIELDS: Field[] = [
   { tag: TAG.yCbCrPositioning, type: 'short', numbers: [1] },
 ];
 
-function exifFields({ localTime, offsetMinutes, source }: StampFacts, size: Size): Field[] {
+function exifFields({ localTime, offsetMinutes }: StampFacts, size: Size): Field[] {
   const fields: Field[] = [
     { tag: TAG.exifVersion, type: 'opaque', numbers: bytesOf('0232') },
     { tag: TAG.componentsConfiguration, type: 'opaque', numbers: [1, 2, 3, 0] },
@@ -51,11 +60,8 @@ function exifFields({ localTime, offsetMinutes, source }: StampFacts, size: Size
     { tag: TAG.pixelWidth, type: 'long', numbers: [size.width] },
     { tag: TAG.pixelHeight, type: 'long', numbers: [size.height] },
   ];
-  if (localTime !== null)
-    fields.push(textField(TAG.dateTimeOriginal, localTime.replace(/-/g, ':').replace('T', ' ')));
+  if (localTime !== null) fields.push(textField(TAG.dateTimeOriginal, exifDateText(localTime)));
   if (offsetMinutes !== null) fields.push(textField(TAG.offsetTimeOriginal, offsetText(offsetMinutes)));
-  if (source === 'library')
-    fields.push({ tag: TAG.userComment, type: 'opaque', numbers: bytesOf(`ASCII\0\0\0${IMPORTED_MARK}`) });
   return fields;
 }
 
@@ -85,19 +91,27 @@ function gpsFields({ lat, lng, accuracyM }: StampFacts, cameraTags: Field[]): Fi
   return fields;
 }
 
-function exifSegment(facts: StampFacts, size: Size, cameraTags: Directories): Uint8Array {
+function segment(signature: string, content: Uint8Array): Uint8Array {
+  const opening = bytesOf(signature);
+  const length = 2 + opening.length + content.length;
+  return Uint8Array.from([0xff, APP1, length >> 8, length & 0xff, ...opening, ...content]);
+}
+
+function segmentsFor(facts: StampFacts, size: Size, { cameraTags, comments }: SourceTags): Uint8Array[] {
   // A shot's time and place are those of the tap, so the camera's own must not be mixed into them.
   const imported = facts.source === 'library';
+  const comment = comments.userComment ?? (imported ? asciiComment(IMPORTED_MARK) : []);
   const tiff = encodeTiff({
-    image: [...IMAGE_FIELDS, ...cameraTags.image],
+    image: [...IMAGE_FIELDS, ...cameraTags.image, ...comments.image],
     exif: [
       ...exifFields(facts, size),
       ...cameraTags.exif.filter(({ tag }) => imported || tag !== TAG.subSecTimeOriginal),
-    ],
+    ].concat(comment),
     gps: gpsFields(facts, imported ? cameraTags.gps : []),
   });
-  const length = tiff.length + 8;
-  return Uint8Array.from([0xff, APP1, length >> 8, length & 0xff, ...bytesOf('Exif\0\0'), ...tiff]);
+  const exif = segment('Exif\0\0', tiff);
+  if (comments.xmp === null) return [exif];
+  return [exif, segment('http://ns.adobe.com/xap/1.0/\0', new TextEncoder().encode(comments.xmp))];
 }
 
 /** The JPEG with the stamp's facts, and any tags kept from its source, in place of whatever EXIF it had. */
@@ -105,12 +119,12 @@ export function withExif(
   jpeg: Uint8Array,
   facts: StampFacts,
   size: Size,
-  cameraTags = NO_CAMERA_TAGS,
+  sourceTags = NO_SOURCE_TAGS,
 ): Uint8Array<ArrayBuffer> {
   const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.byteLength);
   if (jpeg.length < 4 || view.getUint16(0) !== 0xffd8) throw new Error('The image is not a JPEG.');
 
-  const parts = [jpeg.subarray(0, 2), exifSegment(facts, size, cameraTags)];
+  const parts = [jpeg.subarray(0, 2), ...segmentsFor(facts, size, sourceTags)];
   let at = 2;
   for (
     let marker = view.getUint8(at + 1);

@@ -125,7 +125,7 @@ export async function stampPhoto(tools: StampTools, photo: Photo): Promise<Size>
   const { size, layout, sample } = prepared;
   const original = transparent ? await overWhite(tools, photo.id, prepared) : prepared.bytes;
   const originalPath = photoPath(photo.id, 'original');
-  await files.write(originalPath, withExif(original, photo, size, metadata.cameraTags));
+  await files.write(originalPath, withExif(original, photo, size, metadata));
 
   const drawing = {
     ...layout,
