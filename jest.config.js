@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// Metro sets this in a build. Here it is earlier than every date that a test takes for right.
+process.env.EXPO_PUBLIC_BUILD_DATE = '2025-01-01';
+
 /** Published only as ES modules. */
 const ES_MODULES = 'client-zip|country-to-currency';
 

@@ -5,8 +5,15 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
-// Compiled files hold both of these, yet Metro's cache, which the whole machine shares, is keyed by neither.
-config.cacheVersion = JSON.stringify([__dirname, process.env.EXPO_PUBLIC_BACKEND_URL]);
+// The app knows a clock earlier than this to be wrong.
+process.env.EXPO_PUBLIC_BUILD_DATE = new Date().toISOString().slice(0, 10);
+
+// Compiled files hold each of these, yet Metro's cache, which the whole machine shares, is keyed by none.
+config.cacheVersion = JSON.stringify([
+  __dirname,
+  process.env.EXPO_PUBLIC_BACKEND_URL,
+  process.env.EXPO_PUBLIC_BUILD_DATE,
+]);
 
 // Only a debug build may use http://, so a release that named such a backend could never reach it.
 const { getTransformOptions } = config.transformer;

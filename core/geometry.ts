@@ -10,6 +10,10 @@ export interface Rect extends Size {
 
 export const longEdge = ({ width, height }: Size): number => Math.max(width, height);
 
+export const megapixels = ({ width, height }: Size): number => (width * height) / 1e6;
+
+export const wholeOf = ({ width, height }: Size): Rect => ({ x: 0, y: 0, width, height });
+
 export const turned = ({ width, height }: Size, quarterTurns: number): Size =>
   quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
 

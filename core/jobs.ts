@@ -6,6 +6,9 @@ export const PHASE_NAMES: Record<Phase, string> = { before: 'Before', after: 'Af
 export const inPhase = <T extends { phase: Phase }>(photos: readonly T[], phase: Phase): T[] =>
   photos.filter((photo) => photo.phase === phase);
 
+export const inReportOrder = <T extends { phase: Phase }>(photos: readonly T[]): T[] =>
+  PHASES.flatMap((phase) => inPhase(photos, phase));
+
 /** In the order that a job moves through them. */
 export const JOB_STATUSES = ['draft', 'reported', 'shared', 'paid'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];

@@ -13,5 +13,5 @@ export type PhotoCopy = (typeof PHOTO_COPIES)[number];
 
 export const LOGO_BUDGET = { edge: 600, bytes: 120_000 } as const;
 
-/** JPEG quality of the original and the stamped copy. */
-export const FULL_SIZE_QUALITY = 0.9;
+/** JPEG quality of the original and the stamped copy. With one quality for both, the second encoding loses next to nothing. */
+export const FULL_SIZE_QUALITY = 0.82;

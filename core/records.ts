@@ -2,16 +2,17 @@ import { z } from 'zod';
 
 import { isBlank, labelled, textField } from './fields';
 import { JOB_STATUSES, PHASE_NAMES, PHASES } from './jobs';
-import { MAX_AMOUNT, MAX_EMAIL_LENGTH, MAX_PHOTO_EDGE, MAX_PHOTOS_PER_JOB } from './limits';
+import { MAX_AMOUNT, MAX_EMAIL_LENGTH, MAX_INSTANT, MAX_PHOTO_EDGE, MAX_PHOTOS_PER_JOB } from './limits';
 import { formatMoney } from './money/format';
 import { stampFactsSchema } from './stamp/facts';
+import { UNITS } from './stamp/units';
 
 // The records as they mean the same on every device. Paths and queue states belong to one device and are
 // not here. Instants are epoch milliseconds, and text that was left blank is the empty string.
 // A new field must end in `.default(…)`: see "Adding a synced field" in docs/architecture.md.
 
-/** Up to the year 9999, so that every instant can be shown as a date. */
-export const instant = z.int().min(0).max(253_402_300_799_999);
+export const instant = z.int().min(0).max(MAX_INSTANT);
+export const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
 const pixels = z.int().min(1).max(MAX_PHOTO_EDGE);
 
 /** What the user enters for a job. */
@@ -65,7 +66,12 @@ export const photoDetailsSchema = z.object({
 export const photoEditsSchema = photoDetailsSchema.extend({ order: z.int() });
 
 /** What never changes in a photo. The size is the stamped copy's. */
-const stampedPhotoSchema = stampFactsSchema.extend({ width: pixels, height: pixels });
+const stampedPhotoSchema = stampFactsSchema.extend({
+  width: pixels,
+  height: pixels,
+  /** The SHA-256 of the stamped copy. A photo from release 1.0.0 has none until a device reads its file. */
+  fingerprint: sha256.nullable().default(null),
+});
 
 export const photoSchema = stampedPhotoSchema.extend({
   ...photoEditsSchema.shape,
@@ -82,6 +88,7 @@ export const reportSnapshotSchema = z.object({
   job: jobDetailsSchema.extend({ createdAt: z.int() }),
   profile: profileSnapshotSchema,
   photos: z.array(shownPhotoSchema),
+  units: z.enum(UNITS).default('metres'),
 });
 export type ReportSnapshot = z.infer<typeof reportSnapshotSchema>;
 

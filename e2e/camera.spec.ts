@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { sceneFile } from '@/tests/support/scenes';
 import { SYDNEY } from './support/app';
 import { expect, test } from './support/fixtures';
 import { colourAt, squeeze } from './support/readers';
@@ -155,6 +156,8 @@ test('check 5: deleting from the tray leaves one photo in the strip', async ({ a
 });
 
 test('a weak or stale fix is named on the pill and never stamped', async ({ app, context, page }) => {
+  await page.clock.install();
+  await app.open();
   await context.setGeolocation({ ...SYDNEY, accuracy: 101 });
   await app.newJob('Harbour Cafe');
   await app.openCamera('Before');
@@ -163,7 +166,7 @@ test('a weak or stale fix is named on the pill and never stamped', async ({ app,
   await context.setGeolocation({ ...SYDNEY, accuracy: 100 });
   await expect(app.text('GPS ±100 m')).toBeVisible();
   await app.shoot();
-  await page.clock.setSystemTime(Date.now() + 600_000);
+  await page.clock.fastForward(600_000);
   await expect(app.text(/^GPS signal lost/)).toBeVisible();
   await app.shoot();
   await app.tap('Done');
@@ -172,6 +175,53 @@ test('a weak or stale fix is named on the pill and never stamped', async ({ app,
     null,
     'tooOld',
   ]);
+});
+
+test('a place that the phone has left is not stamped', async ({ app, context }) => {
+  await app.newJob('Harbour Cafe');
+  await app.openCamera('Before');
+  await expect(app.text('GPS ±8 m')).toBeVisible();
+  await context.setGeolocation({ ...SYDNEY, latitude: SYDNEY.latitude + 0.006, accuracy: 120 });
+  await expect(app.text(/^Weak signal/)).toBeVisible();
+  await app.shoot();
+  await app.tap('Done');
+  expect(await app.savedPhotos()).toMatchObject([{ lat: null, noGpsReason: 'tooWeak' }]);
+});
+
+test('the job line is frozen at the tap, fits the band in any script, and stays off imports', async ({
+  app,
+}) => {
+  const addresses = ['W', 'Wharf Road ', 'Широкая улица ', '東京都', '🧹', 'شارع الشمس '];
+  await app.switchOnJobLine();
+  await app.newJob('Harbour Cafe');
+  for (const address of addresses) {
+    await app.fill({ 'Job address': address.repeat(120 / address.length) });
+    await app.openCamera('Before');
+    expect(await app.text(/^Job:/).evaluate((line) => line.scrollWidth - line.clientWidth), address).toBe(0);
+    await app.shoot();
+    await app.tap('Done');
+    await app.stamped();
+  }
+  await app.importPhotos('After', [await sceneFile()]);
+  expect((await app.savedPhotos()).map(({ stamp }) => stamp[2])).toEqual([
+    ...addresses.map((address) => expect.stringMatching(new RegExp(`^Job: (${address}){2}.*…$`, 'u'))),
+    undefined,
+  ]);
+});
+
+test('a camera whose feed has died saves nothing, says so and starts again', async ({ app, page }) => {
+  await app.newJob('Harbour Cafe');
+  await app.openCamera('Before');
+  await page.evaluate(() => document.querySelector('video').srcObject.getTracks()[0].stop());
+  await app.tap('Shutter');
+  await expect(app.dialog()).toContainText('The camera stopped');
+  await app.answer('OK');
+  await app.shoot();
+  await page.evaluate(pointCameraAt, { colour: '#020202', width: 600, height: 800 });
+  await app.shoot();
+  await app.tap('Done');
+  const isLit = async ({ original }) => (await sharp(original).stats()).channels[0].mean > 20;
+  expect(await Promise.all((await app.savedPhotos()).map(isLit))).toEqual([true, false]);
 });
 
 test('30 rapid shots on the move, with a reload midway, each keep their own time and fix', async ({

@@ -81,10 +81,9 @@ async function checkFile(app, readers, path, expected) {
   }
 
   const scale = Math.min(1, 2560 / Math.max(expected.width, expected.height));
-  const { Make, Model } = await readers.tags(source);
-  const kept = Object.entries({ Make, Model }).filter(
-    ([, value]) => value && metadata.cameraTags.image.length > 0,
-  );
+  const { Make, Model, UserComment, Description } = await readers.tags(source);
+  const camera = metadata.cameraTags.image.length > 0 && { Make, Model };
+  const kept = Object.entries({ ...camera, UserComment, Description }).filter(([, value]) => value?.trim());
   expect(await readers.tags(photo.original)).toMatchObject({
     ImageWidth: Math.round(expected.width * scale),
     ImageHeight: Math.round(expected.height * scale),

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import sharp from 'sharp';
 
 import { scene, sceneFile } from '@/tests/support/scenes';
@@ -7,6 +9,12 @@ import { colourAt, squeeze } from './support/readers';
 const tinyFiles = (count) =>
   Promise.all(Array.from({ length: count }, (_, seed) => sceneFile({ seed, width: 64, height: 48 })));
 const fileOf = (name, buffer, mimeType = 'image/jpeg') => ({ name, mimeType, buffer });
+
+function claimingSize(jpeg, width, height) {
+  const copy = Buffer.from(jpeg);
+  copy.writeUInt32BE(height * 65_536 + width, copy.indexOf('ffc00011', 'hex') + 5);
+  return copy;
+}
 
 test.beforeEach(({ app }) => app.newJob('Harbour Cafe'));
 
@@ -57,9 +65,12 @@ test('an import is stamped from its own file, is scaled to 2,560 px and keeps it
   });
 });
 
-for (const format of ['jpeg', 'png', 'webp']) {
-  test(`all eight orientations of a ${format} come out upright`, async ({ app }) => {
-    const stored = await scene({ kind: 'quarters', width: 600, height: 500 }).png().toBuffer();
+// The last is large enough to be scaled as it is decoded.
+for (const [format, size] of [['jpeg'], ['png'], ['webp'], ['jpeg', { width: 5333, height: 3999 }]]) {
+  test(`all eight orientations of a ${size ? 'large ' : ''}${format} come out upright`, async ({ app }) => {
+    const stored = await scene({ kind: 'quarters', width: 600, height: 500, ...size })
+      .png()
+      .toBuffer();
     const files = await Promise.all(
       [1, 2, 3, 4, 5, 6, 7, 8].map(async (orientation) =>
         fileOf(
@@ -84,7 +95,13 @@ for (const format of ['jpeg', 'png', 'webp']) {
     const photos = await app.savedPhotos();
     expect(photos).toHaveLength(8);
     for (const [index, { original, stamped }] of photos.entries()) {
-      const upright = await look(await sharp(files[index].buffer).autoOrient().jpeg().toBuffer());
+      const upright = await look(
+        await sharp(files[index].buffer)
+          .autoOrient()
+          .resize(2560, 2560, { fit: 'inside', withoutEnlargement: true })
+          .jpeg()
+          .toBuffer(),
+      );
       expect([await look(original), await look(stamped)]).toEqual([upright, upright]);
     }
   });
@@ -104,13 +121,15 @@ test('transparency turns white', async ({ app }) => {
 
 test('bad files are named and skipped while the rest import', async ({ app }) => {
   const good = await sceneFile();
+  const large = await scene({ kind: 'quarters', width: 6000, height: 4000 }).jpeg().toBuffer();
   const heicHeader = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
   await app.importPhotos('Before', [
     fileOf('empty.jpg', Buffer.alloc(0)),
     fileOf('notes.jpg', Buffer.from('Bring the long ladder next time.')),
     good,
     fileOf('cut-short.jpg', good.buffer.subarray(0, good.buffer.length / 2)),
-    fileOf('heavy.jpg', Buffer.concat([good.buffer, Buffer.alloc(40e6)])),
+    fileOf('cut-short-large.jpg', large.subarray(0, large.length / 2)),
+    fileOf('vast.jpg', claimingSize(good.buffer, 20_000, 15_000)),
     fileOf(
       'vast.png',
       await scene({ kind: 'white', width: 9000, height: 7300 }).png({ compressionLevel: 1 }).toBuffer(),
@@ -123,7 +142,8 @@ test('bad files are named and skipped while the rest import', async ({ app }) =>
     'empty.jpg: The file is empty.',
     'notes.jpg: The file is not a JPEG',
     'cut-short.jpg: The image is damaged',
-    'heavy.jpg: The file is over the limit of 40 MB.',
+    'cut-short-large.jpg: The image is damaged',
+    'vast.jpg: The image is over the limit of 260 megapixels.',
     'vast.png: The image is over the limit of 65 megapixels.',
     'phone.heic: This browser cannot decode HEIC.',
   ]) {
@@ -131,6 +151,19 @@ test('bad files are named and skipped while the rest import', async ({ app }) =>
   }
   await app.answer('OK');
   await expect(app.thumbnails('Before')).toHaveCount(1);
+});
+
+test('a 200-megapixel photo imports, and a file over 100 MB does not', async ({ app }) => {
+  const [large, heavy] = ['large.jpg', 'heavy.jpg'].map((name) => test.info().outputPath(name));
+  await scene({ kind: 'quarters', width: 16_320, height: 12_240 })
+    .jpeg({ optimiseCoding: false })
+    .toFile(large);
+  await writeFile(heavy, Buffer.alloc(100e6 + 1));
+  await app.importPhotos('Before', [large, heavy]);
+  await expect(app.dialog()).toContainText('heavy.jpg: The file is over the limit of 100 MB.');
+  await app.answer('OK');
+  const [{ stamped, width, height }] = await app.savedPhotos();
+  expect([width, height, await colourAt(stamped, 0.75, 0.7)]).toEqual([2560, 1920, 'yellow']);
 });
 
 test('a batch that the picker rejects is explained', async ({ app }) => {

@@ -1,7 +1,9 @@
 import { unzipSync } from 'fflate';
 
-import { sceneFile } from '@/tests/support/scenes';
+import { scene, sceneFile } from '@/tests/support/scenes';
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
+import { readPdf } from './support/pdf';
 
 test('the viewer shows the stamp’s details, and captions, moves, shares and deletes the photo', async ({
   app,
@@ -67,13 +69,50 @@ test('Share photos waits for the stamps and sends one ZIP in strip order', async
   expect(name).toMatch(/^Café Quay 2 \d{4}-\d\d-\d\d photos\.zip$/);
   const files = unzipSync(bytes);
   const names = ['after-01.jpg', 'after-02.jpg', 'before-01.jpg'];
-  expect(Object.keys(files).sort()).toEqual([...names, ...names.map((each) => `originals/${each}`)]);
+  expect(Object.keys(files).sort()).toEqual([
+    'SHA256SUMS',
+    ...names,
+    ...names.map((each) => `originals/${each}`),
+    'photos.csv',
+  ]);
   await expect(app.text('Shared')).toBeVisible();
   const [first] = await app.savedPhotos();
   expect(first.width).toBe(800);
   expect(
     first.stamped.equals(files['after-01.jpg']) && first.original.equals(files['originals/after-01.jpg']),
   ).toBe(true);
+});
+
+test('the editor names weak spots, and the report does not', async ({ app }) => {
+  const exif = {
+    IFD2: { DateTimeOriginal: '2024:04:14 02:20:31' },
+    IFD3: {
+      GPSLatitude: '32/1 42/1 0/1',
+      GPSLatitudeRef: 'S',
+      GPSLongitude: '151/1 12/1 33/1',
+      GPSLongitudeRef: 'E',
+    },
+  };
+  const hints = [
+    'After photo 1 was taken before the first Before photo.',
+    'After photo 1 was taken 130 km from the others.',
+  ];
+  await app.newJob('Harbour Cafe');
+  await app.takePhotos('Before');
+  await app.importPhotos('After', {
+    ...(await sceneFile()),
+    buffer: await scene().withExif(exif).jpeg().toBuffer(),
+  });
+  await app.takePhotos('After');
+  for (const hint of hints) await expect(app.text(hint)).toBeVisible();
+  await expectAccessible(app.page, 'weak spots');
+
+  await app.generateReport();
+  expect((await readPdf((await app.download('Share PDF')).bytes)).text).not.toMatch(/wastaken|130km/);
+  await app.back();
+  await app.tap('Delete After photo 1');
+  await app.answer('Delete');
+  await expect(app.text(/was taken/)).toHaveCount(0);
 });
 
 test('a capture that comes out blank keeps the photo and offers Retry', async ({ app, page, readers }) => {

@@ -2,12 +2,21 @@ import { readFile } from 'node:fs/promises';
 
 import { sceneFile } from '@/tests/support/scenes';
 import { expectAccessible } from './support/access';
-import { EMAIL, expect, makeConflict, refresh, signIn, submitCode, test } from './support/pro';
+import {
+  EMAIL,
+  expect,
+  makeConflict,
+  publish,
+  refresh,
+  shownLink,
+  signIn,
+  submitCode,
+  test,
+} from './support/pro';
 
 const GONE = 'This link is no longer available';
 const NARROW = { width: 320, height: 568 };
 
-const shownLink = (app) => app.text(/^http.*\/p\//).innerText();
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const photosOn = (page) => page.getByRole('img', { name: /^(Before|After) photo/ });
 
@@ -17,11 +26,6 @@ async function reportedJob(app, values) {
   await app.importPhotos('Before', [await sceneFile()]);
   await app.importPhotos('After', [await sceneFile({ seed: 2 })]);
   await app.generateReport();
-}
-
-async function publish(app) {
-  await app.tap('Publish portal link');
-  return shownLink(app);
 }
 
 /** From the jobs list and back to it. `onScreen` is awaited before connecting. */

@@ -30,11 +30,16 @@ test('Pro rows lead to Upgrade, where a cancelled purchase changes nothing', asy
   await expect(app.button(/^Upgrade/)).toBeVisible();
 });
 
-test('Stamp style shows a sample and says where the stamp is kept', async ({ app }) => {
+test('Stamp style shows a sample that follows its switch, and says where the stamp is kept', async ({
+  app,
+}) => {
   await app.tap('Settings');
   await app.tap(/Stamp style/);
   await expect(app.text('-33.86882, 151.20930')).toBeVisible();
   await expect(app.text(/burned into each photo and kept in its metadata/)).toBeVisible();
+  await expect(app.text(/^Job:/)).toBeHidden();
+  await app.page.getByRole('switch', { checked: false }).click();
+  await expect(app.text('Job: Business name · Job address')).toBeVisible();
 });
 
 test('an export holds every job, photo and report, and deleting all data leaves nothing', async ({ app }) => {

@@ -6,10 +6,11 @@ const cacheVersionWith = (address) =>
     encoding: 'utf8',
   });
 
-test('a build reuses nothing compiled in another folder or for another backend', () => {
+test('a build reuses nothing compiled in another folder, for another backend or on another day', () => {
   expect(JSON.parse(cacheVersionWith('https://jobs.example.com'))).toEqual([
     process.cwd(),
     'https://jobs.example.com',
+    expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
   ]);
 });
 

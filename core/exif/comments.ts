@@ -1,18 +1,17 @@
 import { markup, type Markup } from '../markup';
 import { rawNumbers, rawText, type RawTags } from './rawTags';
-import { bytesOf, textField, type Field } from './tiff';
+import { bytesOf, type Field } from './tiff';
 
 // What a person wrote into a photo's file: its comment, description, title, author and copyright.
 
 export interface Comments {
-  /** For the image's own directory. */
-  image: Field[];
+  description: string;
+  fromWindows: Field[];
   userComment: Field | null;
   /** An XMP packet, if the source's holds any such text. */
   xmp: string | null;
 }
 
-const IMAGE_DESCRIPTION = 0x010e;
 const USER_COMMENT = 0x9286;
 /** Where Windows keeps what is typed into a file's properties, as UTF-16. */
 const WINDOWS_TAGS = ['XPTitle', 'XPComment', 'XPSubject'];
@@ -70,7 +69,8 @@ export function readComments(exif: RawTags, xmp: RawTags, isLittleEndian: boolea
     return tag !== undefined && numbers.length > 0 ? { tag, type: 'byte', numbers } : [];
   });
   return {
-    image: [...(description ? [textField(IMAGE_DESCRIPTION, description)] : []), ...fromWindows],
+    description,
+    fromWindows,
     userComment: userComment(exif.UserComment?.value, isLittleEndian),
     xmp: xmpPacket(xmpText),
   };

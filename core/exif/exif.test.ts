@@ -3,7 +3,7 @@ import { loadView } from 'exifreader';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 
-import { NO_PLACE, NO_TIME } from '../stamp/facts';
+import { NO_PLACE, NO_TIME, stampFactsSchema } from '../stamp/facts';
 import { readComments } from './comments';
 import { readMetadata } from './read';
 import { withExif } from './write';
@@ -160,7 +160,12 @@ describe('reading', () => {
 });
 
 describe('writing', () => {
-  const shot = { source: 'camera', dateFormat: 'yyyy-MM-dd', ...NO_TIME, ...NO_PLACE };
+  const shot = stampFactsSchema.parse({
+    source: 'camera',
+    dateFormat: 'yyyy-MM-dd',
+    ...NO_TIME,
+    ...NO_PLACE,
+  });
 
   test('any facts are read back from the file', async () => {
     const jpeg = await blank().jpeg().toBuffer();
@@ -209,6 +214,17 @@ describe('writing', () => {
     expect(kept(comment(0xfc, 0), true).numbers).toEqual(comment(0, 0xfc));
     expect(kept(comment(0, 0xfc), false).numbers).toEqual(comment(0, 0xfc));
     expect(kept(comment(0, 0), true)).toBeNull();
+  });
+
+  test('a shot under a wrong clock has its mark and job line, and none of that clock’s dates', async () => {
+    const source = await read({ exif: { IFD0: { DateTime: TAKEN }, IFD2: { DateTimeDigitized: TAKEN } } });
+    const facts = { ...shot, timeReference: 'gps', wrongClockAt: 0, jobLine: 'Job: Café Zoë' };
+    const written = withExif(await blank().jpeg().toBuffer(), facts, SIZE, source);
+    expect(Buffer.from(written).includes(TAKEN)).toBe(false);
+    expect(loadView(new DataView(written.buffer))).toMatchObject({
+      UserComment: { description: 'GPS time' },
+      ImageDescription: { description: 'Job: Café Zoë' },
+    });
   });
 
   test('a shot without GPS keeps the camera’s tags but not the camera’s position or time', async () => {

@@ -1,12 +1,13 @@
 import type { Size } from '../geometry';
 import type { StampFacts } from '../stamp/facts';
-import { IMPORTED_MARK, offsetText } from '../stamp/text';
+import { IMPORTED_MARK, offsetText, timeMark } from '../stamp/text';
 import { asciiComment } from './comments';
 import { exifDateText } from './dateText';
 import type { PhotoMetadata } from './read';
 import { bytesOf, encodeTiff, textField, type Field } from './tiff';
 
 const TAG = {
+  imageDescription: 0x010e,
   orientation: 0x0112,
   xResolution: 0x011a,
   yResolution: 0x011b,
@@ -29,6 +30,9 @@ const TAG = {
   gpsAccuracy: 0x1f,
 } as const;
 
+/** The dates of modification and of creation, with their offsets and fractions of a second. */
+const OTHER_DATE_TAGS = [0x0132, 0x9004, 0x9010, 0x9012, 0x9290, 0x9292];
+
 const APP0 = 0xe0;
 const APP1 = 0xe1;
 const APP15 = 0xef;
@@ -39,7 +43,7 @@ export type SourceTags = Pick<PhotoMetadata, 'cameraTags' | 'comments'>;
 
 const NO_SOURCE_TAGS: SourceTags = {
   cameraTags: { image: [], exif: [], gps: [] },
-  comments: { image: [], userComment: null, xmp: null },
+  comments: { description: '', fromWindows: [], userComment: null, xmp: null },
 };
 
 /** What the standard requires of every JPEG. Stored pixels are always upright. */
@@ -100,13 +104,19 @@ function segment(signature: string, content: Uint8Array): Uint8Array {
 function segmentsFor(facts: StampFacts, size: Size, { cameraTags, comments }: SourceTags): Uint8Array[] {
   // A shot's time and place are those of the tap, so the camera's own must not be mixed into them.
   const imported = facts.source === 'library';
-  const comment = comments.userComment ?? (imported ? asciiComment(IMPORTED_MARK) : []);
+  const leftOut = [
+    ...(imported ? [] : [TAG.subSecTimeOriginal]),
+    ...(facts.wrongClockAt === null ? [] : OTHER_DATE_TAGS),
+  ];
+  const kept = (fields: Field[]) => fields.filter(({ tag }) => !leftOut.includes(tag));
+  const mark = timeMark(facts) ?? (imported && !comments.userComment ? IMPORTED_MARK : null);
+  const comment = mark ? asciiComment(mark) : (comments.userComment ?? []);
+  const description = facts.jobLine ?? comments.description;
   const tiff = encodeTiff({
-    image: [...IMAGE_FIELDS, ...cameraTags.image, ...comments.image],
-    exif: [
-      ...exifFields(facts, size),
-      ...cameraTags.exif.filter(({ tag }) => imported || tag !== TAG.subSecTimeOriginal),
-    ].concat(comment),
+    image: [...IMAGE_FIELDS, ...kept(cameraTags.image), ...comments.fromWindows].concat(
+      description ? textField(TAG.imageDescription, description) : [],
+    ),
+    exif: [...exifFields(facts, size), ...kept(cameraTags.exif)].concat(comment),
     gps: gpsFields(facts, imported ? cameraTags.gps : []),
   });
   const exif = segment('Exif\0\0', tiff);

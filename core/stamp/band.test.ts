@@ -1,22 +1,28 @@
 import * as fc from 'fast-check';
 
-import { BAND_EMS, layOutBand } from './band';
-import { looksAlike, SAMPLE_EDGE, showsTwoLines, toSample } from './pixelChecks';
+import { BAND_EMS, JOB_LINE_EMS, layOutBand, LINE_SIZES } from './band';
+import { looksAlike, SAMPLE_EDGE, showsLines, toSample } from './pixelChecks';
 
-/** `-33.86882, -151.20930 · Imported`, in the stamp's font. */
-const LONGEST_LINE_EMS = 17.41;
+const TIME = '2027-01-06 14:03:27 UTC+05:45';
+const USUAL = [TIME, 'No GPS'];
+/** Lines, with the width of the longest in the stamp's font. */
+const STAMPS = [
+  [[TIME, '-33.86882, -151.20930 · Imported'], 17.41],
+  [[`${TIME} · Server time`, 'No GPS'], 23.58],
+  [[...USUAL, 'Job: Harbour'], JOB_LINE_EMS * LINE_SIZES[2] - 0.001],
+];
 
 test('for any photo the band holds its longest line, hides at most a fifth, and nothing is enlarged', () => {
   const side = fc.integer({ min: 1, max: 2560 });
   fc.assert(
-    fc.property(side, side, (width, height) => {
-      const { canvas, photo, band, fontSize } = layOutBand({ width, height });
+    fc.property(side, side, fc.constantFrom(...STAMPS), (width, height, [lines, longestEms]) => {
+      const { canvas, photo, band, fontSize } = layOutBand({ width, height }, lines);
       expect(photo).toMatchObject({ width, height, y: 0 });
       expect(Math.max(canvas.width, canvas.height)).toBeLessThanOrEqual(2560);
       expect(photo.x + width).toBeLessThanOrEqual(canvas.width);
       expect(band).toMatchObject({ x: 0, width: canvas.width, y: canvas.height - band.height });
       expect(fontSize).toBeGreaterThanOrEqual(24);
-      expect(fontSize * (LONGEST_LINE_EMS + 2 * BAND_EMS.side)).toBeLessThanOrEqual(band.width);
+      expect(fontSize * (longestEms + 2 * BAND_EMS.side)).toBeLessThanOrEqual(band.width);
       expect(height - band.y).toBeLessThanOrEqual(height / 5);
     }),
     { seed: 2, numRuns: 1000 },
@@ -24,15 +30,15 @@ test('for any photo the band holds its longest line, hides at most a fifth, and 
 });
 
 test('a usual photo keeps its size, and a panorama or a tiny image is padded', () => {
-  expect(layOutBand({ width: 1920, height: 2560 })).toMatchObject({
+  expect(layOutBand({ width: 1920, height: 2560 }, USUAL)).toMatchObject({
     canvas: { width: 1920, height: 2560 },
     fontSize: 71,
   });
-  expect(layOutBand({ width: 2560, height: 400 })).toMatchObject({
+  expect(layOutBand({ width: 2560, height: 400 }, USUAL)).toMatchObject({
     canvas: { width: 2560, height: 620 },
     band: { y: 400 },
   });
-  expect(layOutBand({ width: 1, height: 1 }).canvas).toEqual({ width: 480, height: 75 });
+  expect(layOutBand({ width: 1, height: 1 }, USUAL).canvas).toEqual({ width: 480, height: 75 });
 });
 
 describe('looking at a capture', () => {
@@ -65,9 +71,33 @@ describe('looking at a capture', () => {
   });
 
   test('a band needs its background and text on both lines', () => {
-    expect(showsTwoLines(sample((x) => (x % 4 ? 40 : 240)))).toBe(true);
-    expect(showsTwoLines(sample((x, y) => (x % 4 || y > 31 ? 40 : 240)))).toBe(false);
-    expect(showsTwoLines(sample(() => 255))).toBe(false);
+    expect(
+      showsLines(
+        sample((x) => (x % 4 ? 40 : 240)),
+        2,
+      ),
+    ).toBe(true);
+    expect(
+      showsLines(
+        sample((x, y) => (x % 4 || y > 31 ? 40 : 240)),
+        2,
+      ),
+    ).toBe(false);
+    expect(
+      showsLines(
+        sample(() => 255),
+        2,
+      ),
+    ).toBe(false);
+  });
+
+  test('a band of three lines needs text on the third', () => {
+    expect(
+      showsLines(
+        sample((x, y) => (x % 4 || y > 44 ? 40 : 240)),
+        3,
+      ),
+    ).toBe(false);
   });
 
   test('transparency counts as white', () => {

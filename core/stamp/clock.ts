@@ -31,11 +31,13 @@ export function offsetAt(instant: number, timeZone?: string): number {
   return Math.round((wallClock - wholeSecond) / MINUTE_MS);
 }
 
-export function timeAt(instant: number, timeZone?: string): StampTime {
-  const offsetMinutes = offsetAt(instant, timeZone);
+export function timeAtOffset(instant: number, offsetMinutes: number): StampTime {
   const localTime = new Date(instant + offsetMinutes * MINUTE_MS).toISOString().slice(0, 19);
   return { takenAt: instant, localTime, offsetMinutes };
 }
+
+export const timeAt = (instant: number, timeZone?: string): StampTime =>
+  timeAtOffset(instant, offsetAt(instant, timeZone));
 
 /** A clock reading from a file. Without an offset it names no instant. */
 export function timeFromClock(localTime: string, offsetMinutes: number | null): StampTime {

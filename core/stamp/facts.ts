@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MAX_INSTANT } from '../limits';
+
 /** The first is the default. Each is also a date-fns pattern. */
 export const DATE_FORMATS = ['yyyy-MM-dd', 'dd/MM/yyyy', 'MM/dd/yyyy'] as const;
 export type DateFormat = (typeof DATE_FORMATS)[number];
@@ -40,12 +42,26 @@ const stampPlaceSchema = z.object({
 });
 export type StampPlace = z.infer<typeof stampPlaceSchema>;
 
+export const TIME_REFERENCES = ['server', 'gps'] as const;
+export type TimeReference = (typeof TIME_REFERENCES)[number];
+
+const clockCheckSchema = z.object({
+  /** The clock that the phone's was compared with at the tap, if any. */
+  timeReference: z.enum(TIME_REFERENCES).nullable().default(null),
+  /** What the phone's clock read, if that was found to be wrong and so was not stamped. */
+  wrongClockAt: z.int().min(-MAX_INSTANT).max(MAX_INSTANT).nullable().default(null),
+});
+export type ClockCheck = z.infer<typeof clockCheckSchema>;
+
 /** Everything that a stamp says. Frozen when the photo is taken or imported, and never changed. */
 export const stampFactsSchema = z.object({
   source: z.enum(PHOTO_SOURCES),
   dateFormat: z.enum(DATE_FORMATS),
   ...stampTimeSchema.shape,
   ...stampPlaceSchema.shape,
+  ...clockCheckSchema.shape,
+  /** The band's third line, as it was burned in. */
+  jobLine: z.string().max(500).nullable().default(null),
 });
 export type StampFacts = z.infer<typeof stampFactsSchema>;
 
@@ -58,5 +74,9 @@ export const NO_PLACE: StampPlace = {
   fixAgeMs: null,
   noGpsReason: null,
 };
+
+/** An import has only what its file says. */
+export const importFacts = (time: StampTime, place: StampPlace, dateFormat: DateFormat): StampFacts =>
+  stampFactsSchema.parse({ source: 'library', dateFormat, ...time, ...place });
 
 export const isOnEarth = (lat: number, lng: number): boolean => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;

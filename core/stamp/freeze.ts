@@ -1,8 +1,10 @@
-import { timeAt } from './clock';
-import type { DateFormat, StampFacts } from './facts';
+import { checkedTime, type Clocks } from './clockCheck';
+import type { StampFacts } from './facts';
 import { placeAt, type ReceiverState } from './fix';
 
-/** The facts of a shot taken at `instant`. The live band and the shutter both call this. */
-export function freezeFacts(instant: number, receiver: ReceiverState, dateFormat: DateFormat): StampFacts {
-  return { source: 'camera', dateFormat, ...timeAt(instant), ...placeAt(receiver, instant) };
+export type StampStyle = Pick<StampFacts, 'dateFormat' | 'jobLine'>;
+
+/** The facts of a shot taken now. The live band and the shutter both call this. */
+export function freezeFacts(clocks: Clocks, receiver: ReceiverState, style: StampStyle): StampFacts {
+  return { source: 'camera', ...style, ...checkedTime(clocks), ...placeAt(receiver, clocks) };
 }

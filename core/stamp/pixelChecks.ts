@@ -29,12 +29,18 @@ export function looksAlike(a: Sample, b: Sample): boolean {
   return gaps.every((gap) => Math.abs(gap) / BLOCK_EDGE ** 2 <= BLOCK_TOLERANCE);
 }
 
-/** Whether a sample of the band's first characters has a dark background, and light text on both lines. */
-export function showsTwoLines(band: Sample): boolean {
-  const half = band.length / 2;
-  return [band.slice(0, half), band.slice(half)].every(
+/** Whether a sample of the band's first characters has a dark background, and light text on each line. */
+export function showsLines(band: Sample, lineCount: number): boolean {
+  const rowsPerLine = SAMPLE_EDGE / lineCount;
+  // Only the middle half of each, since the lines differ in height and none may pass for its neighbour.
+  const middleOf = (line: number) =>
+    band.slice(...[0.25, 0.75].map((down) => Math.round((line + down) * rowsPerLine) * SAMPLE_EDGE));
+  return Array.from({ length: lineCount }, (_, line) => middleOf(line)).every(
     (line) =>
-      line.filter((value) => value <= BAND_BACKGROUND_MAX).length > half / 3 &&
+      line.filter((value) => value <= BAND_BACKGROUND_MAX).length > line.length / 4 &&
       line.some((value) => value >= BAND_TEXT_MIN),
   );
 }
+
+/** A working sensor has noise even in the dark. */
+export const isPureBlack = (sample: Sample): boolean => sample.every((value) => value < 1);

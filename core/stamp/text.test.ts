@@ -1,4 +1,4 @@
-import { stampDetails } from './details';
+import { clockErrorText, stampDetails } from './details';
 import { NO_PLACE, NO_TIME } from './facts';
 import { stampLines } from './text';
 
@@ -9,6 +9,9 @@ const shot = {
   localTime: '2027-01-06T14:03:27',
   offsetMinutes: 345,
   ...NO_PLACE,
+  timeReference: null,
+  wrongClockAt: null,
+  jobLine: null,
 };
 
 test.each([
@@ -54,4 +57,24 @@ test('the details give accuracy in the chosen units, or why there is no position
     'Why no GPS',
     'Location services were off.',
   ]);
+});
+
+test.each([
+  ['server', null, '', 'Agreed with the server'],
+  ['gps', null, '', undefined],
+  ['server', -7_200_000, ' · Server time', '1970-01-01 03:45:00 UTC+05:45 (2 h slow)'],
+  ['gps', 180_000, ' · GPS time', '1970-01-01 05:48:00 UTC+05:45 (3 min fast)'],
+])('checked against the %s, a reading of %s is marked "%s"', (timeReference, wrongClockAt, mark, detail) => {
+  const facts = { ...shot, timeReference, wrongClockAt };
+  expect(stampLines(facts)[0]).toBe(`2027-01-06 14:03:27 UTC+05:45${mark}`);
+  expect(Object.fromEntries(stampDetails(facts, 'metres'))['Phone’s clock']).toBe(detail);
+});
+
+test.each([
+  [-119.99, '2 h slow'],
+  [95, '1 h 35 min fast'],
+  [3 * 1440 - 0.01, '3 days fast'],
+  [-11.9 * 365 * 1440, '11 years slow'],
+])('a clock that is %d minutes out is %s', (minutes, text) => {
+  expect(clockErrorText(minutes * 60_000, 0)).toBe(text);
 });

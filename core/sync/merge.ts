@@ -32,10 +32,11 @@ export const withDefaults = <T extends Content>(record: T): T => ({
   data: record.data && { ...defaultsOf(DATA_SCHEMAS[record.kind]), ...record.data },
 });
 
-/** Whether the user would call two versions of a record the same. A job's status does not count. */
+/** Whether the user would call two versions of a record the same. A job's status and a photo's fingerprint do not count. */
 export function hasSameContent(a: Content, b: Content): boolean {
   if (a.deleted || b.deleted) return a.deleted === b.deleted;
-  return isEqual({ ...withDefaults(a).data, status: null }, { ...withDefaults(b).data, status: null });
+  const entered = (record: Content) => ({ ...withDefaults(record).data, status: null, fingerprint: null });
+  return isEqual(entered(a), entered(b));
 }
 
 const holdsBlankProfile = ({ kind, data }: DeviceContent) => kind === 'profile' && isBlankProfile(data ?? {});

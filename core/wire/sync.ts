@@ -5,6 +5,7 @@ import { MAX_PUSH_RECORDS } from '../limits';
 import { instant, jobSchema, photoSchema, profileSnapshotSchema, reportSchema } from '../records';
 import { accountSchema } from './account';
 import { paymentSchema, portalLinkSchema } from './portal';
+import { uploadSchema } from './upload';
 
 /** In the order that they are pushed: a job goes before what belongs to it. */
 export const DEVICE_KINDS = ['profile', 'job', 'photo', 'report'] as const;
@@ -80,6 +81,8 @@ const history = {
   version: z.int(),
   /** Versions that were overwritten by a device that had not seen them. A device that holds one keeps it. */
   beaten: z.array(z.int()),
+  /** Only a photo has one. */
+  upload: uploadSchema.optional(),
 };
 
 export const syncedRecordSchema = z.discriminatedUnion('kind', [

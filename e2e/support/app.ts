@@ -6,10 +6,13 @@ import { strFromU8, unzipSync } from 'fflate';
 export const SYDNEY = { latitude: -33.86882, longitude: 151.2093, accuracy: 8 };
 
 /** Runs in the page: one request on the store that holds the app's files. */
-async function onFiles([method, argument]) {
+async function onFiles([method, argument, bytes]) {
   const opening = indexedDB.open('job-documentation-files');
   await new Promise((resolve) => opening.addEventListener('success', resolve));
-  const request = opening.result.transaction('files', 'readwrite').objectStore('files')[method](argument);
+  const files = opening.result.transaction('files', 'readwrite').objectStore('files');
+  const request = bytes
+    ? files[method](new Blob([Uint8Array.from(bytes)]), argument)
+    : files[method](argument);
   await new Promise((resolve) => request.addEventListener('success', resolve));
   const { result } = request;
   opening.result.close();
@@ -110,6 +113,16 @@ export class App {
     await this.back();
   }
 
+  /** From the jobs list and back to it. */
+  async switchOnJobLine() {
+    await this.tap('Settings');
+    await this.tap(/Stamp style/);
+    await this.page.getByRole('switch').click();
+    await expect(this.page.getByRole('switch')).toBeChecked();
+    await this.back();
+    await this.back();
+  }
+
   /** Taps a button that shares a file, which a browser without a share sheet downloads. */
   async download(buttonName) {
     const [download] = await Promise.all([
@@ -145,5 +158,6 @@ export class App {
   }
 
   storedFile = async (path) => Buffer.from(await this.page.evaluate(onFiles, ['get', path]), 'base64');
+  replaceFile = (path, bytes) => this.page.evaluate(onFiles, ['put', path, [...bytes]]);
   loseFile = (path) => this.page.evaluate(onFiles, ['delete', path]);
 }

@@ -55,6 +55,14 @@ export async function signIn(app, server, email) {
   await app.back();
 }
 
+export const shownLink = (app) => app.text(/^http.*\/p\//).innerText();
+
+/** From the report's preview. Gives the link. */
+export async function publish(app) {
+  await app.tap('Publish portal link');
+  return shownLink(app);
+}
+
 /** Syncs now, as returning to the foreground does. */
 export const refresh = (app) =>
   app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -8,16 +8,16 @@ import sharp from 'sharp';
 import { createWorker, PSM } from 'tesseract.js';
 
 const LINE_HEIGHT_PX = 48;
-/** Every character that a band can hold. */
-const ALPHABET = '0123456789+-:/.,· UTC No GPS time Imported';
+/** Every character that the time and the place can hold. */
+const ALPHABET = '0123456789+-:/.,· UTC No GPS Server time Imported';
 
-/** The rows of a picture that hold the band's two lines: the last two runs of bright text on a dark background. */
-async function linesOfBand(jpeg) {
+/** The rows of a picture that hold the band's lines: the last `count` runs of bright text on a dark background. */
+async function linesOfBand(jpeg, count) {
   const { data, info } = await sharp(jpeg).greyscale().raw().toBuffer({ resolveWithObject: true });
   const hasText = (y) =>
     data.subarray(y * info.width + 4, (y + 1) * info.width - 4).some((value) => value > 150);
   const runs = [];
-  for (let y = info.height - 3; runs.length < 2 && y >= 0; y--) {
+  for (let y = info.height - 3; runs.length < count && y >= 0; y--) {
     if (!hasText(y)) continue;
     const bottom = y;
     while (y >= 0 && hasText(y)) y--;
@@ -44,15 +44,16 @@ export async function openReaders() {
   const recogniser = await createWorker('eng', 1, { langPath: english.langPath, cacheMethod: 'none' });
   await recogniser.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_LINE,
-    tessedit_char_whitelist: ALPHABET,
   });
 
   return {
-    /** The band's two lines, without spaces or the dot before "Imported". */
-    async band(jpeg) {
+    /** The band's lines, as `squeeze` leaves them. */
+    async band(jpeg, count = 2) {
       const lines = [];
-      for (const line of await linesOfBand(jpeg))
+      for (const line of await linesOfBand(jpeg, count)) {
+        await recogniser.setParameters({ tessedit_char_whitelist: lines.length < 2 ? ALPHABET : '' });
         lines.push(squeeze((await recogniser.recognize(line)).data.text));
+      }
       return lines;
     },
     /** exiftool's tags, with `Validate` as `OK` or as its complaints. */
@@ -71,8 +72,9 @@ export async function openReaders() {
 /** Lines may wrap anywhere, so text is compared without its spaces. */
 export const unspaced = (text) => text.replace(/\s/g, '');
 
-/** A band's line as it can be compared: recognition reads its dot as any small mark. */
-export const squeeze = (line) => unspaced(line).replace(/\W(?=Imported)/, '');
+/** A band's line as it can be compared: without spaces, or the dot that recognition reads as any small mark. */
+export const squeeze = (line) =>
+  unspaced(line.replace(/^(Job:.*) \W /, '$1')).replace(/\W(?=Imported|GPStime|Servertime)/, '');
 
 /** The colour at a point given in shares of the width and height, as the nearest of a few names. */
 export async function colourAt(jpeg, across, down) {

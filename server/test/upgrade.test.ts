@@ -7,6 +7,7 @@ import { test } from 'node:test';
 import { loadPortal } from '@/src/services/portal/portal';
 import { listVersions, resolveConflict } from '@/src/services/sync/versions';
 import { filesIn, fixtureJson, fixturePath } from '@/tests/support/fixtures';
+import { sha256 } from '@/tests/support/sha256';
 import { clientFor, signInAsPro } from './support/client';
 import { openDevice } from './support/device';
 import { pulled, visit } from './support/portal';
@@ -20,6 +21,8 @@ const frozenMedia = filesIn(fixturePath(FIXTURE, 'media')).map((path) => [
   basename(path),
   fs.readFileSync(fixturePath(FIXTURE, 'media', path)),
 ]);
+
+const stampedSums = frozenMedia.filter(([key]) => key.includes('stamped')).map(([, bytes]) => sha256(bytes));
 
 async function startFrozenServer(t) {
   const server = await startStandIn({ fixture: FIXTURE });
@@ -65,6 +68,11 @@ test('its links still open, and the paid one shows its receipt', async (t) => {
   assert.match(paid.html, /Total paid.*88\.00.*Harbour Cafe/s);
   const files = [...paid.html.matchAll(/"(http[^"]+\/files\/[^"]+)"/g)];
   assert.equal(files.length, 6);
+  const shown = [...paid.html.matchAll(/SHA-256 (\w{64})\nReceived by the server/g)];
+  assert.deepEqual(
+    shown.map(([, sum]) => stampedSums.includes(sum)),
+    [true, true],
+  );
   for (const [, url] of files) assert.equal((await visit(url)).status, 200, url);
 });
 
@@ -115,6 +123,8 @@ test('the app carries out all that was queued on it', async (t) => {
   assert.equal((await portalOf(server, frozenLinks[0])).status, 404);
   assert.deepEqual(device.rows('select 1 from revocations union select 1 from publishes'), []);
   assert.ok((await pulled(client, 'photo')).some(({ caption }) => caption === 'New trap fitted'));
+  const noted = device.rows(`select upload ->> 'sha256' as sum from syncRecords where upload is not null`);
+  assert.ok(stampedSums.every((stamped) => noted.some(({ sum }) => sum === stamped)));
   assert.deepEqual(syncStates(device), {
     'Café Zoë': 'localOnly',
     'Harbour Cafe': 'synced',

@@ -40,7 +40,7 @@ function DrawingView({
         onLoad={() => setLoaded(true)}
         onError={() => onFailed(new Error('The photo could not be drawn.'))}
       />
-      {stamp && <StampBand {...stamp} scale={scale} />}
+      {stamp && <StampBand layout={stamp} scale={scale} />}
     </View>
   );
 }

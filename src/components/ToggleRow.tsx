@@ -16,7 +16,7 @@ export function ToggleRow({
 }) {
   return (
     <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
-      <AppText>{label}</AppText>
+      <AppText style={styles.label}>{label}</AppText>
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.knob} />
       </View>
@@ -26,6 +26,7 @@ export function ToggleRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  label: { flexShrink: 1 },
   track: { width: 52, padding: 3, borderRadius: radius.pill, backgroundColor: colors.neutral },
   on: { alignItems: 'flex-end', backgroundColor: colors.deep },
   knob: { width: 26, height: 26, borderRadius: radius.pill, backgroundColor: colors.white },

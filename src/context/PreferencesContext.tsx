@@ -13,7 +13,10 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
   const [{ data, error }, setLoaded] = useState<QueryState<Preferences>>(NOT_LOADED);
   useEffect(() => watchQuery(store, loadPreferences, setLoaded), [store]);
 
-  const { units, dateFormat } = data ?? DEFAULT_PREFERENCES;
-  const preferences = useMemo(() => ({ units, dateFormat }), [units, dateFormat]);
+  const { units, dateFormat, stampsJobLine } = data ?? DEFAULT_PREFERENCES;
+  const preferences = useMemo(
+    () => ({ units, dateFormat, stampsJobLine }),
+    [units, dateFormat, stampsJobLine],
+  );
   return data || error ? <Context value={preferences}>{children}</Context> : null;
 }

@@ -45,3 +45,15 @@ export function coalesce(task: () => Promise<void>): () => Promise<void> {
 export async function allFinished(work: Promise<unknown>[]): Promise<void> {
   for (const result of await Promise.allSettled(work)) if (result.status === 'rejected') throw result.reason;
 }
+
+/** A function that gives the result for the item at `index`, having begun `count` items from there. Call it in order. */
+export function readAhead<Item, T>(items: Item[], read: (item: Item) => Promise<T>) {
+  const begun: Promise<T>[] = [];
+  return (index: number, count: number): Promise<T> => {
+    const next = items.slice(begun.length, index + count).map(read);
+    // A failure is for whoever asks for that item.
+    void Promise.allSettled(next);
+    begun.push(...next);
+    return begun[index] as Promise<T>;
+  };
+}

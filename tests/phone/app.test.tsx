@@ -45,7 +45,7 @@ describe('the camera', () => {
     );
     expect([original, stamped]).toMatchObject([size, size]);
     // The band darkens the yellow quarter right to the photo's edges, and only on the stamped copy.
-    const { band } = layOutBand(size);
+    const { band } = layOutBand(size, lines);
     for (const [x, y] of [
       [1919, band.y + 8],
       [1800, 2559],
@@ -100,17 +100,19 @@ describe('the camera', () => {
     ]);
   });
 
-  test.each(['no uri', 'hang'])(
-    'a failed shot (%s) is reported, leaves no row and frees the shutter',
+  test.each(['no uri', 'hang', 'black'])(
+    'a failed shot (%s) is reported, leaves no photo and restarts the camera',
     async (flaw) => {
       lens.flaws = [flaw];
       await atCamera();
       await tap('Shutter');
       await pass(15_000);
-      await see('The camera gave no photo. Take it again.');
+      await see('The camera stopped, and has been restarted. Take the photo again.');
       await tap('OK');
+      await see('No Before photos yet');
       await tap('Shutter');
-      expect(await stampedPhotos(1)).toMatchObject([{ state: 'ready' }]);
+      const rows = await stampedPhotos(flaw === 'black' ? 2 : 1);
+      await expectWhole(rows.at(-1), { ...rows.at(-1), deletedAt: null });
     },
   );
 

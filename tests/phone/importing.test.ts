@@ -1,8 +1,10 @@
 import { withExif } from '@/core/exif/write';
 import { importFromLibrary } from '@/src/services/photos/importPhotos';
-import { finishLaunch } from '@/src/services/store/launch';
+import { eraseDevice } from '@/src/services/settings/erase';
+import { finishLaunch, openStore } from '@/src/services/store/launch';
 import { scene } from '../support/scenes';
 import { container } from './fakes/container';
+import { memory } from './fakes/manipulator';
 import { isIos, phone } from './fakes/phone';
 import { library } from './fakes/picker';
 import { captures } from './fakes/viewShot';
@@ -10,7 +12,7 @@ import { factsOf, launch, namedJob, quit, whenIdle } from './support/pipeline';
 import { copyOf, decode, expectWhole, quartersOf, UPRIGHT } from './support/pixels';
 
 const SIZE = { width: 640, height: 480 };
-const picture = () => scene({ kind: 'quarters', ...SIZE });
+const picture = (size = SIZE) => scene({ kind: 'quarters', ...size });
 
 async function takenAt(place) {
   const bytes = withExif(await picture().jpeg().toBuffer(), { ...factsOf(), ...place }, SIZE);
@@ -21,7 +23,7 @@ async function importing(selection) {
   library.selection = selection;
   const store = await launch();
   const outcome = await importFromLibrary(store, { jobId: await namedJob(store), phase: 'after' });
-  return { ...outcome, rows: await whenIdle(store) };
+  return { ...outcome, store, rows: await whenIdle(store) };
 }
 
 test('the position comes from the file in every hemisphere, however the picker signs it', async () => {
@@ -78,6 +80,37 @@ test('unreadable files are named and skipped, and no temporary file stays', asyn
     expect.stringMatching(/^notes.jpg: The file is not a/),
   ]);
   expect(container.filesIn(container.cache())).toEqual([]);
+});
+
+const callsOf = (name) => phone.steps.filter((step) => step === name).length;
+
+test('a photo is decoded once, and its stamped copy once', async () => {
+  await importing([
+    { name: 'site.jpg', bytes: await picture({ width: 600, height: 480 }).jpeg().toBuffer() },
+  ]);
+  // The original, three small copies and three samples for the checks.
+  expect(['decode', 'capture', 'encode'].map(callsOf)).toEqual([2, 1, 7]);
+});
+
+test('a 108-megapixel photo is never held whole, and no copy of it outlasts Delete all data', async () => {
+  const bytes = await picture({ width: 12_000, height: 9000 }).jpeg({ optimiseCoding: false }).toBuffer();
+  const { rows, store } = await importing([{ name: 'large.jpg', bytes }]);
+  expect(rows).toMatchObject([{ state: 'ready', width: 2560, height: 1920 }]);
+  expect(quartersOf(await decode(copyOf(rows[0], 'stamped')))).toEqual(UPRIGHT);
+  expect(memory).toMatchObject({ mostFullSize: 0, held: { size: 0 } });
+  await eraseDevice(store);
+  expect(container.filesIn(container.cache())).toEqual([]);
+});
+
+test('an import that a restart interrupts keeps its facts and its source’s tags', async () => {
+  const exif = { IFD0: { Make: 'Lens & Co' }, IFD2: { DateTimeOriginal: '2026:05:04 03:02:01' } };
+  library.selection = [{ name: 'site.jpg', bytes: await picture().withExif(exif).jpeg().toBuffer() }];
+  const first = await openStore();
+  await importFromLibrary(first, { jobId: await namedJob(first), phase: 'after' });
+  await quit();
+  const [photo] = await whenIdle(await launch());
+  await expectWhole(photo, { localTime: '2026-05-04T03:02:01', offsetMinutes: null, lat: null, lng: null });
+  expect(copyOf(photo, 'original').includes('Lens & Co')).toBe(true);
 });
 
 test('a batch that the picker rejects says so', async () => {

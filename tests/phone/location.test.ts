@@ -1,4 +1,5 @@
 import { placeAt } from '@/core/stamp/fix';
+import { readClocks } from '@/src/services/clocks/readClocks';
 import { createTracker } from '@/src/services/location/tracker';
 import { setAppState } from './fakes/appState';
 import { failWatches, gps, HARBOUR, moveTo } from './fakes/location';
@@ -10,7 +11,7 @@ const at = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude, noGpsR
 const without = (noGpsReason) => ({ lat: null, lng: null, noGpsReason });
 
 let tracker, release;
-const place = () => placeAt(tracker.state(), Date.now());
+const place = () => placeAt(tracker.state(), readClocks({ server: null, gps: tracker.clockOrigin() }));
 
 async function hold() {
   release = tracker.hold();

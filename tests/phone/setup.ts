@@ -60,7 +60,7 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn(async () => {}) }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: jest.fn() }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
-jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-image', () => jest.requireActual('./fakes/expoImage'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'AUD', regionCode: 'AU' }] }));
 jest.mock('@/src/screens/reports/preload', () => jest.requireActual('./fakes/pdfPages'));
 // Jest has no asset files.

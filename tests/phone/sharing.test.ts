@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { unzipSync } from 'fflate';
 
+import { setCaption } from '@/src/services/photos/photos';
 import { shareJobPhotos, shareOnePhoto } from '@/src/services/photos/sharePhotos';
 import { shareArchive } from '@/src/services/sharing/shareFiles';
 import { errorMessage } from '@/src/utils/errors';
 import { findJob } from '../support/jobs';
+import { sha256 } from '../support/sha256';
 import { container } from './fakes/container';
 import { disk } from './fakes/fileSystem';
 import { phone } from './fakes/phone';
@@ -14,11 +16,12 @@ import { copyOf } from './support/pixels';
 
 const shareAll = async (store, jobId) => shareJobPhotos(store, await findJob(store, jobId), () => {});
 
-test('the photos go out as one ZIP, in strip order and with their originals', async () => {
+test('the photos go out as one ZIP, in strip order with their originals and two lists', async () => {
   const { store, jobId } = await launchWithPhoto();
   await shoot(store, jobId, factsOf(1), 'after');
   await shoot(store, jobId, factsOf(2), 'before');
   const rows = await whenIdle(store);
+  await setCaption(store, rows[0].id, '=SUM(A1), "Küche"\nleft');
   await shareAll(store, jobId);
 
   const [{ name, mimeType, bytes }] = sheet.shared;
@@ -26,7 +29,8 @@ test('the photos go out as one ZIP, in strip order and with their originals', as
     expect.stringMatching(/^Harbour Cafe [\d-]{10} photos\.zip$/),
     'application/zip',
   ]);
-  const entries = Object.entries(unzipSync(bytes)).map(([entry, data]) => [
+  const { SHA256SUMS: sums, 'photos.csv': csv, ...images } = unzipSync(bytes);
+  const entries = Object.entries(images).map(([entry, data]) => [
     entry,
     Buffer.from(data).toString('base64'),
   ]);
@@ -36,6 +40,14 @@ test('the photos go out as one ZIP, in strip order and with their originals', as
       [`originals/${entry}`, copyOf(rows[index], 'original').toString('base64')],
     ]),
   );
+  const [first, after, second] = rows.map((photo) => sha256(copyOf(photo, 'stamped')));
+  expect(String(Buffer.from(sums))).toBe(
+    `${first}  before-01.jpg\n${second}  before-02.jpg\n${after}  after-01.jpg\n`,
+  );
+  expect(String(Buffer.from(csv)).split('\r\n').slice(0, 2)).toEqual([
+    '\ufeffFile,Phase,Caption,Time,Phone’s clock,Latitude,Longitude,Accuracy,Why no GPS,Job line,Source,SHA-256',
+    `before-01.jpg,Before,"'=SUM(A1), ""Küche""\nleft",2027-01-06 14:03:27 UTC+05:45,,-33.86882,151.2093,±8 m,,,Taken in the app,${first}`,
+  ]);
   expect(await findJob(store, jobId)).toMatchObject({ status: 'shared' });
 });
 

@@ -5,12 +5,14 @@ import { unzipSync } from 'fflate';
 import { stampFactsSchema } from '@/core/stamp/facts';
 import { loadSession } from '@/src/services/account/session';
 import { listJobs } from '@/src/services/jobs/list';
+import { loadPhotoCheck } from '@/src/services/photos/photoCheck';
 import { shareReport } from '@/src/services/reports/pdfFile';
 import { exportEverything } from '@/src/services/settings/exportData';
 import { openStore, finishLaunch } from '@/src/services/store/launch';
 import { listVersions } from '@/src/services/sync/versions';
 import { fixtureJson, fixturePath } from '../support/fixtures';
 import { container } from './fakes/container';
+import { phone } from './fakes/phone';
 import { sheet } from './fakes/sharing';
 import { readEverything } from './support/contents';
 import { startStamping, whenIdle } from './support/pipeline';
@@ -24,12 +26,14 @@ async function openFixture(name) {
   fs.cpSync(fixturePath(name, 'documents'), container.document(), { recursive: true });
   store = await openStore();
   await finishLaunch(store);
+  await phone.rest();
 }
 
 describe.each([
   ['app-database-1', ['failed', 'queued', 'ready', 'ready']],
   // One of its queued photos is a shot that a crash left pending.
   ['app-database-2', ['queued', 'queued', 'ready', 'ready', 'ready', 'ready', 'ready']],
+  ['app-database-3', ['queued', 'queued', 'ready', 'ready', 'ready']],
 ])('%s', (name, photoStates) => {
   const documents = fixturePath(name, 'documents');
   const { jobs: savedJobs, profile, preferences } = fixtureJson(name, 'contents.json');
@@ -51,7 +55,7 @@ describe.each([
       expect([path, stored(path).equals(fs.readFileSync(join(documents, path)))]).toEqual([path, true]);
   });
 
-  test('its waiting and failed photos are stamped with the facts that they were saved with', async () => {
+  test('its waiting and failed photos are stamped with the facts that they were saved with, and all have fingerprints', async () => {
     expect(savedPhotos.map(({ state }) => state).sort()).toEqual(photoStates);
     const rows = await whenIdle(startStamping(store));
     for (const photo of savedPhotos)
@@ -66,6 +70,19 @@ describe.each([
     await shareReport(store, job.id);
     expect(sheet.shared[0].bytes.equals(fs.readFileSync(join(documents, report.pdfUri)))).toBe(true);
   });
+});
+
+test('app-database-3 keeps the time at which the server received each photo', async () => {
+  await openFixture('app-database-3');
+  const { savedAt, jobs } = fixtureJson('app-database-3', 'contents.json');
+  const { photos } = jobs.find(({ hasReport }) => hasReport);
+  expect(await Promise.all(photos.map(({ id }) => loadPhotoCheck(store, id)))).toEqual(
+    photos.map(({ fingerprint }) => ({
+      fingerprint,
+      isAltered: false,
+      receivedAt: expect.closeTo(savedAt, -5),
+    })),
+  );
 });
 
 describe('the data of release 1.0.0', () => {

@@ -4,8 +4,8 @@ import { seededRandom } from './random';
 
 const plain = (width, height, background) => sharp({ create: { width, height, channels: 3, background } });
 
-function noise(width, height, random) {
-  const pixels = Uint8Array.from({ length: width * height * 3 }, () => random() * 256);
+function noise(width, height, random, levels = 256) {
+  const pixels = Uint8Array.from({ length: width * height * 3 }, () => random() * levels);
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
@@ -31,6 +31,8 @@ function quarters(width, height) {
 const SCENES = {
   white: (width, height) => plain(width, height, 'white'),
   black: (width, height) => plain(width, height, 'black'),
+  /** A room without light, as a sensor sees it. */
+  dark: (width, height, random) => noise(width, height, random, 6),
   noise,
   shapes,
   quarters,

@@ -45,4 +45,5 @@ figure { content-visibility: auto; contain-intrinsic-height: auto 14rem; }
 figure a:focus-visible img { outline: 3px solid ${c.deep}; outline-offset: -3px; }
 figcaption { margin-top: 4px; font-size: .875rem; }
 .stamp { color: ${c.secondary}; font-size: .75rem; }
+.check { margin-top: 4px; padding-top: 4px; border-top: 1px solid ${c.hairline}; font-size: .6875rem; }
 `;

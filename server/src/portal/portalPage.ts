@@ -1,14 +1,12 @@
-import { inPhase, PHASE_NAMES, PHASES, type Phase } from '@/core/jobs';
 import { markup, cleanText, type Markup } from '@/core/markup';
-import { isBlankProfile, type ProfileSnapshot, type ShownPhoto } from '@/core/records';
-import { stampLines } from '@/core/stamp/text';
-import { photoKey, reportKey } from '@/core/wire/media';
+import { isBlankProfile, type ProfileSnapshot } from '@/core/records';
+import { reportKey } from '@/core/wire/media';
+import type { UploadOf } from '../media/uploads';
 import type { Page } from '../pages/page';
+import { galleries } from './gallery';
 import { paymentCard, type PaymentState } from './paymentCard';
 import type { PortalData } from './portalData';
-
-const typed = (text: string, style = '') =>
-  cleanText(text) !== '' && markup`<p class="typed ${style}" dir="auto">${cleanText(text)}</p>`;
+import { typed } from './typedText';
 
 function businessHeader(profile: ProfileSnapshot, files: string): Markup | null {
   // The payment card shows the instructions.
@@ -23,20 +21,14 @@ ${logoName !== null && markup`<img src="${files}/${logoName}" alt="Logo">`}
 </header>`;
 }
 
-function gallery(phase: Phase, photos: ShownPhoto[], files: string): Markup | null {
-  const figures = inPhase(photos, phase).map(
-    (photo, index) => markup`<figure>
-<a href="${files}/${photoKey(photo.id, 'stamped')}"><img src="${files}/${photoKey(photo.id, 'thumb')}" loading="lazy" alt="${PHASE_NAMES[phase]} photo ${index + 1}"></a>
-<figcaption>${typed(photo.caption)}${typed(stampLines(photo).join('\n'), 'stamp')}</figcaption>
-</figure>`,
-  );
-  if (figures.length === 0) return null;
-  return markup`<section class="card"><h2>${PHASE_NAMES[phase]}</h2><div class="gallery">${figures}</div></section>`;
-}
-
 /** The published report as a page. It leaves out the client's own phone and email. */
-export function portalPage(portal: PortalData, portalUrl: string, payment: PaymentState): Page {
-  const { job, profile, photos } = portal.snapshot;
+export function portalPage(
+  portal: PortalData,
+  portalUrl: string,
+  payment: PaymentState,
+  uploadOf: UploadOf,
+): Page {
+  const { job, profile } = portal.snapshot;
   const files = `${portalUrl}/files`;
   const card = paymentCard(portal, portalUrl, payment);
   // A client who comes back from checkout sees the receipt without scrolling.
@@ -54,6 +46,6 @@ ${job.notes.trim() !== '' && markup`<h2>Notes</h2>${typed(job.notes)}`}
 </section>
 ${!isPaid && card}
 </div>
-${PHASES.map((phase) => gallery(phase, photos, files))}`,
+${galleries(portal.snapshot, files, uploadOf)}`,
   };
 }

@@ -11,6 +11,7 @@ import { publicUrl } from '../http/addresses';
 import { toErrorResponse } from '../http/errors';
 import { parseInput } from '../http/httpError';
 import { sendMedia } from '../media/media';
+import { readUploads } from '../media/uploads';
 import { sendErrorsAsPages, sendPage } from '../pages/page';
 import { startCheckout } from '../payments/checkout';
 import { receiptOf } from '../payments/payments';
@@ -63,7 +64,8 @@ export async function portalRoutes(pages: FastifyInstance, backend: Backend): Pr
     const receipt =
       portal.job.status === 'paid' ? await receiptOf(db, portal.account.id, portal.link.jobId) : null;
     const payment = { payable: provider && payableAmount(portal), receipt, refused };
-    const page = portalPage(portal, addressOf(reply.request, portal), payment);
+    const uploadOf = await readUploads(db, portal.account.id, portal.snapshot.photos);
+    const page = portalPage(portal, addressOf(reply.request, portal), payment, uploadOf);
     return sendPage(config, reply, { ...page, leadsTo: [provider?.checkoutOrigin] });
   }
 

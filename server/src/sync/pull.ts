@@ -6,6 +6,7 @@ import { describeAccount, type AccountRow } from '../accounts/accounts';
 import type { Backend } from '../backend';
 import type { Db } from '../database/database';
 import { gaps, records } from '../database/schema';
+import { addUploads } from '../media/uploads';
 import { toStoredRecord, toWire } from './accountRecords';
 
 const CURSOR_RADIX = 36;
@@ -32,8 +33,10 @@ export async function pullChanges(
     .where(and(eq(records.accountId, account.id), gt(records.revision, revision)))
     .orderBy(asc(records.revision))
     .limit(PULL_PAGE_RECORDS);
+  const changed = rows.map(toStoredRecord).map(toWire);
+  await addUploads(backend.db, account.id, changed);
   return {
-    records: rows.map(toStoredRecord).map(toWire),
+    records: changed,
     gaps: await gapsFrom(backend.db, account, revision),
     cursor: rows.at(-1)?.revision.toString(CURSOR_RADIX) ?? since,
     more: rows.length === PULL_PAGE_RECORDS,

@@ -8,6 +8,7 @@ import type { Caller } from '../auth/sessions';
 import type { Backend } from '../backend';
 import { describeIssue } from '../http/httpError';
 import { missingMedia } from '../media/media';
+import { addUploads } from '../media/uploads';
 import { closeCheckouts } from '../payments/closeCheckouts';
 import { revokeLinksOfJob } from '../portal/links';
 import { toWire, withAccountRecords, type AccountRecords } from './accountRecords';
@@ -73,6 +74,11 @@ export async function pushChanges(
     }
     return outcomes;
   });
+  await addUploads(
+    backend.db,
+    account.id,
+    results.flatMap((result) => ('record' in result ? result.record : [])),
+  );
   if (account.payoutAccountId !== null) await closeCheckouts(backend, account.id, 'outdated');
   return results;
 }

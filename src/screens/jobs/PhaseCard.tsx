@@ -14,6 +14,7 @@ import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
 import type { ScreenProps } from '@/src/types/routes';
 import type { Photo } from '@/src/types/rows';
 import { pluralize } from '@/src/utils/pluralize';
+import { WeakSpots } from './WeakSpots';
 
 const THUMB_SIZE = 96;
 
@@ -26,7 +27,7 @@ interface Props extends Pick<ScreenProps<'Job'>, 'navigation'> {
 
 export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
   const store = useStore();
-  const { pauseDuring, reportImport } = useStamping();
+  const { reportImport } = useStamping();
   const { retry, confirmDelete } = usePhotoActions();
   const importing = useTask('The photos were not imported');
   const own = inPhase(photos, phase);
@@ -35,7 +36,7 @@ export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
 
   const importPhotos = () =>
     importing.run(async (onProgress) =>
-      reportImport(await pauseDuring(importFromLibrary(store, { jobId, phase }, onProgress))),
+      reportImport(await importFromLibrary(store, { jobId, phase }, onProgress)),
     );
 
   return (
@@ -49,6 +50,7 @@ export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
           onDelete={confirmDelete}
         />
       )}
+      <WeakSpots phase={phase} photos={photos} />
       <ButtonRow>
         <Button
           label="Camera"

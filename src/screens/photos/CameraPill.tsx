@@ -9,7 +9,7 @@ export function CameraPill({ icon, iconColor, label }: { icon: IconName; iconCol
   return (
     <View style={styles.pill}>
       <Icon name={icon} color={iconColor} size={16} />
-      <AppText kind="label" color={colors.white} maxFontSizeMultiplier={1.5}>
+      <AppText kind="label" color={colors.white} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -28,4 +28,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.cameraPill,
   },
+  label: { flexShrink: 1 },
 });

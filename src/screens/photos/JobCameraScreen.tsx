@@ -20,6 +20,7 @@ import { ShutterBar, type Flash } from './ShutterBar';
 import { Tray } from './Tray';
 import { TrayPreview } from './TrayPreview';
 import { useCameraAccess } from './useCameraAccess';
+import { useShotFacts } from './useShotFacts';
 import { useShutter } from './useShutter';
 import { useSystemSettings } from './useSystemSettings';
 import { Viewfinder } from './Viewfinder';
@@ -32,7 +33,12 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
   const [ready, setReady] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const [previewId, setPreviewId] = useState<string | null>(null);
-  const { camera, view, blink, shoot, busy } = useShutter(tracker, { jobId, phase });
+  const [starts, setStarts] = useState(1);
+  const { factsNow, isLoaded } = useShotFacts(tracker, jobId);
+  const { camera, view, blink, shoot, busy } = useShutter(factsNow, { jobId, phase }, () => {
+    setReady(false);
+    setStarts((count) => count + 1);
+  });
   const { data: photos = [] } = useLiveQuery(
     useCallback((store: Store) => listPhotos(store, jobId), [jobId]),
   );
@@ -56,9 +62,11 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
       </View>
       {failure === null ? (
         <Viewfinder
+          key={starts}
           camera={camera}
           view={view}
           tracker={tracker}
+          factsNow={factsNow}
           flash={flash}
           blink={blink}
           covered={preview !== undefined}
@@ -79,7 +87,7 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
         <Tray photos={photos} phase={phase} onOpen={setPreviewId} />
         <ShutterBar
           flash={flash}
-          canShoot={ready && !busy && !isFull}
+          canShoot={ready && isLoaded && !busy && !isFull}
           onFlash={setFlash}
           onShoot={shoot}
           onDone={navigation.goBack}

@@ -1,10 +1,7 @@
 import { useCallback } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { photoDetailsSchema } from '@/core/records';
-import { stampDetails } from '@/core/stamp/details';
-import { stampLines } from '@/core/stamp/text';
-import { AppText } from '@/src/components/AppText';
 import { Banner } from '@/src/components/Banner';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
@@ -15,8 +12,7 @@ import { Page } from '@/src/components/Page';
 import { PhasePills } from '@/src/components/PhasePills';
 import { SaveFailure } from '@/src/components/SaveFailure';
 import { StoredImage } from '@/src/components/StoredImage';
-import { colors, radius, space } from '@/src/config/theme';
-import { usePreferences } from '@/src/context/PreferencesContext';
+import { colors, radius } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
 import { useAutosave } from '@/src/hooks/useAutosave';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
@@ -28,6 +24,7 @@ import { shareOnePhoto } from '@/src/services/photos/sharePhotos';
 import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
 import type { Job, Photo } from '@/src/types/rows';
+import { StampCard } from './StampCard';
 
 const MAX_SHARE_OF_SCREEN = 0.6;
 
@@ -40,7 +37,6 @@ interface Props {
 
 function PhotoDetails({ job, photo, index, onDeleted }: Props) {
   const store = useStore();
-  const { units } = usePreferences();
   const { height } = useWindowDimensions();
   const { retry, confirmDelete } = usePhotoActions();
   const sharing = useTask('The photo could not be shared');
@@ -83,17 +79,7 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
       >
         <Field lines={2} {...textInputs(photoDetailsSchema, form)('caption')} />
       </Card>
-      <Card title="Stamp">
-        <AppText kind="strong" selectable>
-          {stampLines(photo).join('\n')}
-        </AppText>
-        {stampDetails(photo, units).map(([label, value]) => (
-          <View key={label} style={styles.detail}>
-            <AppText kind="hint">{label}</AppText>
-            <AppText kind="label">{value}</AppText>
-          </View>
-        ))}
-      </Card>
+      <StampCard photo={photo} />
       <ButtonRow>
         <Button
           label="Share photo"
@@ -135,5 +121,4 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'Photo'>) {
 
 const styles = StyleSheet.create({
   photo: { width: '100%', borderRadius: radius.control, backgroundColor: colors.cameraBar },
-  detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
 });

@@ -11,8 +11,9 @@ import { colors, space } from '@/src/config/theme';
 import { measureFrame } from '@/src/services/device/viewfinder';
 import type { Tracker } from '@/src/services/location/tracker';
 import { CameraPill } from './CameraPill';
-import { GpsStatus } from './GpsStatus';
+import { StampStatus } from './StampStatus';
 import { useLiveFacts } from './useLiveFacts';
+import type { FactsNow } from './useShotFacts';
 import { useShotOrientation } from './useShotOrientation';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
   /** The view around the camera. */
   view: RefObject<View | null>;
   tracker: Tracker;
+  factsNow: FactsNow;
   flash: FlashMode;
   /** How far the view is blacked out, as the sign of a shot. */
   blink: Animated.Value;
@@ -30,14 +32,25 @@ interface Props {
 }
 
 /** The live view in the shape of the photo, under the band as it will be burned. */
-export function Viewfinder({ camera, view, tracker, flash, blink, covered, onReady, onFailed }: Props) {
-  const facts = useLiveFacts(tracker);
+export function Viewfinder({
+  camera,
+  view,
+  tracker,
+  factsNow,
+  flash,
+  blink,
+  covered,
+  onReady,
+  onFailed,
+}: Props) {
+  const facts = useLiveFacts(factsNow, tracker);
+  const lines = stampLines(facts);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [frame, setFrame] = useState<Size | null>(null);
   const { sensorFrame, quarterTurns, onCameraTurned } = useShotOrientation();
   const onScreen = fitWithin(frame ?? sensorFrame, MAX_PHOTO_EDGE);
-  const { canvas, photo } = layOutBand(onScreen);
-  const upright = layOutBand(turned(onScreen, quarterTurns));
+  const { canvas, photo } = layOutBand(onScreen, lines);
+  const upright = layOutBand(turned(onScreen, quarterTurns), lines);
   const scale = Math.min(room.width / canvas.width, room.height / canvas.height);
 
   const measure = async () => {
@@ -80,11 +93,11 @@ export function Viewfinder({ camera, view, tracker, flash, blink, covered, onRea
                 <CameraPill icon="arrow-up" iconColor={colors.white} label="Top of photo" />
               </View>
             )}
-            <StampBand layout={upright} lines={stampLines(facts)} scale={scale} />
+            <StampBand layout={upright} scale={scale} />
           </View>
         </View>
       )}
-      {!covered && <GpsStatus place={facts} />}
+      {!covered && <StampStatus facts={facts} />}
     </View>
   );
 }

@@ -4,25 +4,21 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import { Animated, type View } from 'react-native';
 
-import { freezeFacts } from '@/core/stamp/freeze';
-import { usePreferences } from '@/src/context/PreferencesContext';
 import { useStamping } from '@/src/context/StampContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useTask } from '@/src/hooks/useTask';
-import type { Tracker } from '@/src/services/location/tracker';
 import type { JobPhase } from '@/src/services/photos/pendingImport';
-import { savePhoto } from '@/src/services/photos/savePhoto';
-import { takePhoto } from '@/src/services/photos/takePhoto';
+import { CameraStoppedError, takePhoto } from '@/src/services/photos/takePhoto';
 import { logAs } from '@/src/utils/log';
+import type { FactsNow } from './useShotFacts';
 
 const BLINK_MS = 90;
 /** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
 const QUIET_MS = 700;
 
-export function useShutter(tracker: Tracker, jobPhase: JobPhase) {
+export function useShutter(factsNow: FactsNow, jobPhase: JobPhase, restartCamera: () => void) {
   const store = useStore();
   const navigation = useNavigation();
-  const { dateFormat } = usePreferences();
   const { pauseDuring } = useStamping();
   const { run, busy } = useTask('The photo was not saved');
   const camera = useRef<CameraView>(null);
@@ -44,17 +40,17 @@ export function useShutter(tracker: Tracker, jobPhase: JobPhase) {
   const shoot = () =>
     run(async () => {
       if (!camera.current || !view.current) return;
-      const facts = freezeFacts(store.now(), tracker.state(), dateFormat);
-      const shot = pauseDuring(
-        savePhoto(store, jobPhase, facts, takePhoto(camera.current, view.current)),
-        QUIET_MS,
-      );
+      const facts = factsNow();
+      const shot = pauseDuring(takePhoto(store, jobPhase, facts, camera.current, view.current), QUIET_MS);
       saving.current = Promise.allSettled([shot]).then(() => (saving.current = null));
       // Not every device can vibrate.
       impactAsync(ImpactFeedbackStyle.Medium).catch(logAs('Vibrating'));
       blink.setValue(0.8);
       setTimeout(() => blink.setValue(0), BLINK_MS);
-      await shot;
+      await shot.catch((error: unknown) => {
+        if (error instanceof CameraStoppedError) restartCamera();
+        throw error;
+      });
     });
 
   return { camera, view, blink, shoot, busy };

@@ -5,6 +5,7 @@ import { createEmitter, type Emitter } from '@/src/utils/emitter';
 import { logAs } from '@/src/utils/log';
 import { closeSession, eraseAccount, exchangeGrant, sendReceipt } from '../backend/accounts';
 import { createHttp, type Http } from '../backend/http';
+import { listenToServerClock, type ServerClockOrigin } from '../clocks/serverClock';
 import { readSecret, writeSecret } from '../device/secrets';
 import { eraseDevice } from '../settings/erase';
 import type { Store } from '../store/store';
@@ -16,6 +17,7 @@ const TOKEN = 'sessionToken';
 /** The app's one line to the backend, and the session on it. */
 export interface BackendConnection {
   http: Http;
+  clockOrigin: ServerClockOrigin;
   /** Runs sync work for the signed-in account, if there is one and its session is good. A change of session aborts it. */
   withSyncSession<T>(work: (sync: SyncSession) => Promise<T>): Promise<T | null>;
   /** Resolves to the address that the pages return to, or null if the user comes back without finishing. */
@@ -67,6 +69,7 @@ export function createBackendConnection(store: Store): BackendConnection {
 
   return {
     http,
+    clockOrigin: listenToServerClock(http),
     withSyncSession: (work) =>
       enqueue(async () => {
         const current = await loadSession(store);

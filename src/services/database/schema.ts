@@ -2,7 +2,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { JOB_STATUSES, PHASES, SYNC_STATES } from '@/core/jobs';
 import { profileSnapshotSchema, reportSnapshotSchema } from '@/core/records';
-import { DATE_FORMATS, NO_GPS_REASONS, PHOTO_SOURCES } from '@/core/stamp/facts';
+import { DATE_FORMATS, NO_GPS_REASONS, PHOTO_SOURCES, TIME_REFERENCES } from '@/core/stamp/facts';
 import { jsonColumn } from './jsonColumn';
 
 // The tables as they stand after the last migration. Every `…Uri` is relative to the app's files.
@@ -52,11 +52,15 @@ export const photos = sqliteTable('photos', {
   accuracyM: real(),
   fixAgeMs: integer(),
   noGpsReason: text({ enum: NO_GPS_REASONS }),
+  timeReference: text({ enum: TIME_REFERENCES }),
+  wrongClockAt: integer(),
+  jobLine: text(),
   caption: optionalText(),
   order: integer().notNull(),
   /** The stamped copy's size; 0 until there is one. */
   width: integer().notNull().default(0),
   height: integer().notNull().default(0),
+  fingerprint: text(),
   createdAt: integer().notNull(),
   ...changeTimes(),
 });

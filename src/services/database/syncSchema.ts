@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { DeviceContent } from '@/core/sync/merge';
 import { paymentSchema, portalLinkSchema, type LinkLifetime } from '@/core/wire/portal';
 import { DEVICE_KINDS } from '@/core/wire/sync';
+import type { Upload } from '@/core/wire/upload';
 import { jsonColumn } from './jsonColumn';
 
 /** A row for each record that belongs to an account. It outlives the purge, as the record's tombstone. */
@@ -25,6 +26,8 @@ export const syncRecords = sqliteTable('syncRecords', {
   version: integer(),
   needsFiles: integer({ mode: 'boolean' }).notNull().default(false),
   failure: text(),
+  /** For a photo: what the server noted as its stamped copy arrived. */
+  upload: text({ mode: 'json' }).$type<Upload>(),
 });
 
 /** Versions of a record other than the one in use. */

@@ -19,5 +19,7 @@ export async function captureView(view: View, { width, height }: Size): Promise<
     default: { result: 'data-uri' },
   });
   const uri = await captureRef(view, { format: 'jpg', quality: FULL_SIZE_QUALITY, ...options });
+  // A browser would parse a data URL again at each use.
+  if (Platform.OS === 'web') return URL.createObjectURL(await (await fetch(uri)).blob());
   return uri.startsWith('/') ? `file://${encodeURI(uri)}` : uri;
 }

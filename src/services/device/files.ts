@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { logError } from '@/src/utils/log';
 import type { FileStore } from './files.types';
@@ -91,5 +92,6 @@ export const deviceFiles: FileStore = {
   async clearTemporary(options) {
     for (const name of options?.shotsToo ? [...LIBRARY_CACHES, 'Camera'] : LIBRARY_CACHES)
       deleteIfPresent(new Directory(Paths.cache, name));
+    await Image.clearDiskCache();
   },
 };

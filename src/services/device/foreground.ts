@@ -8,3 +8,17 @@ export function onAppStateChange(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }
+
+let departures = 0;
+onAppStateChange(() => {
+  if (!isInForeground()) departures += 1;
+});
+
+/**
+ * Gives a function that says whether the app has been in front ever since. `performance.now()` stops while
+ * the phone sleeps, so whatever was measured by it holds only that long.
+ */
+export function watchForeground(): () => boolean {
+  const departuresThen = isInForeground() ? departures : null;
+  return () => departures === departuresThen;
+}

@@ -1,13 +1,18 @@
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-import type { Rect, Size } from '@/core/geometry';
+import { megapixels, type Rect, type Size } from '@/core/geometry';
 import { requireCompleteImage } from './completeImage';
 import { deviceFiles } from './files';
-import type { OpenPicture, Picture } from './pictures.types';
+import type { OpenPicture, OpenReduced, Picture } from './pictures.types';
 
 const FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
+/** A bitmap takes four bytes a pixel, and an import holds up to three. */
+const MAX_WHOLE_MEGAPIXELS = 17;
 
-async function render(source: string | ImageRef, size?: Size, area?: Rect): Promise<Picture> {
+type Source = Parameters<typeof ImageManipulator.manipulate>[0];
+
+async function render(source: Source, size?: Size, area?: Rect): Promise<Picture> {
   const context = ImageManipulator.manipulate(source);
   try {
     if (area) context.crop({ originX: area.x, originY: area.y, width: area.width, height: area.height });
@@ -37,3 +42,14 @@ function pictureOf(image: ImageRef): Picture {
 
 /** The manipulator turns pixels upright as it loads them. */
 export const openPicture: OpenPicture = (uri) => render(uri);
+
+/** The manipulator always decodes a file whole. expo-image does not, but keeps a copy on disk until `clearTemporary`. */
+export const openReduced: OpenReduced = async (uri, size, edge) => {
+  if (megapixels(size) <= MAX_WHOLE_MEGAPIXELS) return openPicture(uri);
+  const loaded = await Image.loadAsync({ uri }, { maxWidth: edge, maxHeight: edge });
+  try {
+    return await render(loaded);
+  } finally {
+    loaded.release();
+  }
+};

@@ -12,3 +12,6 @@ export interface Picture extends Size {
 }
 
 export type OpenPicture = (uri: string) => Promise<Picture>;
+
+/** Decodes a JPEG or HEIC of `size` with fewer pixels where that pays, but with no fewer than `edge` along its longer side. */
+export type OpenReduced = (uri: string, size: Size, edge: number) => Promise<Picture>;

@@ -8,5 +8,10 @@ export type MeasureFrame = (viewfinder: View) => Promise<Size | null>;
 
 export const SHOT_QUALITY = 0.92;
 
-/** Gives a temporary JPEG of what `camera`, inside `viewfinder`, sees now. A failed camera may give nothing. */
-export type CaptureJpeg = (camera: CameraView, viewfinder: View) => Promise<string | undefined>;
+/** A temporary JPEG. */
+export interface Shot extends Size {
+  uri: string;
+}
+
+/** Takes what `camera`, inside `viewfinder`, sees now. A camera that has stopped may give nothing. */
+export type CaptureJpeg = (camera: CameraView, viewfinder: View) => Promise<Shot | undefined>;

@@ -9,6 +9,12 @@ const encoder = new Worker(new URL('./web/jpegWorker', window.location.href));
 
 const videoIn = (viewfinder: View) => (viewfinder as unknown as HTMLElement).querySelector('video');
 const canShoot = (video: HTMLVideoElement) => video.readyState === video.HAVE_ENOUGH_DATA;
+/** A feed that has died still passes for ready, and shows black or its last frame. */
+const isLive = ({ srcObject, paused }: HTMLVideoElement) =>
+  !paused &&
+  (srcObject as MediaStream)
+    .getVideoTracks()
+    .some((track) => track.readyState === 'live' && track.enabled && !track.muted);
 const sizeOf = (video: HTMLVideoElement) => ({ width: video.videoWidth, height: video.videoHeight });
 
 /** A `VideoFrame` copies no pixels, but is upright only in browsers that know its rotation. */
@@ -30,12 +36,13 @@ export const measureFrame: MeasureFrame = async (viewfinder) => {
 /** expo-camera's browser version encodes in one blocking call, which holds up the feedback and the saving of the facts. */
 export const captureJpeg: CaptureJpeg = async (_camera, viewfinder) => {
   const video = videoIn(viewfinder);
-  if (!video || !canShoot(video)) return undefined;
-  const request: JpegRequest = { ...sizeOf(video), frame: await grab(video), quality: SHOT_QUALITY };
+  if (!video || !canShoot(video) || !isLive(video)) return undefined;
+  const size = sizeOf(video);
+  const request: JpegRequest = { ...size, frame: await grab(video), quality: SHOT_QUALITY };
   const { port1, port2 } = new MessageChannel();
   encoder.postMessage(request, [request.frame, port2]);
   const { data } = await new Promise<MessageEvent<Blob | Error>>((answered) => (port1.onmessage = answered));
   port1.close();
-  if (data instanceof Blob) return URL.createObjectURL(data);
+  if (data instanceof Blob) return { ...size, uri: URL.createObjectURL(data) };
   throw data;
 };

@@ -1,9 +1,11 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { jobLineFor } from '@/core/stamp/jobLine';
 import type { Job, Photo } from '@/src/types/rows';
 import { reports } from '../database/schema';
 import { selectPhotos } from '../photos/photos';
 import { selectPortal, type PortalState } from '../portal/portal';
+import { selectProfile } from '../settings/profile';
 import type { Store } from '../store/store';
 import { selectJob } from './jobs';
 
@@ -31,3 +33,9 @@ export function loadJobView({ database, now }: Store, jobId: string): Promise<Jo
     };
   });
 }
+
+/** The band's third line for a shot of this job. */
+export const loadJobLine = ({ database }: Store, jobId: string): Promise<string | null> =>
+  database.read(async (db) =>
+    jobLineFor((await selectProfile(db)).name, (await selectJob(db, jobId))?.address ?? ''),
+  );

@@ -6,15 +6,17 @@ import {
 
 import {
   MAX_FIX_AGE_MS,
-  MAX_FIX_LEAD_MS,
   type Fix,
   type LocationBlock,
+  type ReceivedFix,
   type ReceiverState,
 } from '@/core/stamp/fix';
+import { followGpsClock, isInStep, UNKNOWN_GPS_CLOCK, withoutReceiver } from '@/core/stamp/gpsClock';
 import { coalesce, withTimeout } from '@/src/utils/async';
 import { createEmitter } from '@/src/utils/emitter';
 import { logAs, logError } from '@/src/utils/log';
-import { isInForeground, onAppStateChange } from '../device/foreground';
+import { readMoment } from '../clocks/readClocks';
+import { isInForeground, onAppStateChange, watchForeground } from '../device/foreground';
 import { receiver } from '../device/receiver';
 
 /** Neither system announces a change of permission or of location services, so both are polled. */
@@ -28,6 +30,8 @@ export interface Tracker {
   hold(): () => void;
   askPermission(): Promise<void>;
   state(): ReceiverState;
+  /** The receiver's clock at the monotonic clock's zero, if it is known since the app last came to the front. */
+  clockOrigin(): number | null;
   subscribe(listener: () => void): () => void;
 }
 
@@ -49,16 +53,19 @@ export function createTracker(): Tracker {
   let holds = 0;
   let stopPolling = () => {};
   let block: LocationBlock | null = null;
-  let received: { fix: Fix; at: number }[] = [];
+  let fixes: ReceivedFix[] = [];
+  let heard = { clock: UNKNOWN_GPS_CLOCK, stillHolds: watchForeground() };
   let watch: { stop?: () => void; ended?: boolean; refreshing?: boolean } | null = null;
 
-  // Measured on the monotonic clock, so that setting the phone's clock back cannot revive an old fix.
-  const isRecent = ({ at }: { at: number }) => performance.now() - at <= MAX_FIX_AGE_MS + MAX_FIX_LEAD_MS;
+  const gpsClock = () => (heard.stillHolds() ? heard.clock : UNKNOWN_GPS_CLOCK);
   const isWanted = () => holds > 0 && isInForeground();
 
   function addFix(from: typeof watch, fix: Fix): void {
     if (from !== watch) return;
-    received = [...received.filter(isRecent), { fix, at: performance.now() }];
+    const received = { ...fix, arrival: readMoment() };
+    const oldest = received.arrival.monotonic - MAX_FIX_AGE_MS;
+    fixes = [...fixes.filter(({ arrival }) => arrival.monotonic >= oldest), received];
+    heard = { clock: followGpsClock(gpsClock(), received), stillHolds: watchForeground() };
     changed.emit();
   }
 
@@ -66,7 +73,8 @@ export function createTracker(): Tracker {
   function switchOff(): void {
     watch?.stop?.();
     watch = null;
-    received = [];
+    fixes = [];
+    heard.clock = withoutReceiver(heard.clock);
   }
 
   function startWatch(): void {
@@ -82,10 +90,13 @@ export function createTracker(): Tracker {
       .then((stop) => (own === watch ? (own.stop = stop) : stop()), end);
   }
 
-  function refreshIfStale(): void {
+  /** Also true until the fixes keep step, and while their clock and the phone's are apart. */
+  const wantsFix = () =>
+    !isInStep(gpsClock()) || Math.abs(Date.now() - (fixes.at(-1)?.timestamp ?? 0)) > REFRESH_AFTER_MS;
+
+  function refreshIfWanted(): void {
     const own = watch;
-    const last = received.at(-1);
-    if (!own || own.refreshing || (last && Date.now() - last.fix.timestamp <= REFRESH_AFTER_MS)) return;
+    if (!own || own.refreshing || !wantsFix()) return;
     own.refreshing = true;
     withTimeout(receiver.freshFix(), RECEIVER_TIMEOUT_MS, 'No fix came.')
       .then((fix) => addFix(own, fix), logAs('Asking for a fix'))
@@ -97,7 +108,7 @@ export function createTracker(): Tracker {
     if (!isWanted() || block) switchOff();
     else {
       if (!watch || watch.ended) startWatch();
-      refreshIfStale();
+      refreshIfWanted();
     }
     changed.emit();
   });
@@ -130,10 +141,8 @@ export function createTracker(): Tracker {
       if (isBlocked) await requestForegroundPermissionsAsync().catch(logAs('Asking for location'));
       await check();
     },
-    state: () => ({
-      block,
-      fixes: received.map((entry) => (isRecent(entry) ? entry.fix : { ...entry.fix, timestamp: 0 })),
-    }),
+    state: () => ({ block, fixes }),
+    clockOrigin: () => gpsClock().origin,
     subscribe: changed.subscribe,
   };
 }

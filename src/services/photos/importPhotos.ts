@@ -1,13 +1,17 @@
 import { getPendingResultAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import type { StampFacts } from '@/core/stamp/facts';
+import { MAX_PHOTO_EDGE } from '@/core/limits';
+import { importFacts, type DateFormat } from '@/core/stamp/facts';
 import { MAX_IMPORTS_AT_ONCE } from '@/src/config/limits';
+import { readAhead } from '@/src/utils/async';
 import { logAndDescribe, UserError } from '@/src/utils/errors';
 import { logAs } from '@/src/utils/log';
 import { pluralize } from '@/src/utils/pluralize';
 import { loadPreferences } from '../settings/preferences';
 import type { Store } from '../store/store';
+import { isCameraFormat } from './bitmaps';
+import { makeOriginal } from './original';
 import { pendingImport, type JobPhase } from './pendingImport';
 import { pickerError, pickFiles, withPickedFile, type PickedFile } from './picker';
 import { savePhoto, JOB_IS_FULL, countFreePhotoSlots } from './savePhoto';
@@ -18,8 +22,21 @@ export interface ImportOutcome {
   skipped: string[];
 }
 
+/** One file can be read while another is decoded and a third is encoded. */
+const READ_AT_ONCE = 3;
+
 const setPending = ({ database }: Store, jobPhase: JobPhase | null) =>
   database.write((db) => pendingImport.set(db, jobPhase));
+
+/** A file that may have transparency is left as it is, since only the stamp queue can draw it over white. */
+const readImport = ({ files }: Store, file: PickedFile, dateFormat: DateFormat) =>
+  withPickedFile(files, file, MAX_PHOTO_EDGE, async (metadata, picture) => {
+    const facts = importFacts(metadata.time, metadata.place, dateFormat);
+    return {
+      facts,
+      source: isCameraFormat(metadata.format) ? await makeOriginal(picture, facts, metadata) : file.uri,
+    };
+  });
 
 async function importFiles(
   store: Store,
@@ -31,18 +48,19 @@ async function importFiles(
   const room = await store.database.read((db) => countFreePhotoSlots(db, jobPhase.jobId));
   const outcome: ImportOutcome = { added: 0, skipped: [] };
   let overLimit = 0;
+  const read = readAhead(picked, (file) => readImport(store, file, dateFormat));
 
   for (const [index, file] of picked.entries()) {
     onProgress?.(index / picked.length);
     try {
       // Not every picker keeps to the limit that it was given.
-      if (outcome.added >= Math.min(room, MAX_IMPORTS_AT_ONCE)) {
+      const slots = Math.min(room, MAX_IMPORTS_AT_ONCE) - outcome.added;
+      if (slots === 0) {
         overLimit += 1;
         continue;
       }
-      const { time, place } = await withPickedFile(store.files, file, async (metadata) => metadata);
-      const facts: StampFacts = { source: 'library', dateFormat, ...time, ...place };
-      await savePhoto(store, jobPhase, facts, Promise.resolve(file.uri));
+      const { facts, source } = await read(index, Math.min(slots, READ_AT_ONCE));
+      await savePhoto(store, jobPhase, facts, Promise.resolve(source));
       outcome.added += 1;
     } catch (error) {
       outcome.skipped.push(

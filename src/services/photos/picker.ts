@@ -6,14 +6,18 @@ import {
 import { Platform } from 'react-native';
 
 import { readMetadata, type PhotoMetadata } from '@/core/exif/read';
+import { megapixels } from '@/core/geometry';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_MEGAPIXELS } from '@/src/config/limits';
+import { createQueue } from '@/src/utils/async';
 import { logAndDescribe, UserError } from '@/src/utils/errors';
 import type { FileStore } from '../device/files.types';
-import { openPicture } from '../device/pictures';
 import type { Picture } from '../device/pictures.types';
-import { runInImageQueue, withPicture } from './bitmaps';
+import { isCameraFormat, openWithin, withPicture } from './bitmaps';
 
 export type PickedFile = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'width' | 'height'>;
+
+/** Keeps one picked file in memory at a time. */
+const runInReadQueue = createQueue();
 
 export const pickerError = (cause: string): UserError =>
   new UserError(
@@ -39,21 +43,23 @@ export async function pickFiles(limit: number): Promise<PickedFile[]> {
   }
 }
 
-/** Checks a picked file against the limits, cheapest check first, then decodes it for `work`. */
+/** Checks a picked file against the limits, cheapest check first, then decodes it for `work` at up to `edge`. */
 export async function withPickedFile<T>(
   files: FileStore,
   { uri, width, height }: PickedFile,
+  edge: number,
   work: (metadata: PhotoMetadata, picture: Picture) => Promise<T>,
 ): Promise<T> {
   const size = await files.sizeOfTemporary(uri);
   if (size === 0) throw new UserError('The file is empty.');
   if (size > MAX_IMPORT_MEGABYTES * 1e6)
     throw new UserError(`The file is over the limit of ${MAX_IMPORT_MEGABYTES} MB.`);
-  if (width * height > MAX_IMPORT_MEGAPIXELS * 1e6) {
-    throw new UserError(`The image is over the limit of ${MAX_IMPORT_MEGAPIXELS} megapixels.`);
-  }
-  const metadata = readMetadata(await files.readTemporary(uri));
-  if (!metadata) throw new UserError('The file is not a JPEG, HEIC, PNG or WebP image.');
+  const read = await runInReadQueue(async () => readMetadata(await files.readTemporary(uri)));
+  if (!read) throw new UserError('The file is not a JPEG, HEIC, PNG or WebP image.');
+  const metadata = { ...read, size: read.size ?? { width, height } };
+  const limit = MAX_IMPORT_MEGAPIXELS[isCameraFormat(metadata.format) ? 'cameraFormat' : 'other'];
+  if (megapixels(metadata.size) > limit)
+    throw new UserError(`The image is over the limit of ${limit} megapixels.`);
 
   const undecodable = (cause: unknown): never => {
     throw new UserError(
@@ -63,7 +69,7 @@ export async function withPickedFile<T>(
       { cause },
     );
   };
-  return runInImageQueue(() =>
-    withPicture(openPicture(uri).catch(undecodable), (picture) => work(metadata, picture)),
+  return withPicture(openWithin(uri, metadata, edge).catch(undecodable), (picture) =>
+    work(metadata, picture),
   );
 }

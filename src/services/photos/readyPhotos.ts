@@ -3,17 +3,19 @@ import type { Photo } from '@/src/types/rows';
 import { UserError } from '@/src/utils/errors';
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
+import { addMissingFingerprints } from './fingerprints';
 import { listPhotos, photoName, stripIndex } from './photos';
 
 const namesOf = (some: Photo[], all: Photo[]) =>
   some.map((photo) => photoName(photo.phase, stripIndex(photo, all))).join(', ');
 
-/** A job's photos, once the queue has stamped them all. Names those that it could not. */
+/** A job's photos, once all have their stamps and fingerprints. Names those that could not be stamped. */
 export async function waitForStamps(
   store: Store,
   jobId: string,
   onProgress?: (done: number, total: number) => void,
 ): Promise<Photo[]> {
+  await addMissingFingerprints(store, { jobId });
   let wake = () => {};
   const unsubscribe = store.database.subscribe(() => wake());
   try {

@@ -8,6 +8,7 @@ import type { Sql } from '../database/database';
 import { photos } from '../database/schema';
 import { incomingPath } from '../store/paths';
 import type { Store } from '../store/store';
+import { writeAsIncoming, type Original } from './original';
 import type { JobPhase } from './pendingImport';
 import { lastInJob } from './photos';
 
@@ -54,23 +55,28 @@ function finishPendingRow({ database }: Store, id: string, hasFile: boolean): Pr
 
 /**
  * Saves a photo's facts, then its file. Once this resolves the photo survives any crash.
- * `temporaryUri` may still be pending while the facts are written.
+ * `file` is a temporary file's address, or a finished original. It may still be pending while the facts are written.
  */
 export async function savePhoto(
   store: Store,
   jobPhase: JobPhase,
   facts: StampFacts,
-  temporaryUri: Promise<string>,
+  file: Promise<string | Original>,
 ): Promise<string> {
   const id = store.newId();
   const path = incomingPath(id);
   const inserted = insertPendingRow(store, id, jobPhase, facts);
   try {
-    const [uri] = await Promise.all([temporaryUri, inserted]);
-    await store.files.moveIn(uri, path);
+    const [source] = await Promise.all([file, inserted]);
+    await (typeof source === 'string'
+      ? store.files.moveIn(source, path)
+      : writeAsIncoming(store.files, path, source));
   } catch (error) {
     if (!(await store.files.exists(path))) {
-      temporaryUri.then(store.files.discardTemporary, logAs('Taking a photo'));
+      file.then(
+        (source) => typeof source === 'string' && store.files.discardTemporary(source),
+        logAs('Taking a photo'),
+      );
       // A row that cannot be dropped now is dropped at the next launch.
       await finishPendingRow(store, id, false).catch(logAs('Dropping an unsaved photo'));
       throw error;

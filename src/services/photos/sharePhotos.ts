@@ -1,9 +1,12 @@
 import { photoFileName } from '@/core/fileNames';
+import { inReportOrder } from '@/core/jobs';
 import type { Job, Photo } from '@/src/types/rows';
 import { markShared } from '../jobs/jobs';
+import { loadPreferences } from '../settings/preferences';
 import { shareArchive, shareFile, type ArchiveEntry } from '../sharing/shareFiles';
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
+import { photoLists } from './photoLists';
 import { photoName, stripIndex } from './photos';
 import { requireCopies, waitForStamps } from './readyPhotos';
 
@@ -15,10 +18,12 @@ const namedFor = (job: NamedJob, suffix: string) => ({
   suffix,
 });
 
+const fileNameOf = (photo: Photo, all: Photo[]) => photoFileName(photo.phase, stripIndex(photo, all));
+
 /** The stamped copies as `before-01.jpg`, …, and the originals under the same names in `originals/`. */
 export function photoEntries(all: Photo[]): (ArchiveEntry & { path: string; photoId: string })[] {
   return all.flatMap((photo) => {
-    const name = photoFileName(photo.phase, stripIndex(photo, all));
+    const name = fileNameOf(photo, all);
     const photoId = photo.id;
     if (photo.state !== 'ready') return { photoId, name: `unstamped/${name}`, path: photo.localUri };
     return [
@@ -35,7 +40,9 @@ export async function shareJobPhotos(
 ): Promise<void> {
   const all = await waitForStamps(store, job.id, (done, total) => onProgress(done / total));
   await requireCopies(store, all, ['stamped', 'original']);
-  await shareArchive(store, photoEntries(all), namedFor(job, 'photos'), onProgress);
+  const listed = inReportOrder(all).map((photo) => ({ name: fileNameOf(photo, all), photo }));
+  const lists = photoLists(listed, (await loadPreferences(store)).units);
+  await shareArchive(store, [...photoEntries(all), ...lists], namedFor(job, 'photos'), onProgress);
   await markShared(store, job.id);
 }
 

@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-import { nextFrame, withTimeout } from '@/src/utils/async';
+import { createQueue, nextFrame, withTimeout } from '@/src/utils/async';
 import { createEmitter } from '@/src/utils/emitter';
 import { captureView } from '../device/capture';
 import type { CaptureDrawing, Drawing } from './drawing';
@@ -15,7 +15,7 @@ export interface RenderRequest {
   onFailed(error: Error): void;
 }
 
-/** Joins the stamp queue, which wants captures, to the view that draws them. */
+/** Joins the stamp queue, which wants captures, to the view that draws them one at a time. */
 export interface StampRenderer {
   capture: CaptureDrawing;
   request(): RenderRequest | null;
@@ -24,6 +24,7 @@ export interface StampRenderer {
 
 export function createStampRenderer(): StampRenderer {
   const changed = createEmitter();
+  const enqueue = createQueue();
   let request: RenderRequest | null = null;
   let shown = 0;
 
@@ -44,8 +45,10 @@ export function createStampRenderer(): StampRenderer {
 
   return {
     capture: (drawing) =>
-      withTimeout(drawAndCapture(drawing), CAPTURE_TIMEOUT_MS, 'Drawing the stamp took too long.').finally(
-        () => show(null),
+      enqueue(() =>
+        withTimeout(drawAndCapture(drawing), CAPTURE_TIMEOUT_MS, 'Drawing the stamp took too long.').finally(
+          () => show(null),
+        ),
       ),
     request: () => request,
     subscribe: changed.subscribe,

@@ -28,6 +28,7 @@ async function addPhoto(state = 'ready') {
     state,
     source: 'library',
     dateFormat: 'yyyy-MM-dd',
+    fingerprint: 'f'.repeat(64),
   };
   const rest = { localUri: '', order: 1, width: 4, height: 3, createdAt: 1, updatedAt: 1 };
   await store.database.write((db) => db.insert(photos).values({ ...row, ...rest }));

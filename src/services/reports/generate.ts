@@ -10,6 +10,7 @@ import { reports } from '../database/schema';
 import { printer } from '../device/print';
 import { advanceStatus, selectJob } from '../jobs/jobs';
 import { waitForStamps } from '../photos/readyPhotos';
+import { loadPreferences } from '../settings/preferences';
 import { reportPath } from '../store/paths';
 import { purge } from '../store/purge';
 import type { Store } from '../store/store';
@@ -111,7 +112,7 @@ export async function generateReport(
   const source = await loadStampedSource(store, jobId, (done, total) =>
     onProgress({ step: 'stamping', done, total }),
   );
-  const snapshot = takeSnapshot(source);
+  const snapshot = takeSnapshot(source, (await loadPreferences(store)).units);
   await runInPrintQueue(async () => {
     const images = await loadImages(store, source, (done, total) =>
       onProgress({ step: 'reading', done, total }),

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { jobs, profiles, settings } from '../database/schema';
 import { links, payments, revocations, syncRecords, versions } from '../database/syncSchema';
-import { runInImageQueue } from '../photos/bitmaps';
+import { withoutStamping } from '../photos/stampLock';
 import { FOLDERS } from '../store/paths';
 import type { Store } from '../store/store';
 import { defineSetting } from './settings';
@@ -20,9 +20,9 @@ export async function finishErasing({ database, files }: Store): Promise<void> {
   await database.read((db) => db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`));
 }
 
-/** Deletes everything on this device, at once and for good. Waits for the image queue, so that no stamp is written afterwards. */
+/** Deletes everything on this device, at once and for good. No stamp is written afterwards. */
 export function eraseDevice(store: Store): Promise<void> {
-  return runInImageQueue(async () => {
+  return withoutStamping(async () => {
     await store.database.write(async (db) => {
       await db.run(sql`PRAGMA secure_delete = ON`);
       // Photos and reports go with their jobs.

@@ -8,9 +8,10 @@ import type { Job, Photo, Report } from '@/src/types/rows';
 import { groupBy } from '@/src/utils/groupBy';
 import { jobs, reports } from '../database/schema';
 import { payments } from '../database/syncSchema';
-import { runInImageQueue } from '../photos/bitmaps';
+import { addMissingFingerprints } from '../photos/fingerprints';
 import { selectPhotosByJob } from '../photos/photos';
 import { photoEntries } from '../photos/sharePhotos';
+import { withoutStamping } from '../photos/stampLock';
 import { shareArchive } from '../sharing/shareFiles';
 import { nameOf } from '../store/paths';
 import type { Store } from '../store/store';
@@ -81,8 +82,8 @@ async function gather({ database }: Store) {
 
 /** Shares a ZIP of every job, photo and report. Gives the names of files that were missing from the device. */
 export function exportEverything(store: Store, onProgress: (fraction: number) => void): Promise<string[]> {
-  // Stamping replaces a photo's file, so it waits.
-  return runInImageQueue(async () => {
+  return withoutStamping(async () => {
+    await addMissingFingerprints(store);
     const { profile, described } = await gather(store);
     const logo =
       profile.logoUri === null ? [] : [{ name: `logo-${nameOf(profile.logoUri)}`, path: profile.logoUri }];

@@ -1,6 +1,5 @@
-import { fitWithin } from '@/core/geometry';
 import { LOGO_BUDGET } from '@/core/photoCopies';
-import { encodeWithin, mayBeTransparent, withPicture } from '../photos/bitmaps';
+import { encodeWithin, isCameraFormat } from '../photos/bitmaps';
 import { pickFiles, withPickedFile } from '../photos/picker';
 import { logoPath } from '../store/paths';
 import type { Store } from '../store/store';
@@ -11,11 +10,9 @@ export async function chooseLogo(store: Store): Promise<void> {
   const [file] = await pickFiles(1);
   if (!file) return;
   try {
-    await withPickedFile(store.files, file, async ({ format }, source) => {
-      const png = mayBeTransparent(format);
-      const bytes = await withPicture(source.scaled(fitWithin(source, LOGO_BUDGET.edge)), (logo) =>
-        encodeWithin(logo, png ? 'png' : 'jpeg', LOGO_BUDGET.bytes),
-      );
+    await withPickedFile(store.files, file, LOGO_BUDGET.edge, async ({ format }, logo) => {
+      const png = !isCameraFormat(format);
+      const bytes = await encodeWithin(logo, png ? 'png' : 'jpeg', LOGO_BUDGET.bytes);
       const logoUri = logoPath(`${store.newId()}.${png ? 'png' : 'jpg'}`);
       await store.files.write(logoUri, bytes);
       await saveBusinessProfile(store, { logoUri });

@@ -1,14 +1,20 @@
-import type { Units } from '@/core/stamp/details';
 import { DATE_FORMATS, type DateFormat } from '@/core/stamp/facts';
+import type { Units } from '@/core/stamp/units';
 import type { Store } from '../store/store';
 import { defineSetting } from './settings';
 
 export interface Preferences {
   units: Units;
   dateFormat: DateFormat;
+  /** Whether a shot's band names the business and the job's address. */
+  stampsJobLine: boolean;
 }
 
-export const DEFAULT_PREFERENCES: Preferences = { units: 'metres', dateFormat: DATE_FORMATS[0] };
+export const DEFAULT_PREFERENCES: Preferences = {
+  units: 'metres',
+  dateFormat: DATE_FORMATS[0],
+  stampsJobLine: false,
+};
 const chosen = defineSetting<Partial<Preferences>>('preferences');
 
 export async function loadPreferences({ database }: Store): Promise<Preferences> {

@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { logAs } from '@/src/utils/log';
 import { openDatabase } from '../database/database';
 import { deviceFiles } from '../device/files';
+import { addMissingFingerprints } from '../photos/fingerprints';
 import { resumeImport, type ImportOutcome } from '../photos/importPhotos';
 import { recoverPendingPhotos } from '../photos/savePhoto';
 import { requeueFailedStamps } from '../photos/stampQueue';
@@ -30,5 +31,7 @@ export async function openStore(): Promise<Store> {
 export async function finishLaunch(store: Store): Promise<ImportOutcome | null> {
   const outcome = await resumeImport(store);
   await purge(store).catch(logAs('Purging'));
+  // This reads every old photo once, so the outcome does not wait for it.
+  addMissingFingerprints(store).catch(logAs('Adding fingerprints'));
   return outcome;
 }

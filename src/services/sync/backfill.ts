@@ -6,10 +6,11 @@ import { DATA_SCHEMAS, keyOf, type SyncedRecord } from '@/core/wire/sync';
 import type { SyncSession } from '../account/session';
 import { fetchChanges } from '../backend/records';
 import type { Sql } from '../database/database';
+import { syncRecords } from '../database/syncSchema';
 import { defineSetting } from '../settings/settings';
 import { readLocalRecords, RECORD_TABLES } from './localRecords';
 import { isDeviceRecord, storeServerRecord, type DeviceRecord } from './remoteRecords';
-import { hasSyncedWith, readSyncRows } from './syncRows';
+import { hasSyncedWith, isSyncRow, readSyncRows } from './syncRows';
 
 // An older app pulls past the fields that it does not know. After an update they read as their defaults,
 // and its next push would write those over the real values. So it first fetches what it missed.
@@ -45,6 +46,7 @@ async function fillIn(db: Sql, accountId: string, records: SyncedRecord[], misse
     }
     const local = localRecords.get(keyOf(record))?.data;
     if (!local || syncRows.get(keyOf(record))?.accountId !== accountId) continue;
+    if (record.upload) await db.update(syncRecords).set({ upload: record.upload }).where(isSyncRow(record));
     const values = missedValues(record, local, missed);
     const table = RECORD_TABLES[record.kind];
     // `updatedAt` stays as it is, so no trigger takes this for an edit.

@@ -87,7 +87,9 @@ export async function writeLocalRecords(db: Sql, contents: DeviceContent[], now:
     deletedAt: now,
   }));
   if (standIns[0]) await db.insert(jobs).values(standIns).onConflictDoNothing();
-  await upsert(db, photos, [photos.id], photoRows);
+  await upsert(db, photos, [photos.id], photoRows, {
+    fingerprint: sql`coalesce(excluded.fingerprint, fingerprint)`,
+  });
   // A snapshot never changes, and an older server's copy lacks the fields that it does not know.
   await upsert(db, reports, [reports.id], reportRows, {
     snapshot: sql`snapshot`,

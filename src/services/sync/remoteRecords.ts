@@ -104,6 +104,7 @@ export async function applyRemoteRecords(
     version: record.version,
     needsFiles: mediaOf(record).length > 0 && (!isOwn || Boolean(syncRow?.needsFiles)),
     failure: null,
+    upload: record.upload ?? null,
   }));
   await upsert(db, syncRecords, [syncRecords.id, syncRecords.kind], rows);
 }

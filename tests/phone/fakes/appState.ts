@@ -2,7 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { isIos, phone } from './phone';
 
-const app = phone.state(() => ({ current: 'active', listeners: new Set(), frames: [] }));
+/** Those that the app's modules add as they load. A test's phone is new, but the modules are not loaded again. */
+let lasting = [];
+const app = phone.state(() => ({ current: 'active', listeners: new Set(lasting), frames: [] }));
+beforeAll(() => void (lasting = [...app.listeners]));
 
 export const AppState = {
   get currentState() {

@@ -11,12 +11,24 @@ const { account } = fixtureJson('records-1.0.0/pull.json');
 export const DEVELOPMENT_HOST = 'laptop.test';
 NativeModules.SourceCode.getConstants = () => ({ scriptURL: `http://${DEVELOPMENT_HOST}:8081/index.bundle` });
 
-export const backend = phone.state(() => ({ isTest: true, isDown: false, requests: [] }));
+export const backend = phone.state(() => ({
+  isTest: true,
+  isDown: false,
+  requests: [],
+  clock: () => Date.now(),
+}));
 
 const ANSWERS = {
   '/auth/options': () => ({ email: true, social: null, isTest: backend.isTest }),
   '/auth/token': () => ({ token: 'token', account }),
-  '/sync/pull': () => ({ records: [], gaps: [], cursor: '', more: false, serverTime: Date.now(), account }),
+  '/sync/pull': () => ({
+    records: [],
+    gaps: [],
+    cursor: '',
+    more: false,
+    serverTime: backend.clock(),
+    account,
+  }),
 };
 
 axios.defaults.adapter = async (config) => {

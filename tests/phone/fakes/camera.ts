@@ -13,7 +13,7 @@ export const lens = phone.state(() => ({
   permission: 'granted',
   /** What the next shot shows, upright. */
   view: { kind: 'quarters', width: 480, height: 640 },
-  /** What goes wrong with the next shots: `hang` or `no uri`. */
+  /** How the next cameras fail, each until it is mounted again: `hang`, `no uri` or `black`. */
   flaws: [],
 }));
 
@@ -58,14 +58,18 @@ export class CameraView extends Component {
 
   async takePictureAsync() {
     if (this.taking) throw new Error('Camera is not ready yet.');
-    const flaw = lens.flaws.shift();
+    const flaw = (this.flaw ??= lens.flaws.shift());
     if (flaw === 'hang') return new Promise(() => {});
     if (flaw === 'no uri') return {};
     this.taking = true;
-    const jpeg = await shotOf(lens.view);
+    const jpeg = await shotOf(flaw === 'black' ? { ...lens.view, kind: 'black' } : lens.view);
     this.taking = false;
     phone.step('shoot');
-    return { uri: uriOf(container.temporary('Camera', 'jpg', jpeg)) };
+    return {
+      uri: uriOf(container.temporary('Camera', 'jpg', jpeg)),
+      width: lens.view.width,
+      height: lens.view.height,
+    };
   }
 
   render() {

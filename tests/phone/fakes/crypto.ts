@@ -7,3 +7,6 @@ export const CryptoEncoding = { BASE64: 'base64' };
 
 export const digestStringAsync = async (algorithm, text, { encoding }) =>
   createHash(algorithm).update(text).digest(encoding);
+
+export const digest = async (algorithm, bytes) =>
+  Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer;

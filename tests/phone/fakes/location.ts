@@ -14,6 +14,8 @@ export const gps = phone.state(() => ({
   /** Null where there is no signal. */
   position: HARBOUR,
   mocked: false,
+  /** What a fix made now is dated. By default the receiver repeats the phone's clock. */
+  clock: () => Date.now(),
   watches: new Set(),
   prompts: 0,
 }));
@@ -23,7 +25,7 @@ const hasSignal = () => isGranted() && gps.servicesOn && gps.position !== null;
 
 const reading = () => ({
   coords: gps.permission === 'precise' ? gps.position : { ...gps.position, accuracy: 2000 },
-  timestamp: Date.now(),
+  timestamp: gps.clock(),
   ...(isIos ? {} : { mocked: gps.mocked }),
 });
 

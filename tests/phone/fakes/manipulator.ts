@@ -11,7 +11,7 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 export const memory = phone.state(() => ({ held: new Set(), mostFullSize: 0 }));
 phone.onExit(() => memory.held.clear());
 
-class Shared {
+export class Shared {
   constructor() {
     memory.held.add(this);
   }

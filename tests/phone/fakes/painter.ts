@@ -48,14 +48,16 @@ async function bandLayers(band, canvas, withText) {
   const background = filled(shown, { r: 0, g: 0, b: 0, alpha: band.findByType(Rect).props.fillOpacity });
   const layers = [layer(await toBitmap(background), 0, top)];
 
-  for (const [index, line] of (withText ? band.findAllByType(Text) : []).entries()) {
+  let above = style.paddingTop;
+  for (const line of withText ? band.findAllByType(Text) : []) {
     const { fontSize, lineHeight, color, fontFamily } = styleOf(line);
     const size = px(fontSize * (line.props.allowFontScaling === false ? 1 : SCREEN.fontScale));
     const text = `<span foreground="${color}">${line.props.children}</span>`;
     const textColor = await toBitmap(
       sharp({ text: { text, font: `${fontFamily} ${size}`, fontfile: FONT, rgba: true } }),
     );
-    const middle = top + px(style.paddingTop + lineHeight * (index + 0.5));
+    const middle = top + px(above + lineHeight / 2);
+    above += lineHeight;
     layers.push(layer(textColor, px(style.paddingLeft), middle - (textColor.height >> 1)));
   }
   return layers;

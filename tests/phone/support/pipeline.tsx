@@ -2,11 +2,11 @@
 import { cleanupAsync, render } from '@testing-library/react-native/pure';
 import { CameraView } from 'expo-camera';
 
-import { freezeFacts } from '@/core/stamp/freeze';
+import { timeAt } from '@/core/stamp/clock';
+import { NO_PLACE, stampFactsSchema } from '@/core/stamp/facts';
 import { StampCanvas } from '@/src/components/StampCanvas';
 import { photos } from '@/src/services/database/schema';
 import { createJob, updateJob } from '@/src/services/jobs/jobs';
-import { savePhoto } from '@/src/services/photos/savePhoto';
 import { createStampQueue } from '@/src/services/photos/stampQueue';
 import { createStampRenderer } from '@/src/services/photos/stampRenderer';
 import { takePhoto } from '@/src/services/photos/takePhoto';
@@ -43,12 +43,17 @@ export async function namedJob(store, clientName = 'Harbour Cafe') {
 /** The facts of the `index`th shot. No two have the same time or place. */
 export function factsOf(index = 0) {
   const timestamp = Date.UTC(2027, 0, 6, 8, 18, 27 + index);
-  const fix = { lat: -33.86882 + index, lng: 151.2093, accuracyM: 8, timestamp, mocked: false };
-  return freezeFacts(timestamp, { block: null, fixes: [fix] }, 'yyyy-MM-dd');
+  const place = { ...NO_PLACE, lat: -33.86882 + index, lng: 151.2093, accuracyM: 8, fixAgeMs: 0 };
+  return stampFactsSchema.parse({
+    source: 'camera',
+    dateFormat: 'yyyy-MM-dd',
+    ...timeAt(timestamp),
+    ...place,
+  });
 }
 
 export const shoot = (store, jobId, facts = factsOf(), phase = 'before') =>
-  savePhoto(store, { jobId, phase }, facts, takePhoto(new CameraView({})));
+  takePhoto(store, { jobId, phase }, facts, new CameraView({}));
 
 /** Every row, hidden ones included. */
 export const photoRows = (store) =>

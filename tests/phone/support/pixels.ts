@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { readMetadata } from '@/core/exif/read';
 import { PHOTO_COPIES } from '@/core/photoCopies';
 import { photoPath } from '@/src/services/store/paths';
+import { sha256 } from '@/tests/support/sha256';
 import { container } from '../fakes/container';
 import { run } from '../fakes/imaging';
 
@@ -45,6 +46,7 @@ export const quartersOf = ({ width, height, at }) =>
 /** A ready photo of the `quarters` scene: every copy decodes upright, and the row and both full-size files hold `facts`. */
 export async function expectWhole(photo, facts) {
   expect(photo).toMatchObject({ ...facts, state: 'ready', localUri: photoPath(photo.id, 'stamped') });
+  expect(photo.fingerprint).toBe(sha256(copyOf(photo, 'stamped')));
   for (const copy of PHOTO_COPIES) expect(quartersOf(await decode(copyOf(photo, copy)))).toEqual(UPRIGHT);
   for (const copy of ['original', 'stamped']) {
     const { time, place, orientation } = readMetadata(copyOf(photo, copy));

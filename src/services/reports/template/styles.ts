@@ -56,6 +56,7 @@ figure { width: 48.7%; }
 .mount img { width: 100%; height: auto; }
 figcaption { padding-top: 4pt; font-size: 9pt; line-height: 1.35; }
 .stamp { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 8pt; font-size: 7.5pt; }
+.check { font-size: 7pt; }
 
 .payment { padding: 12pt 14pt; }
 .payment h3 { font-size: 11pt; }

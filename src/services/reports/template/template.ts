@@ -58,7 +58,9 @@ export function renderReport(
 ): string {
   const notes = cleanText(snapshot.job.notes);
   const payment = cleanText(snapshot.profile.paymentInstructions);
-  const grids = PHASES.map((phase) => photoGrid(phase, inPhase(snapshot.photos, phase), images.photos));
+  const grids = PHASES.map((phase) =>
+    photoGrid(phase, inPhase(snapshot.photos, phase), images.photos, snapshot.units),
+  );
   return markup`<!DOCTYPE html>
 <html lang="en">
 <head>

@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { accuracyText } from '@/core/stamp/details';
-import type { NoGpsReason, StampPlace } from '@/core/stamp/facts';
+import { clockErrorText } from '@/core/stamp/details';
+import type { NoGpsReason, StampFacts } from '@/core/stamp/facts';
+import { timeMark } from '@/core/stamp/text';
+import { accuracyText } from '@/core/stamp/units';
 import { Banner } from '@/src/components/Banner';
+import { BUILT_AT } from '@/src/config/build';
 import { colors, space } from '@/src/config/theme';
 import { usePreferences } from '@/src/context/PreferencesContext';
 import { CameraPill } from './CameraPill';
@@ -24,7 +27,19 @@ const ADVICE: Record<NoGpsReason, { pill: string; banner?: string }> = {
   },
 };
 
-export function GpsStatus({ place: { noGpsReason, accuracyM } }: { place: StampPlace }) {
+function clockWarning(facts: StampFacts): string | null {
+  const { wrongClockAt, takenAt } = facts;
+  if (wrongClockAt === null) return null;
+  const error = clockErrorText(wrongClockAt, takenAt ?? BUILT_AT);
+  return takenAt === null
+    ? `Clock is at least ${error} — correct it to stamp a time`
+    : `Clock is ${error} — using ${timeMark(facts)}`;
+}
+
+/** How good the position is, and what is wrong with it or with the clock. */
+export function StampStatus({ facts }: { facts: StampFacts }) {
+  const { noGpsReason, accuracyM } = facts;
+  const warning = clockWarning(facts);
   const { units } = usePreferences();
   const openSettings = useSystemSettings(noGpsReason === 'servicesOff' ? 'locationServices' : 'app');
   const advice = noGpsReason === null ? null : ADVICE[noGpsReason];
@@ -35,6 +50,7 @@ export function GpsStatus({ place: { noGpsReason, accuracyM } }: { place: StampP
         iconColor={advice ? colors.warning : colors.success}
         label={advice?.pill ?? `GPS ${accuracyText(accuracyM ?? 0, units)}`}
       />
+      {warning !== null && <CameraPill icon="time" iconColor={colors.warning} label={warning} />}
       {advice?.banner !== undefined && (
         <Banner
           tone="warning"
