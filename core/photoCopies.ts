@@ -14,4 +14,4 @@ export type PhotoCopy = (typeof PHOTO_COPIES)[number];
 export const LOGO_BUDGET = { edge: 600, bytes: 120_000 } as const;
 
 /** JPEG quality of the original and the stamped copy. With one quality for both, the second encoding loses next to nothing. */
-export const FULL_SIZE_QUALITY = 0.82;
+export const FULL_SIZE_QUALITY = 0.8;

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { sceneFile } from '@/tests/support/scenes';
+import { expectAccessible } from './support/access';
 import { SYDNEY } from './support/app';
 import { expect, test } from './support/fixtures';
 import { colourAt, squeeze } from './support/readers';
@@ -175,6 +176,19 @@ test('a weak or stale fix is named on the pill and never stamped', async ({ app,
     null,
     'tooOld',
   ]);
+});
+
+test('a clock earlier than the build stamps no time', async ({ app, page, readers }) => {
+  await page.clock.setSystemTime(Date.now() - 400 * 86_400_000);
+  await app.newJob('Harbour Cafe');
+  await app.openCamera('Before');
+  await expect(app.text(/^Clock is at least 39\d days slow/)).toBeVisible();
+  await app.shoot();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expectAccessible(page, 'wrong clock');
+  await app.tap('Done');
+  const [photo] = await app.savedPhotos();
+  expect((await readers.band(photo.stamped))[0]).toBe('Notime');
 });
 
 test('a place that the phone has left is not stamped', async ({ app, context }) => {

@@ -83,7 +83,9 @@ async function checkFile(app, readers, path, expected) {
   const scale = Math.min(1, 2560 / Math.max(expected.width, expected.height));
   const { Make, Model, UserComment, Description } = await readers.tags(source);
   const camera = metadata.cameraTags.image.length > 0 && { Make, Model };
-  const kept = Object.entries({ ...camera, UserComment, Description }).filter(([, value]) => value?.trim());
+  const kept = Object.entries({ ...camera, UserComment, Description }).filter(([, value]) =>
+    String(value ?? '').trim(),
+  );
   expect(await readers.tags(photo.original)).toMatchObject({
     ImageWidth: Math.round(expected.width * scale),
     ImageHeight: Math.round(expected.height * scale),

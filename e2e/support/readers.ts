@@ -74,7 +74,7 @@ export const unspaced = (text) => text.replace(/\s/g, '');
 
 /** A band's line as it can be compared: without spaces, or the dot that recognition reads as any small mark. */
 export const squeeze = (line) =>
-  unspaced(line.replace(/^(Job:.*) \W /, '$1')).replace(/\W(?=Imported|GPStime|Servertime)/, '');
+  unspaced(line.replace(/^(Job:.*?) \W{1,3} /, '$1')).replace(/\W(?=Imported|GPStime|Servertime)/, '');
 
 /** The colour at a point given in shares of the width and height, as the nearest of a few names. */
 export async function colourAt(jpeg, across, down) {

@@ -63,8 +63,16 @@ test.each([
   },
 );
 
-test.each(['white', 'dark', 'noise'])('a %s scene is not taken for a blank capture', async (kind) => {
-  lens.view = { kind, width: 700, height: 500 };
+test.each([
+  ['white', 700, 500],
+  ['dark', 700, 500],
+  ['noise', 700, 500],
+  ['stripes', 2560, 1200],
+  ['dark', 22, 2560],
+  ['dark', 130, 2560],
+  ['dark', 2560, 21],
+])('a %s scene of %d × %d is not taken for a blank capture', async (kind, width, height) => {
+  lens.view = { kind, width, height };
   expect(await whenIdle(await shootOne())).toMatchObject([{ state: 'ready' }]);
 });
 

@@ -28,6 +28,12 @@ function quarters(width, height) {
   });
 }
 
+/** A fine grille, which a scaler that skips pixels can turn all black or all white. */
+function stripes(width, height) {
+  const pixels = Uint8Array.from({ length: width * height }, (_, at) => ((at % width) % 4 === 0 ? 255 : 0));
+  return sharp(pixels, { raw: { width, height, channels: 1 } }).toColourspace('srgb');
+}
+
 const SCENES = {
   white: (width, height) => plain(width, height, 'white'),
   black: (width, height) => plain(width, height, 'black'),
@@ -35,6 +41,7 @@ const SCENES = {
   dark: (width, height, random) => noise(width, height, random, 6),
   noise,
   shapes,
+  stripes,
   quarters,
 };
 

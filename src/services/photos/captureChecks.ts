@@ -1,6 +1,7 @@
 import UPNG from 'upng-js';
 
-import { wholeOf, type Rect, type Size } from '@/core/geometry';
+import { fitWithin, sameSize, wholeOf, type Rect, type Size } from '@/core/geometry';
+import { SMALL_COPIES } from '@/core/photoCopies';
 import { MAX_COVERED_SHARE, type BandLayout } from '@/core/stamp/band';
 import { looksAlike, SAMPLE_EDGE, showsLines, toSample, type Sample } from '@/core/stamp/pixelChecks';
 import { UserError } from '@/src/utils/errors';
@@ -9,10 +10,12 @@ import { withPicture } from './bitmaps';
 
 // A view capture can succeed and still be blank, halved or empty of text, so none is trusted unseen.
 
+/** A capture is looked at in the size of the medium copy, which is needed anyway. */
+export const CHECKED_EDGE = SMALL_COPIES.medium.edge;
 /** Points are rounded to whole pixels on their way to a capture. */
 const ROUNDING_PX = 4;
-/** A photo this thin is mostly edge, which rounding blends with the canvas. */
-const MIN_COMPARED_PX = 16;
+/** A photo this thin is mostly edge, which rounding and scaling blend with the canvas. */
+const MIN_COMPARED_PX = { fullSize: 16, scaled: 40 };
 /** The margin and each line's first characters, which stop short of anything that the user typed. */
 const INSPECTED_EMS = 2.4;
 
@@ -41,15 +44,22 @@ const aboveBand = (photo: Rect): Rect => ({
   height: Math.ceil(photo.height * (1 - MAX_COVERED_SHARE)),
 });
 
-/** A sample by which `checkPhoto` knows this picture in a capture. */
-export const samplePhoto = (picture: Picture): Promise<Sample> =>
-  sampleOf(picture, aboveBand(wholeOf(picture)));
+/** The pixels of a smaller picture that lie within an area of the canvas, and at least one. */
+function areaIn(picture: Size, canvas: Size, area: Rect): Rect {
+  const [across, down] = [picture.width / canvas.width, picture.height / canvas.height];
+  const [x, y] = [Math.ceil(area.x * across), Math.ceil(area.y * down)];
+  const [right, bottom] = [(area.x + area.width) * across, (area.y + area.height) * down];
+  return { x, y, width: Math.max(1, Math.floor(right) - x), height: Math.max(1, Math.floor(bottom) - y) };
+}
 
-/** An area of the canvas, in the pixels of a smaller picture of it. */
-function areaIn(picture: Size, canvas: Size, { x, y, width, height }: Rect): Rect {
-  const across = (pixels: number) => Math.floor((pixels * picture.width) / canvas.width);
-  const down = (pixels: number) => Math.floor((pixels * picture.height) / canvas.height);
-  return { x: across(x), y: down(y), width: across(width), height: down(height) };
+/**
+ * A sample by which `checkPhoto` knows this picture in a capture. Android's scaler skips pixels, so this takes
+ * the same steps down as the capture will.
+ */
+export function samplePhoto(picture: Picture): Promise<Sample> {
+  return withPicture(picture.scaled(fitWithin(picture, CHECKED_EDGE)), (small) =>
+    sampleOf(small, areaIn(small, picture, aboveBand(wholeOf(picture)))),
+  );
 }
 
 export async function checkPhoto(
@@ -57,8 +67,10 @@ export async function checkPhoto(
   { canvas, photo }: Pick<BandLayout, 'canvas' | 'photo'>,
   expected: Sample,
 ): Promise<void> {
-  if (Math.min(photo.width, photo.height) < MIN_COMPARED_PX) return;
-  const sample = await sampleOf(capture, areaIn(capture, canvas, aboveBand(photo)));
+  const area = areaIn(capture, canvas, aboveBand(photo));
+  if (Math.min(area.width, area.height) < MIN_COMPARED_PX[sameSize(capture, canvas) ? 'fullSize' : 'scaled'])
+    return;
+  const sample = await sampleOf(capture, area);
   if (!looksAlike(expected, sample)) throw new UserError('The copy came out blank.');
 }
 

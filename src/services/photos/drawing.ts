@@ -1,6 +1,6 @@
 import { readHeader } from '@/core/exif/read';
 import { fitWithin, sameSize, wholeOf, type Rect, type Size } from '@/core/geometry';
-import { FULL_SIZE_QUALITY, SMALL_COPIES } from '@/core/photoCopies';
+import { FULL_SIZE_QUALITY } from '@/core/photoCopies';
 import type { BandLayout } from '@/core/stamp/band';
 import { UserError } from '@/src/utils/errors';
 import { requireCompleteImage } from '../device/completeImage';
@@ -8,7 +8,7 @@ import type { Bytes, FileStore } from '../device/files.types';
 import { openPicture } from '../device/pictures';
 import type { Picture } from '../device/pictures.types';
 import { openWithin, withPicture } from './bitmaps';
-import { checkSize } from './captureChecks';
+import { CHECKED_EDGE, checkSize } from './captureChecks';
 
 /** An image on a white canvas, with or without the band. Measures are in pixels. */
 export interface Drawing {
@@ -50,27 +50,23 @@ function withExactSize<T>(
   );
 }
 
-/**
- * Captures a drawing, and hands `work` a JPEG of exactly the canvas's size. The picture of it has the size
- * of the medium copy, which is enough for the checks too.
- */
+/** Captures a drawing, and hands `work` a JPEG of exactly the canvas's size and a picture of it in the medium copy's. */
 export async function withCapture<T>(
   { files, capture }: StampTools,
   drawing: Drawing,
   work: (picture: Picture, jpeg: Bytes) => Promise<T>,
 ): Promise<T> {
-  const { edge } = SMALL_COPIES.medium;
   const uri = await capture(drawing);
   try {
     const jpeg = requireCompleteImage(await files.readTemporary(uri), 'jpeg');
     const size = readHeader(jpeg)?.size ?? { width: 0, height: 0 };
     if (sameSize(size, drawing.canvas))
-      return await withPicture(openWithin(uri, { format: 'jpeg', size }, edge), (picture) =>
+      return await withPicture(openWithin(uri, { format: 'jpeg', size }, CHECKED_EDGE), (picture) =>
         work(picture, jpeg),
       );
     return await withExactSize(uri, size, drawing.canvas, async (exact) => {
       const exactJpeg = await exact.encode('jpeg', FULL_SIZE_QUALITY);
-      return withPicture(exact.scaled(fitWithin(exact, edge)), (picture) => work(picture, exactJpeg));
+      return withPicture(exact.scaled(fitWithin(exact, CHECKED_EDGE)), (picture) => work(picture, exactJpeg));
     });
   } finally {
     files.discardTemporary(uri);

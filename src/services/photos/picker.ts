@@ -56,6 +56,7 @@ export async function withPickedFile<T>(
     throw new UserError(`The file is over the limit of ${MAX_IMPORT_MEGABYTES} MB.`);
   const read = await runInReadQueue(async () => readMetadata(await files.readTemporary(uri)));
   if (!read) throw new UserError('The file is not a JPEG, HEIC, PNG or WebP image.');
+  // The reader misses the size of a few kinds of JPEG.
   const metadata = { ...read, size: read.size ?? { width, height } };
   const limit = MAX_IMPORT_MEGAPIXELS[isCameraFormat(metadata.format) ? 'cameraFormat' : 'other'];
   if (megapixels(metadata.size) > limit)

@@ -15,12 +15,12 @@ export async function waitForStamps(
   jobId: string,
   onProgress?: (done: number, total: number) => void,
 ): Promise<Photo[]> {
-  await addMissingFingerprints(store, { jobId });
   let wake = () => {};
   const unsubscribe = store.database.subscribe(() => wake());
   try {
     for (;;) {
       const changed = new Promise<void>((resolve) => (wake = resolve));
+      await addMissingFingerprints(store, { jobId });
       const all = await listPhotos(store, jobId);
       const failed = all.filter(({ state }) => state === 'failed');
       if (failed.length > 0)
