@@ -11,7 +11,6 @@ import { publicUrl } from '../http/addresses';
 import { toErrorResponse } from '../http/errors';
 import { parseInput } from '../http/httpError';
 import { sendMedia } from '../media/media';
-import { readUploads } from '../media/uploads';
 import { sendErrorsAsPages, sendPage } from '../pages/page';
 import { startCheckout } from '../payments/checkout';
 import { receiptOf } from '../payments/payments';
@@ -20,7 +19,7 @@ import { publish, revoke } from './links';
 import type { PaymentState } from './paymentCard';
 import { linkIsGone, payableAmount, createPortalLoader, type PortalData } from './portalData';
 import { portalPage } from './portalPage';
-import { createSnapshotCache } from './snapshotCache';
+import { createSnapshotCache, createUploadCache } from './snapshotCache';
 import { createViewCounter } from './viewCounter';
 
 type PortalRoute = { Params: { token: string; key?: string } };
@@ -55,6 +54,7 @@ export async function portalRoutes(pages: FastifyInstance, backend: Backend): Pr
   const { config, db, now, provider } = backend;
   const countView = createViewCounter(backend);
   const loadPortal = createPortalLoader(db, createSnapshotCache());
+  const uploadsOf = createUploadCache(db);
   const portalOf = ({ params }: FastifyRequest<PortalRoute>) => loadPortal(params.token, now());
   const addressOf = (request: FastifyRequest, { link }: PortalData) =>
     `${publicUrl(config, request)}/p/${link.token}`;
@@ -64,8 +64,7 @@ export async function portalRoutes(pages: FastifyInstance, backend: Backend): Pr
     const receipt =
       portal.job.status === 'paid' ? await receiptOf(db, portal.account.id, portal.link.jobId) : null;
     const payment = { payable: provider && payableAmount(portal), receipt, refused };
-    const uploadOf = await readUploads(db, portal.account.id, portal.snapshot.photos);
-    const page = portalPage(portal, addressOf(reply.request, portal), payment, uploadOf);
+    const page = portalPage(portal, addressOf(reply.request, portal), payment, await uploadsOf(portal));
     return sendPage(config, reply, { ...page, leadsTo: [provider?.checkoutOrigin] });
   }
 

@@ -1,7 +1,9 @@
 import { LruMap } from 'toad-cache';
 
 import type { ReportSnapshot } from '@/core/records';
-import { readSnapshot, type SnapshotReader } from './portalData';
+import type { Db } from '../database/database';
+import { readUploads, type UploadOf } from '../media/uploads';
+import { readSnapshot, type PortalData, type SnapshotReader } from './portalData';
 
 /** A snapshot of 100 photos is about 40 kB of JSON. */
 const MAX_CACHED = 200;
@@ -16,5 +18,15 @@ export function createSnapshotCache(): SnapshotReader {
     const snapshot = await readSnapshot(db, link);
     cache.set(key, snapshot);
     return snapshot;
+  };
+}
+
+/** A report's files all arrive before it is published, so what was noted of them is kept as long as its snapshot. */
+export function createUploadCache(db: Db): (portal: PortalData) => Promise<UploadOf> {
+  const cache = new WeakMap<ReportSnapshot, UploadOf>();
+  return async ({ account, snapshot }) => {
+    const uploadOf = cache.get(snapshot) ?? (await readUploads(db, account.id, snapshot.photos));
+    cache.set(snapshot, uploadOf);
+    return uploadOf;
   };
 }
