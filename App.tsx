@@ -1,9 +1,11 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from '@/src/components/CrashBoundary';
 import { Dialog } from '@/src/components/Dialog';
+import { DoubleTapGuard } from '@/src/components/DoubleTapGuard';
 import { StampLayer } from '@/src/components/StampLayer';
 import { StartupGate } from '@/src/components/StartupGate';
 import { AccountProvider } from '@/src/context/AccountContext';
@@ -31,7 +33,11 @@ export function App() {
                     <AccountProvider>
                       <SyncProvider>
                         <StampLayer>
-                          <AppStack />
+                          <GestureHandlerRootView>
+                            <DoubleTapGuard>
+                              <AppStack />
+                            </DoubleTapGuard>
+                          </GestureHandlerRootView>
                         </StampLayer>
                       </SyncProvider>
                     </AccountProvider>

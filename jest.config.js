@@ -30,7 +30,12 @@ const project = (displayName, platform, testMatch, setup = []) => ({
 
 /** The phone's code paths, against fakes of its native modules. */
 const phone = (platform) =>
-  project(platform, platform, ['<rootDir>/tests/phone/**/*.test.ts?(x)'], ['<rootDir>/tests/phone/setup.ts']);
+  project(
+    platform,
+    platform,
+    ['<rootDir>/tests/phone/**/*.test.ts?(x)'],
+    ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/setup.ts'],
+  );
 
 module.exports = {
   testTimeout: 60_000,

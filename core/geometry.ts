@@ -25,3 +25,6 @@ export function fitWithin(size: Size, edge: number): Size {
   const scaled = (side: number) => Math.max(1, Math.round(side * scale));
   return { width: scaled(size.width), height: scaled(size.height) };
 }
+
+export const clamp = (value: number, least: number, most: number): number =>
+  Math.min(most, Math.max(least, value));

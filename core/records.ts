@@ -13,6 +13,7 @@ import { UNITS } from './stamp/units';
 
 export const instant = z.int().min(0).max(MAX_INSTANT);
 export const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
+const caption = textField('Caption', 200);
 const pixels = z.int().min(1).max(MAX_PHOTO_EDGE);
 
 /** What the user enters for a job. */
@@ -29,10 +30,16 @@ export const jobDetailsSchema = z.object({
 });
 export type JobDetails = z.infer<typeof jobDetailsSchema>;
 
-export const jobSchema = jobDetailsSchema.extend({ status: z.enum(JOB_STATUSES), createdAt: instant });
+export const jobSchema = jobDetailsSchema.extend({
+  status: z.enum(JOB_STATUSES),
+  createdAt: instant,
+  /** The captions of the job that this one repeats, in their order. */
+  repeatedCaptions: z.array(caption).max(MAX_PHOTOS_PER_JOB).default([]),
+});
 
 /** Every job is given a currency, so that alone does not count. */
-export const isBlankJob = (job: JobDetails): boolean => isBlank(jobDetailsSchema, { ...job, currency: null });
+export const isBlankJob = (job: Partial<JobDetails>): boolean =>
+  isBlank(jobDetailsSchema, { ...job, currency: null });
 
 /** What the user types into the business profile. */
 export const businessDetailsSchema = z.object({
@@ -58,12 +65,17 @@ export const isBlankProfile = (profile: Partial<ProfileSnapshot>): boolean =>
 
 /** What the user enters for a photo. */
 export const photoDetailsSchema = z.object({
-  caption: textField('Caption', 200),
+  caption,
   phase: labelled('Phase', z.enum(PHASES), (phase) => PHASE_NAMES[phase]),
 });
 
 /** All that can change in a photo once it is stamped. */
-export const photoEditsSchema = photoDetailsSchema.extend({ order: z.int() });
+export const photoEditsSchema = photoDetailsSchema.extend({
+  /** Counts through both phases, so that a photo which changes phase and back finds its place again. */
+  order: z.int(),
+  /** The Before photo that this After photo matches. See matches.ts for when that counts. */
+  beforeId: z.uuid().nullable().default(null),
+});
 
 /** What never changes in a photo. The size is the stamped copy's. */
 const stampedPhotoSchema = stampFactsSchema.extend({

@@ -1,5 +1,6 @@
 import { sceneFile } from '@/tests/support/scenes';
 import { expectAccessible } from './support/access';
+import { addTorchAndZoom } from './support/camera';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 320, height: 568 }, permissions: ['camera'] });
@@ -48,4 +49,44 @@ test('every free screen passes axe and is usable at 320 px with doubled text', a
     await check(row);
     await app.back();
   }
+});
+
+test('captions, matching and the viewer pass the same checks', async ({ app, context, page }) => {
+  const check = (name) => expectAccessible(page, name);
+  await page.evaluate(addTorchAndZoom);
+  await app.newJob('Harbour Flat');
+  await app.importPhotos('Before', [await sceneFile()]);
+  await app.openCamera('Before');
+  for (const caption of ['Kitchen', 'Cupboard under the stairs, behind the meter', 'Hall']) {
+    await app.nameShots(caption);
+    await app.shoot();
+  }
+  await app.stamped();
+  await check('camera with captions');
+  await app.tap('Caption');
+  await check('caption sheet');
+  await app.answer('OK');
+
+  await app.choice('After').click();
+  await app.tap('Match Before');
+  await app.shoot(2);
+  await app.stamped();
+  await check('matching without location');
+  await context.grantPermissions(['camera', 'geolocation']);
+  await expect(app.text('GPS ±8 m')).toBeVisible();
+  await app.tap(/^Overlay/);
+  await check('overlay');
+  await app.tap('Done');
+  await check('editor with matches');
+  await app.tap('See all Before photos');
+  await check('all photos');
+  await app.back();
+
+  await app.thumbnails('After').first().click();
+  await app.tap('Side by side');
+  await check('side by side');
+  await app.tap('Zoom in');
+  await check('zoomed');
+  await app.tap('Match Before');
+  await check('choosing a match');
 });

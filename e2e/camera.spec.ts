@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { sceneFile } from '@/tests/support/scenes';
 import { expectAccessible } from './support/access';
 import { SYDNEY } from './support/app';
+import { pointCameraAt } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { colourAt, squeeze } from './support/readers';
 
@@ -64,15 +65,6 @@ test('check 2: a shot carries its time and position in its pixels, its EXIF and 
     });
   }
 });
-
-/** Runs in the page: the camera now sees one colour, at a size of its own. */
-async function pointCameraAt({ colour, width, height }) {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = Object.assign(canvas.getContext('2d'), { fillStyle: colour });
-  setInterval(() => context.fillRect(0, 0, width, height), 50);
-  const video = Object.assign(document.querySelector('video'), { srcObject: canvas.captureStream() });
-  await new Promise((ready) => video.addEventListener('canplaythrough', ready));
-}
 
 for (const browserHas of ['video frames', 'no video frames']) {
   test(`each shot shows its own moment at its own size, in a browser with ${browserHas}`, async ({ app }) => {

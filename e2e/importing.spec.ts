@@ -187,3 +187,25 @@ test('20 import at a time and 100 fit in a job, and the rest are counted', async
   await app.back();
   await expect(app.card('Harbour Cafe')).toContainText('20 before · 80 after');
 });
+
+test('closing the app during an import says at the next launch how many photos did not arrive', async ({
+  app,
+  page,
+}) => {
+  const files = await Promise.all(
+    Array.from({ length: 20 }, (_, at) => sceneFile({ seed: at + 1, width: 400, height: 300 })),
+  );
+  // The sixth file is never read.
+  await page.evaluate((size) => {
+    const { arrayBuffer } = Blob.prototype;
+    Blob.prototype.arrayBuffer = function () {
+      return this.size === size ? new Promise(() => {}) : arrayBuffer.call(this);
+    };
+  }, files[5].buffer.length);
+  await app.choose('Import Before photos', files);
+  await expect(app.text('5 photos')).toBeVisible();
+  await page.reload();
+  await expect(app.dialog()).toContainText(
+    /5 photos imported15 Before photos did not reach Harbour Cafe.*: scene-6.jpg/,
+  );
+});

@@ -17,7 +17,7 @@ const CASES = [
   ['src/context/Example.tsx', importing('@/src/components/Icon'), LAYER],
   ['src/context/Example.tsx', importing('@/src/hooks/useTask'), LAYER],
   ['src/hooks/example.ts', importing('@/src/components/Icon'), LAYER],
-  ['src/screens/jobs/Example.tsx', importing('../photos/CameraPill'), LAYER],
+  ['src/screens/jobs/Example.tsx', importing('../camera/CameraPill'), LAYER],
   ['src/screens/jobs/Example.tsx', importing('@/src/services/database/schema'), LAYER],
   ['server/src/example.ts', importing('@/src/utils/groupBy'), LAYER],
   ['src/hooks/example.ts', importing('../utils/groupBy'), '@typescript-eslint/no-restricted-imports'],

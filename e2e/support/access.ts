@@ -40,6 +40,7 @@ function unreachableControls() {
 
 /** No serious fault by axe, and every control usable, at the page's present width with normal and doubled text. */
 export async function expectAccessible(page, name) {
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect

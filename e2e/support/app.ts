@@ -68,6 +68,21 @@ export class App {
     }
   }
 
+  /** In the camera: types the caption of the next shots. */
+  async nameShots(caption) {
+    await this.tap('Caption');
+    await this.field('Caption').fill(caption);
+    await this.field('Caption').press('Enter');
+  }
+
+  /** What the thumbnails in a strip say after their names, once all are stamped. */
+  async expectStrip(phase, notes) {
+    const labels = () => this.thumbnails(phase).evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
+    await expect
+      .poll(labels, { timeout: 60_000 })
+      .toEqual(notes.map((note, at) => [`${phase} photo ${at + 1}`, note].filter(Boolean).join(', ')));
+  }
+
   /** From the job editor and back to it. */
   async takePhotos(phase, count = 1) {
     await this.openCamera(phase);

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { pickFields } from '@/core/fields';
+import { photoEditsSchema } from '@/core/records';
 import { mediaOf, photoKeys } from '@/core/wire/media';
 import { createJob, deleteJob, markShared, updateJob } from '@/src/services/jobs/jobs';
-import { deletePhoto, setCaption } from '@/src/services/photos/photos';
+import { deletePhoto, movePhoto, setCaption, setMatch, setPhase } from '@/src/services/photos/editPhoto';
 import { saveBusinessProfile } from '@/src/services/settings/profile';
 import { mediaPath } from '@/src/services/store/paths';
 import { listVersions, resolveConflict, restoreVersion } from '@/src/services/sync/versions';
@@ -37,7 +39,9 @@ const LIVE_PHOTOS =
 
 const shown = (device) => ({
   jobs: device.rows(LIVE_JOBS).map(({ id, notes, status, syncState }) => ({ id, notes, status, syncState })),
-  photos: device.rows(LIVE_PHOTOS).map(({ id, jobId, caption }) => ({ id, jobId, caption })),
+  photos: device
+    .rows(LIVE_PHOTOS)
+    .map((row) => ({ id: row.id, jobId: row.jobId, ...pickFields(photoEditsSchema, row) })),
   profile: device.rows('select paymentInstructions from profiles'),
 });
 
@@ -83,6 +87,15 @@ function createUsers(random) {
     withOne(LIVE_JOBS, (device, { id }) => device.addPhoto(id)),
     withOne(LIVE_PHOTOS, ({ store }, { id, caption }) => setCaption(store, id, extended(caption))),
     withOne(LIVE_PHOTOS, ({ store }, { id, caption }) => setCaption(store, id, extended(caption))),
+    withOne(LIVE_PHOTOS, ({ store }, photo) => movePhoto(store, photo, pick([-1, 1]))),
+    withOne(LIVE_PHOTOS, async ({ store, rows }, photo) => {
+      await setPhase(store, photo, 'after');
+      await setMatch(
+        store,
+        photo,
+        pick(rows('select id from photos where jobId = ? order by rowid', photo.jobId)).id,
+      );
+    }),
     (device) =>
       saveBusinessProfile(device.store, {
         paymentInstructions: extended(shown(device).profile[0]?.paymentInstructions),

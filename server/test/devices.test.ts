@@ -13,7 +13,7 @@ import { listVersions, restoreVersion } from '@/src/services/sync/versions';
 import { findJob } from '@/tests/support/jobs';
 import { purge as purgeServer } from '../src/purge';
 import { signIn, signInAsPro } from './support/client';
-import { openDevice } from './support/device';
+import { deviceOn, pairOn, syncAll } from './support/pair';
 import { startStandIn } from './support/standIn';
 
 let server;
@@ -21,27 +21,11 @@ before(async () => (server = await startStandIn()));
 after(() => server.close());
 
 const pass = (ms) => (server.switches.clockAhead += ms);
-const newDevice = () => openDevice(server.url, { now: () => server.backend.now() });
+const newDevice = () => deviceOn(server);
+const pair = () => pairOn(server);
 const notesOn = async ({ store }, jobId) => (await findJob(store, jobId))?.notes;
 const keptOn = async ({ store }) =>
   (await listVersions(store)).map(({ reason, content }) => [reason, content.data.notes ?? content.data.name]);
-
-async function syncAll(...devices) {
-  for (const device of devices) await device.sync();
-}
-
-/** Two devices on a new account, both holding one job. */
-async function pair() {
-  const client = await signInAsPro(server);
-  await client.buy('yearly');
-  const [a, b] = [await newDevice(), await newDevice()];
-  await a.signIn(client);
-  await b.signIn(await signIn(server, client.email));
-  const jobId = await createJob(a.store, 'USD');
-  await updateJob(a.store, jobId, { notes: 'start' });
-  await syncAll(a, b);
-  return { a, b, jobId, client };
-}
 
 test('the later edit wins by the true time, whatever the clocks say, and the loser stays on its device', async () => {
   const { a, b, jobId } = await pair();

@@ -24,6 +24,6 @@ export function AppText({ kind = 'body', color, centred, style, ...rest }: Props
 }
 
 const styles = StyleSheet.create({
-  base: { color: colors.text, flexShrink: 1 },
+  base: { color: colors.text, flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { z } from 'zod';
 
@@ -20,7 +20,8 @@ const KEYBOARDS = {
 
 const COUNTER_FROM_SHARE = 0.8;
 
-interface Props {
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'selectTextOnFocus' | 'onSubmitEditing'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   onChange(text: string): void;
@@ -54,6 +55,7 @@ export function Field({
   hint,
   error,
   locked,
+  ...inputProps
 }: Props) {
   const [focused, setFocused] = useState(false);
   const malformed = kind === 'email' && !focused && !/^\s*(\S+@\S+\.\S+)?\s*$/.test(value);
@@ -70,6 +72,7 @@ export function Field({
       </View>
       <TextInput
         {...KEYBOARDS[kind]}
+        {...inputProps}
         aria-label={label}
         autoComplete="off"
         value={value}

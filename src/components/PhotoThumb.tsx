@@ -1,80 +1,90 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Size } from '@/core/geometry';
+import { inPhase, PHASE_NAMES, type Phase } from '@/core/jobs';
+import { partnerOf } from '@/core/matches';
 import { IMPORTED_MARK } from '@/core/stamp/text';
-import { colors, radius, space } from '@/src/config/theme';
-import { photoName, shownPath } from '@/src/services/photos/photos';
+import { colors, radius } from '@/src/config/theme';
+import { photoName, shownPath, stripIndex } from '@/src/services/photos/photos';
 import type { Photo } from '@/src/types/rows';
 import { hasChanges } from '@/src/utils/hasChanges';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { StoredImage } from './StoredImage';
 import { Touchable } from './Touchable';
 
-export interface ThumbActions {
-  onOpen(photo: Photo): void;
-  onRetry(photo: Photo): void;
-  /** Without it, the thumbnail has no delete icon. */
-  onDelete?(photo: Photo, name: string): void;
-}
+/** The least that holds the word Imported. */
+export const MIN_THUMB_WIDTH = 60;
+const MIN_WIDTH_FOR_PARTNER = 92;
 
-interface Props extends ThumbActions {
+/** A photo as its strip shows it. */
+export interface StripItem {
   photo: Photo;
   index: number;
-  size: number;
+  name: string;
+  /** The photo that it is matched with, as `Before 3`. */
+  partner: string | null;
 }
 
-function Tag({ label, background }: { label: string; background: string }) {
+export const stripItems = (all: Photo[], phase: Phase): StripItem[] =>
+  inPhase(all, phase).map((photo, index) => {
+    const other = partnerOf(photo, all);
+    const partner = other ? `${PHASE_NAMES[other.phase]} ${stripIndex(other, all) + 1}` : null;
+    return { photo, index, name: photoName(phase, index), partner };
+  });
+
+interface Props extends StripItem, Size {
+  onOpen(photoId: string): void;
+}
+
+function Tag({
+  icon,
+  label,
+  background = colors.cameraBar,
+}: {
+  icon?: IconName;
+  label?: string | false;
+  background?: string;
+}) {
   return (
-    <AppText
-      kind="badge"
-      color={colors.white}
-      centred
-      allowFontScaling={false}
-      style={[styles.tag, { backgroundColor: background }]}
-    >
-      {label}
-    </AppText>
+    <View style={[styles.tag, { backgroundColor: background }]}>
+      {icon && <Icon name={icon} color={colors.white} size={14} />}
+      {label && (
+        <AppText kind="badge" color={colors.white} allowFontScaling={false} numberOfLines={1}>
+          {label}
+        </AppText>
+      )}
+    </View>
   );
 }
 
-function Thumb({ photo, index, size, onOpen, onRetry, onDelete }: Props) {
-  const name = photoName(photo.phase, index);
+/** The whole photo, so that its band is never cut. Tags keep to the top, away from the band. */
+function Thumb({ photo, name, partner, width, height, onOpen }: Props) {
   const imported = photo.source === 'library';
   const notes = [
+    photo.caption.trim(),
+    partner && `matched with ${partner}`,
     imported && IMPORTED_MARK,
     photo.state === 'queued' && 'being stamped',
     photo.state === 'failed' && 'not stamped',
   ];
-  const square = { width: size, height: size };
   return (
-    <View style={square}>
-      <Touchable
-        aria-label={[name, ...notes].filter(Boolean).join(', ')}
-        onPress={() => onOpen(photo)}
-        style={styles.photo}
-      >
-        <StoredImage path={shownPath(photo, 'thumb')} fit="cover" style={square} />
-        {photo.state === 'queued' && (
-          <View style={styles.stamping}>
-            <Icon name="hourglass-outline" color={colors.white} size={16} />
-          </View>
+    <Touchable
+      aria-label={[name, ...notes].filter(Boolean).join(', ')}
+      onPress={() => onOpen(photo.id)}
+      style={[styles.photo, { width, height }]}
+    >
+      <StoredImage path={shownPath(photo, 'thumb')} fit="contain" style={{ width, height }} />
+      <View style={styles.tags}>
+        {imported && <Tag label={IMPORTED_MARK} />}
+        {partner && (
+          <Tag icon="link" label={width >= MIN_WIDTH_FOR_PARTNER && partner} background={colors.deep} />
         )}
-        {imported && <Tag label={IMPORTED_MARK} background={colors.cameraBar} />}
-      </Touchable>
-      {photo.state === 'failed' && (
-        <Touchable aria-label={`Retry ${name}`} onPress={() => onRetry(photo)} style={styles.retry}>
-          <Tag label="Retry" background={colors.dangerText} />
-        </Touchable>
-      )}
-      {onDelete && (
-        <Touchable aria-label={`Delete ${name}`} onPress={() => onDelete(photo, name)} style={styles.delete}>
-          <View style={styles.deleteDisc}>
-            <Icon name="trash-outline" color={colors.white} size={16} />
-          </View>
-        </Touchable>
-      )}
-    </View>
+        {photo.state === 'queued' && <Tag icon="hourglass-outline" />}
+        {photo.state === 'failed' && <Tag icon="warning" background={colors.dangerText} />}
+      </View>
+    </Touchable>
   );
 }
 
@@ -84,30 +94,24 @@ export const PhotoThumb = memo(
   ({ photo: was, ...before }, { photo, ...now }) => !hasChanges(was, photo) && !hasChanges(before, now),
 );
 
+/** The number and the caption under a thumbnail, whose own name gives them to screen readers. */
+export function ThumbCaption({ photo, index }: StripItem) {
+  return (
+    <AppText kind="fine" color={colors.text} numberOfLines={2} aria-hidden>
+      <AppText kind="badge">{index + 1}</AppText> {photo.caption.trim()}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  photo: { borderRadius: radius.control, overflow: 'hidden', backgroundColor: colors.neutralTint },
-  stamping: {
-    position: 'absolute',
-    padding: space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.cameraPill,
+  photo: { borderRadius: radius.thumbnail, overflow: 'hidden', backgroundColor: colors.thumbnail },
+  tags: { position: 'absolute', top: 0, left: 0, right: 0, flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  tag: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    padding: 3,
+    borderRadius: radius.thumbnail,
   },
-  tag: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingVertical: 3 },
-  retry: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    borderRadius: radius.control,
-    overflow: 'hidden',
-  },
-  delete: {
-    position: 'absolute',
-    top: 0,
-    end: 0,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-start',
-    padding: space.xs,
-  },
-  deleteDisc: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.cameraPill },
 });

@@ -32,7 +32,11 @@ export function Pills<T>({ label, options, value, onChange, look = 'page' }: Pro
             onPress={() => onChange(option.value)}
             style={[styles.pill, { backgroundColor: background }]}
           >
-            <AppText kind="label" color={textColor}>
+            <AppText
+              kind="label"
+              color={textColor}
+              maxFontSizeMultiplier={look === 'camera' ? 1.5 : undefined}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -44,5 +48,5 @@ export function Pills<T>({ label, options, value, onChange, look = 'page' }: Pro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  pill: { paddingHorizontal: space.md + 2, borderRadius: radius.pill },
+  pill: { maxWidth: '100%', paddingHorizontal: space.md + 2, borderRadius: radius.pill },
 });

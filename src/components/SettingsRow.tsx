@@ -11,7 +11,7 @@ interface Props {
   label: string;
   detail?: string | undefined;
   destructive?: boolean;
-  task?: Task;
+  task?: Pick<Task, 'busy' | 'progress'>;
   onPress(): void;
 }
 

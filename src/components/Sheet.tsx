@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/src/config/theme';
 import { AppText } from './AppText';
 import { cardStyle } from './Card';
+import { DoubleTapGuard, useDoubleTapGuard } from './DoubleTapGuard';
 
 /** A titled card over the dimmed screen. */
 export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: string; onClose(): void }>) {
   const { top, bottom } = useSafeAreaInsets();
+  useDoubleTapGuard();
   return (
     <Modal
       transparent
@@ -17,16 +19,18 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          style={[cardStyle, styles.card, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
-        >
-          <AppText kind="title" role="heading" aria-level={2} style={styles.title}>
-            {title}
-          </AppText>
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      <DoubleTapGuard>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <View
+            style={[cardStyle, styles.card, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+          >
+            <AppText kind="title" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </AppText>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </DoubleTapGuard>
     </Modal>
   );
 }

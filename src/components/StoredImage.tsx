@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors } from '@/src/config/theme';
@@ -6,7 +6,7 @@ import { useFileUri } from '@/src/hooks/useFileUri';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-interface Props {
+interface Props extends Pick<ImageProps, 'cachePolicy' | 'allowDownscaling' | 'loading'> {
   path: string;
   fit: 'cover' | 'contain';
   /** Left out where the control around the image names it. */
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** One of the app's own image files, or a placeholder if it is missing. */
-export function StoredImage({ path, fit, label = '', style }: Props) {
+export function StoredImage({ path, fit, label = '', style, ...imageProps }: Props) {
   const uri = useFileUri(path);
   return (
     <View style={[styles.frame, style]}>
@@ -33,7 +33,9 @@ export function StoredImage({ path, fit, label = '', style }: Props) {
           contentFit={fit}
           cachePolicy="memory"
           accessibilityLabel={label}
+          draggable={false}
           style={StyleSheet.absoluteFill}
+          {...imageProps}
         />
       )}
     </View>

@@ -6,6 +6,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Makes a button a toggle. A browser reads the first of these, and a phone the second. */
+export const toggleProps = (isOn: boolean) => ({
+  'aria-pressed': isOn,
+  accessibilityState: { selected: isOn },
+});
+
 /** The base of every control: large enough for a gloved thumb, and dimmed when pressed or disabled. */
 export function Touchable({ style, ...rest }: TouchableProps) {
   return (

@@ -9,6 +9,8 @@ export const colors = {
   cameraBar: '#1A1A1A',
   cameraPill: 'rgba(0, 0, 0, 0.62)',
   cameraControl: 'rgba(255, 255, 255, 0.16)',
+  /** Behind a thumbnail, on a light page or a dark one. */
+  thumbnail: 'rgba(128, 128, 128, 0.14)',
   scrim: 'rgba(0, 0, 0, 0.5)',
 } as const;
 
@@ -42,7 +44,7 @@ export const typeScale = {
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const radius = { control: 8, search: 10, card: 12, pill: 22, sheet: 24 } as const;
+export const radius = { thumbnail: 4, control: 8, search: 10, card: 12, pill: 22, sheet: 24 } as const;
 export const cardShadow = '0 2px 4px rgba(0, 0, 0, 0.1)';
 export const upgradeGradient = [colors.deep, colors.sky, colors.white] as const;
 

@@ -13,10 +13,10 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
   const [{ data, error }, setLoaded] = useState<QueryState<Preferences>>(NOT_LOADED);
   useEffect(() => watchQuery(store, loadPreferences, setLoaded), [store]);
 
-  const { units, dateFormat, stampsJobLine } = data ?? DEFAULT_PREFERENCES;
+  const { units, dateFormat, stampsJobLine, matchesBefore } = data ?? DEFAULT_PREFERENCES;
   const preferences = useMemo(
-    () => ({ units, dateFormat, stampsJobLine }),
-    [units, dateFormat, stampsJobLine],
+    () => ({ units, dateFormat, stampsJobLine, matchesBefore }),
+    [units, dateFormat, stampsJobLine, matchesBefore],
   );
   return data || error ? <Context value={preferences}>{children}</Context> : null;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
-import type { ImportOutcome } from '@/src/services/photos/importPhotos';
+import type { ImportOutcome } from '@/src/services/photos/interruptedImports';
 import { createStampQueue, type StampQueue } from '@/src/services/photos/stampQueue';
 import { createStampRenderer, type StampRenderer } from '@/src/services/photos/stampRenderer';
 import { finishLaunch } from '@/src/services/store/launch';
@@ -13,7 +13,7 @@ import { useStore } from './StoreContext';
 interface Stamping extends Pick<StampQueue, 'pauseDuring'> {
   renderer: StampRenderer;
   /** Tells the user what an import left out, if anything. */
-  reportImport(outcome: ImportOutcome | null): void;
+  reportImport(outcome: ImportOutcome): void;
 }
 
 const [Context, useStamping] = requiredContext<Stamping>('StampProvider');
@@ -41,7 +41,7 @@ export function StampProvider({ children }: PropsWithChildren) {
       renderer,
       pauseDuring: queue.pauseDuring,
       reportImport(outcome) {
-        if (outcome?.skipped.length)
+        if (outcome.skipped.length > 0)
           void showAlert(`${pluralize(outcome.added, 'photo')} imported`, outcome.skipped.join('\n\n'));
       },
     }),
@@ -50,8 +50,10 @@ export function StampProvider({ children }: PropsWithChildren) {
 
   useEffect(() => queue.start(), [queue]);
   useEffect(() => {
-    finishLaunch(store).then(stamping.reportImport, (error: unknown) =>
-      showAlert('The photos were not imported', logAndDescribe('Resuming an import', error)),
+    finishLaunch(store).then(
+      (outcomes) => outcomes.forEach(stamping.reportImport),
+      (error: unknown) =>
+        showAlert('The photos were not imported', logAndDescribe('Resuming an import', error)),
     );
   }, [stamping, store, showAlert]);
 

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useDialogs } from '@/src/context/DialogContext';
 import { useStore } from '@/src/context/StoreContext';
-import { deletePhoto } from '@/src/services/photos/photos';
+import { deletePhoto } from '@/src/services/photos/editPhoto';
 import { retryStamp } from '@/src/services/photos/stampQueue';
 import { isPublished } from '@/src/services/portal/portal';
 import type { Photo } from '@/src/types/rows';

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { useDialogs } from '@/src/context/DialogContext';
-import { logAndDescribe } from '@/src/utils/errors';
+import { CancelledError, logAndDescribe } from '@/src/utils/errors';
 
 /** Each step renders the whole screen again, which takes longer than a file takes to zip. */
 const PROGRESS_STEPS = 20;
@@ -22,7 +22,8 @@ export function useAttempt(failureTitle: string): (work: () => Promise<unknown>)
       try {
         await work();
       } catch (error) {
-        void showAlert(failureTitle, logAndDescribe(failureTitle, error));
+        if (!(error instanceof CancelledError))
+          void showAlert(failureTitle, logAndDescribe(failureTitle, error));
       }
     },
     [failureTitle, showAlert],

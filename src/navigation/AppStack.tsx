@@ -1,8 +1,10 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 
+import { PHASE_NAMES } from '@/core/jobs';
 import { CrashBoundary } from '@/src/components/CrashBoundary';
+import { useDoubleTapGuard } from '@/src/components/DoubleTapGuard';
 import { colors } from '@/src/config/theme';
 import { useUploadOffer } from '@/src/hooks/useUploadOffer';
 import { AccountScreen } from '@/src/screens/account/AccountScreen';
@@ -10,9 +12,10 @@ import { PaymentsSetupScreen } from '@/src/screens/account/PaymentsSetupScreen';
 import { SignInScreen } from '@/src/screens/account/SignInScreen';
 import { UpgradeScreen } from '@/src/screens/account/UpgradeScreen';
 import { VersionsScreen } from '@/src/screens/account/VersionsScreen';
+import { JobCameraScreen } from '@/src/screens/camera/JobCameraScreen';
 import { JobEditorScreen } from '@/src/screens/jobs/JobEditorScreen';
 import { JobListScreen } from '@/src/screens/jobs/JobListScreen';
-import { JobCameraScreen } from '@/src/screens/photos/JobCameraScreen';
+import { AllPhotosScreen } from '@/src/screens/photos/AllPhotosScreen';
 import { PhotoViewerScreen } from '@/src/screens/photos/PhotoViewerScreen';
 import { PortalLinkScreen } from '@/src/screens/reports/PortalLinkScreen';
 import { preloadReports } from '@/src/screens/reports/preload';
@@ -33,6 +36,11 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
+function ScreenLayout(props: ComponentProps<typeof CrashBoundary>) {
+  useDoubleTapGuard();
+  return <CrashBoundary {...props} />;
+}
+
 export function AppStack() {
   const container = useNavigationContainerRef<Routes>();
   useSignInOnExpiry(container);
@@ -44,9 +52,9 @@ export function AppStack() {
       <Stack.Navigator
         screenOptions={headerOptions}
         screenLayout={({ children, navigation, route }) => (
-          <CrashBoundary goBack={route.name === 'Jobs' ? undefined : navigation.goBack}>
+          <ScreenLayout goBack={route.name === 'Jobs' ? undefined : navigation.goBack}>
             {children}
-          </CrashBoundary>
+          </ScreenLayout>
         )}
       >
         <Stack.Screen
@@ -68,7 +76,17 @@ export function AppStack() {
           component={JobCameraScreen}
           options={{ headerShown: false, gestureEnabled: false }}
         />
-        <Stack.Screen name="Photo" component={PhotoViewerScreen} />
+        <Stack.Screen
+          name="AllPhotos"
+          component={AllPhotosScreen}
+          options={({ route }) => ({ title: `${PHASE_NAMES[route.params.phase]} photos` })}
+        />
+        {/* On iOS a swipe anywhere would go back, and here it goes to the previous photo. */}
+        <Stack.Screen
+          name="Photo"
+          component={PhotoViewerScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Report" component={ReportPreviewScreen} />
         <Stack.Screen name="Settings" component={SettingsMenuScreen} />
         <Stack.Screen

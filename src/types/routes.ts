@@ -6,6 +6,7 @@ export type Routes = {
   Jobs: undefined;
   Job: { jobId: string };
   Camera: { jobId: string; phase: Phase };
+  AllPhotos: { jobId: string; phase: Phase };
   Photo: { jobId: string; photoId: string };
   Report: { jobId: string; generate?: boolean };
   Settings: undefined;

@@ -4,6 +4,13 @@ import { logError } from './log';
 /** An error whose message was written for the user. */
 export class UserError extends Error {}
 
+/** The user called the work off, so there is nothing to tell them. */
+export class CancelledError extends Error {}
+
+export function stopIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CancelledError();
+}
+
 /** For the parts that a browser fetches after the first screen. */
 export function throwLoadError(cause: unknown): never {
   throw new UserError('Part of the app has not loaded. Check your connection.', { cause });

@@ -138,7 +138,8 @@ describe('the camera', () => {
     await tap('Shutter');
     expect(await stampedPhotos(1)).toMatchObject([{ state: 'failed' }]);
     moveTo({ latitude: 10, longitude: 10, accuracy: 5 });
-    await tap('Retry Before photo 1');
+    await tap('Before photo 1, not stamped');
+    await tap('Retry');
     await expectWhole((await stampedPhotos(1))[0], AT_HARBOUR);
   });
 });

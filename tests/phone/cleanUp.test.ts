@@ -1,7 +1,7 @@
 import { DELETED_RETENTION_MS } from '@/core/limits';
 import { jobs, reports } from '@/src/services/database/schema';
 import { deleteJob } from '@/src/services/jobs/jobs';
-import { deletePhoto } from '@/src/services/photos/photos';
+import { deletePhoto } from '@/src/services/photos/editPhoto';
 import { eraseDevice } from '@/src/services/settings/erase';
 import { loadProfile, saveBusinessProfile } from '@/src/services/settings/profile';
 import { openStore, finishLaunch } from '@/src/services/store/launch';

@@ -1,5 +1,6 @@
 import { withExif } from '@/core/exif/write';
 import { importFromLibrary } from '@/src/services/photos/importPhotos';
+import { listPhotos } from '@/src/services/photos/photos';
 import { eraseDevice } from '@/src/services/settings/erase';
 import { finishLaunch, openStore } from '@/src/services/store/launch';
 import { scene } from '../support/scenes';
@@ -113,6 +114,39 @@ test('an import that a restart interrupts keeps its facts and its source’s tag
   expect(copyOf(photo, 'original').includes('Lens & Co')).toBe(true);
 });
 
+test('wherever the app ends in an import, the next launch names each photo that did not arrive, once', async () => {
+  const bytes = await picture({ width: 80, height: 60 }).jpeg().toBuffer();
+  const names = ['a.jpg', 'b.jpg', 'c.jpg'];
+  library.selection = names.map((name) => ({ name, bytes }));
+  const counts = new Set();
+  for (let commits = 1; !counts.has(names.length); commits++) {
+    const first = await openStore();
+    const jobId = await namedJob(first);
+    let left = commits;
+    let isReading = false;
+    phone.fault = (step) => {
+      isReading ||= step.startsWith('read');
+      return isReading && /commit/i.test(step) && --left === 0 && 'crash';
+    };
+    await importFromLibrary(first, { jobId, phase: 'after' });
+    await quit();
+
+    const store = await openStore();
+    const added = (await listPhotos(store, jobId)).length;
+    const lost = names.slice(added);
+    const message = new RegExp(
+      `^${lost.length} After photos? did not reach Harbour Cafe.*: ${lost.join(', ')}.$`,
+    );
+    expect(await finishLaunch(store)).toEqual(
+      lost.length > 0 ? [{ added, skipped: [expect.stringMatching(message)] }] : [],
+    );
+    expect(await finishLaunch(store)).toEqual([]);
+    counts.add(added);
+    await quit();
+  }
+  expect([...counts]).toEqual([0, 1, 2, 3]);
+});
+
 test('a batch that the picker rejects says so', async () => {
   await expect(importing(new Error('Cannot load representation'))).rejects.toThrow(/none was added/);
 });
@@ -128,7 +162,7 @@ test('a selection that outlived the app on Android joins its strip, once', async
   library.pending = [await takenAt({ lat: 1, lng: 2 })];
   const store = await launch();
   await finishLaunch(store);
-  expect(await finishLaunch(store)).toBeNull();
+  expect(await finishLaunch(store)).toEqual([]);
   expect(await whenIdle(store)).toMatchObject(
     isIos ? [] : [{ jobId, phase: 'after', state: 'ready', lat: 1 }],
   );

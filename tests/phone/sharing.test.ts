@@ -1,20 +1,26 @@
 import { randomBytes } from 'node:crypto';
 import { unzipSync } from 'fflate';
 
-import { setCaption } from '@/src/services/photos/photos';
+import { deleteJob } from '@/src/services/jobs/jobs';
+import { deletePhoto, setCaption } from '@/src/services/photos/editPhoto';
 import { shareJobPhotos, shareOnePhoto } from '@/src/services/photos/sharePhotos';
 import { shareArchive } from '@/src/services/sharing/shareFiles';
-import { errorMessage } from '@/src/utils/errors';
+import { openStore } from '@/src/services/store/launch';
+import { CancelledError, errorMessage } from '@/src/utils/errors';
 import { findJob } from '../support/jobs';
 import { sha256 } from '../support/sha256';
-import { container } from './fakes/container';
 import { disk } from './fakes/fileSystem';
 import { phone } from './fakes/phone';
 import { sheet } from './fakes/sharing';
-import { factsOf, launchWithPhoto, shoot, whenIdle } from './support/pipeline';
+import { factsOf, launchWithPhoto, namedJob, shoot, whenIdle } from './support/pipeline';
 import { copyOf } from './support/pixels';
 
-const shareAll = async (store, jobId) => shareJobPhotos(store, await findJob(store, jobId), () => {});
+const shareAll = async (store, jobId, options) => shareJobPhotos(store, await findJob(store, jobId), options);
+
+async function expectNothingShared(store, jobId) {
+  expect([sheet.shared, await store.files.list('scratch'), disk.openHandles]).toEqual([[], [], 0]);
+  expect((await findJob(store, jobId))?.status ?? 'draft').toBe('draft');
+}
 
 test('the photos go out as one ZIP, in strip order with their originals and two lists', async () => {
   const { store, jobId } = await launchWithPhoto();
@@ -99,6 +105,7 @@ test.each([
   for (let time = 0; time < 2; time += 1) await shareOnePhoto(store, job, photo, 0);
   expect(sheet.shared[1].name).toBe(`${start} 2027-01-06 Before photo 1.jpg`);
   expect(sheet.shared[1].bytes.equals(copyOf(photo, 'stamped'))).toBe(true);
+  expect(await findJob(store, jobId)).toMatchObject({ status: 'draft' });
 });
 
 test('a disk that fills up mid-archive says so, and leaves no part behind', async () => {
@@ -106,10 +113,31 @@ test('a disk that fills up mid-archive says so, and leaves no part behind', asyn
   let writes = 0;
   phone.fault = (name) => name.startsWith('write') && ++writes > 3 && 'full';
   expect(await shareAll(store, jobId).catch(errorMessage)).toMatch(/storage is full/);
-  expect([sheet.shared, container.filesIn(container.document('scratch')), disk.openHandles]).toEqual([
-    [],
-    [],
-    0,
-  ]);
-  expect(await findJob(store, jobId)).toMatchObject({ status: 'draft' });
+  await expectNothingShared(store, jobId);
+});
+
+test.each([
+  ['it is cancelled', ({ cancel }) => cancel(), CancelledError],
+  ['its job is deleted', ({ store, jobId }) => deleteJob(store, jobId), CancelledError],
+  ['its photo is deleted', ({ store, photo }) => deletePhoto(store, photo.id), 'A photo was deleted'],
+])('a ZIP is not shared if %s while it is written', async (_, interrupt, error) => {
+  const launched = await launchWithPhoto();
+  const controller = new AbortController();
+  const onProgress = () => interrupt({ ...launched, cancel: () => controller.abort() });
+  const { store, jobId } = launched;
+  await expect(shareAll(store, jobId, { onProgress, signal: controller.signal })).rejects.toThrow(error);
+  await expectNothingShared(store, jobId);
+});
+
+test('a share that waits for a stamp can be cancelled, and sends no empty ZIP if that photo is deleted', async () => {
+  const store = await openStore();
+  const jobId = await namedJob(store);
+  const id = await shoot(store, jobId);
+  const controller = new AbortController();
+  const cancelling = { signal: controller.signal, onProgress: () => controller.abort() };
+  await expect(shareAll(store, jobId, cancelling)).rejects.toThrow(CancelledError);
+  await expect(shareAll(store, jobId, { onProgress: () => deletePhoto(store, id) })).rejects.toThrow(
+    'no photos',
+  );
+  await expectNothingShared(store, jobId);
 });

@@ -25,8 +25,9 @@ async function openFixture(name) {
   holdTime(fixtureJson(name, 'contents.json').savedAt);
   fs.cpSync(fixturePath(name, 'documents'), container.document(), { recursive: true });
   store = await openStore();
-  await finishLaunch(store);
+  const imports = await finishLaunch(store);
   await phone.rest();
+  return imports;
 }
 
 describe.each([
@@ -34,6 +35,7 @@ describe.each([
   // One of its queued photos is a shot that a crash left pending.
   ['app-database-2', ['queued', 'queued', 'ready', 'ready', 'ready', 'ready', 'ready']],
   ['app-database-3', ['queued', 'queued', 'ready', 'ready', 'ready']],
+  ['app-database-4', ['queued', 'ready', 'ready', 'ready', 'ready']],
 ])('%s', (name, photoStates) => {
   const documents = fixturePath(name, 'documents');
   const { jobs: savedJobs, profile, preferences } = fixtureJson(name, 'contents.json');
@@ -48,9 +50,9 @@ describe.each([
       photo.state === 'failed' ? { ...photo, state: 'queued', failure: null } : photo;
     const jobs = saved.jobs.map((job) => ({ ...job, photos: job.photos.map(requeued) }));
     expect(await readEverything(store)).toMatchObject({ ...saved, jobs });
-    expect(await listJobs(store, { search: 'zoe', status: null }, 10)).toMatchObject([
-      { clientName: 'Café Zoë' },
-    ]);
+    expect(await listJobs(store, { search: 'zoe', status: null }, 10)).toMatchObject(
+      jobs.filter(({ job }) => job.clientName === 'Café Zoë').map(({ job: { id } }) => ({ id })),
+    );
     for (const path of container.filesIn(documents))
       expect([path, stored(path).equals(fs.readFileSync(join(documents, path)))]).toEqual([path, true]);
   });
@@ -85,6 +87,12 @@ test('app-database-3 keeps the time at which the server received each photo', as
   );
 });
 
+test('app-database-4 tells of the import that was cut short', async () => {
+  expect(await openFixture('app-database-4')).toEqual([
+    { added: 0, skipped: [expect.stringContaining('meter.jpg')] },
+  ]);
+});
+
 describe('the data of release 1.0.0', () => {
   beforeEach(() => openFixture('app-database-2'));
 
@@ -112,7 +120,7 @@ describe('the data of release 1.0.0', () => {
     const frozen = read(fs.readFileSync(fixturePath('export-1/export.zip')));
     expect([frozen.data.jobs.length, Object.keys(frozen.files).length]).toEqual([5, 16]);
 
-    await exportEverything(store, () => {});
+    await exportEverything(store);
     expect(read(sheet.shared[0].bytes)).toMatchObject({
       files: frozen.files,
       data: { ...frozen.data, exportedAt: expect.any(String) },

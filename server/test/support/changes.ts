@@ -43,6 +43,7 @@ export const jobChange = (details = {}) =>
     currency: 'USD',
     status: 'reported',
     createdAt: 1,
+    repeatedCaptions: [],
     ...details,
   });
 
@@ -64,6 +65,7 @@ export const photoChange = (job, details = {}) =>
     phase: 'before',
     caption: '',
     order: 1,
+    beforeId: null,
     width: 1920,
     height: 2560,
     createdAt: 1,

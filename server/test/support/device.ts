@@ -75,13 +75,13 @@ export async function openDevice(url, { now = Date.now, newId = randomUUID, docu
     },
 
     /** A photo as the stamp queue leaves it. */
-    async addPhoto(jobId) {
+    async addPhoto(jobId, details) {
       const { store } = device;
       const id = newId();
       for (const key of photoKeys(id)) stored.set(mediaPath(key), bytesFor(key));
       await store.database.write(async (db) => {
         await db.insert(photos).values({
-          ...photoChange({ id: jobId }).data,
+          ...photoChange({ id: jobId }, details).data,
           id,
           localUri: '',
           state: 'queued',

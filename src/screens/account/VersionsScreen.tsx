@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
-import { differingFields } from '@/core/sync/differences';
 import type { DeviceContent } from '@/core/sync/merge';
 import { AppText } from '@/src/components/AppText';
 import { Badge } from '@/src/components/Badge';
@@ -16,6 +15,7 @@ import { usePreferences } from '@/src/context/PreferencesContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useAttempt } from '@/src/hooks/useTask';
+import { describeVersion } from '@/src/services/sync/describeVersion';
 import {
   discardVersion,
   listVersions,
@@ -31,22 +31,20 @@ const REASONS = {
   setAside: 'Set aside when another version was chosen.',
 };
 
-function Side({
-  title,
-  shown,
-  other,
-}: {
+interface SideProps extends Pick<VersionPair, 'photos'> {
   title: string;
   shown: DeviceContent | undefined;
   other: DeviceContent | undefined;
-}) {
+}
+
+function Side({ title, shown, other, photos }: SideProps) {
   return (
     <View style={styles.side}>
       <AppText kind="label">{title}</AppText>
       {!shown || shown.deleted ? (
         <AppText>Deleted</AppText>
       ) : (
-        differingFields(shown, other).map(([label, value]) => (
+        describeVersion(shown, other, photos).map(([label, value]) => (
           <View key={label}>
             <AppText kind="fine">{label}</AppText>
             <AppText selectable>{value || '(blank)'}</AppText>
@@ -57,7 +55,7 @@ function Side({
   );
 }
 
-function VersionCard({ id, reason, content, current, clientName, keptAt }: VersionPair) {
+function VersionCard({ id, reason, content, current, clientName, keptAt, photos }: VersionPair) {
   const store = useStore();
   const { dateFormat } = usePreferences();
   const attempt = useAttempt('The version was not changed');
@@ -75,7 +73,7 @@ function VersionCard({ id, reason, content, current, clientName, keptAt }: Versi
       }
     >
       <AppText kind="hint">{REASONS[reason]}</AppText>
-      <Side title={isConflict ? 'This device' : 'Now'} shown={current} other={content} />
+      <Side title={isConflict ? 'This device' : 'Now'} shown={current} other={content} photos={photos} />
       {isConflict && (
         <Button
           label="Keep this device’s"
@@ -83,7 +81,12 @@ function VersionCard({ id, reason, content, current, clientName, keptAt }: Versi
           onPress={() => attempt(() => resolveConflict(store, id, 'mine'))}
         />
       )}
-      <Side title={isConflict ? 'Other device' : 'Kept version'} shown={content} other={current} />
+      <Side
+        title={isConflict ? 'Other device' : 'Kept version'}
+        shown={content}
+        other={current}
+        photos={photos}
+      />
       {isConflict ? (
         <Button
           label="Keep the other device’s"

@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 
 import { missingForReport, PHASES } from '@/core/jobs';
-import { jobDetailsSchema } from '@/core/records';
+import { isBlankJob, jobDetailsSchema } from '@/core/records';
 import { AppText } from '@/src/components/AppText';
 import { StatusBadge } from '@/src/components/Badge';
+import { Banner } from '@/src/components/Banner';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { Card } from '@/src/components/Card';
@@ -17,10 +18,12 @@ import { useStore } from '@/src/context/StoreContext';
 import { useSync } from '@/src/context/SyncContext';
 import { useAutosave } from '@/src/hooks/useAutosave';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
+import { useShareTask } from '@/src/hooks/useShareTask';
 import { useTask } from '@/src/hooks/useTask';
 import { useWarmTracker } from '@/src/hooks/useWarmTracker';
 import { deleteJob, updateJob } from '@/src/services/jobs/jobs';
 import { loadJobView, type JobView } from '@/src/services/jobs/jobView';
+import { repeatJob } from '@/src/services/jobs/repeatJob';
 import { shareJobPhotos } from '@/src/services/photos/sharePhotos';
 import { loadPortal } from '@/src/services/portal/portal';
 import type { Store } from '@/src/services/store/store';
@@ -41,7 +44,8 @@ function JobForm({
   const { showConfirm } = useDialogs();
   const { reachesServer } = useSync();
   const syncLabel = useSyncLabel(stored.syncState);
-  const sharing = useTask('The photos could not be shared');
+  const sharing = useShareTask('The photos could not be shared');
+  const repeating = useTask('The job could not be repeated');
   const deleting = useTask('The job could not be deleted');
   const jobId = stored.id;
   const form = useAutosave(stored, (changes, previousValues) =>
@@ -59,6 +63,11 @@ function JobForm({
   const openReport = async (generate: boolean) => {
     if (await form.flush()) navigation.navigate('Report', { jobId, generate });
   };
+
+  const repeat = () =>
+    repeating.run(async () => {
+      if (await form.flush()) navigation.replace('Job', { jobId: await repeatJob(store, jobId) });
+    });
 
   const linkNote = reachesServer
     ? ' Its link stops working.'
@@ -79,6 +88,13 @@ function JobForm({
   const footer = (
     <>
       <SaveFailure form={form} />
+      {sharing.busy && (
+        <Banner
+          tone="info"
+          message="Preparing the photos"
+          action={{ label: 'Cancel', onPress: sharing.cancel }}
+        />
+      )}
       {missing !== null && (
         <AppText kind="fine" centred>
           {missing}
@@ -137,9 +153,16 @@ function JobForm({
           disabled={photos.length === 0}
           busy={sharing.busy}
           progress={sharing.progress}
-          onPress={() => sharing.run((onProgress) => shareJobPhotos(store, job, onProgress))}
+          onPress={() => sharing.run((options) => shareJobPhotos(store, job, options))}
         />
       </ButtonRow>
+      <Button
+        label="Repeat job"
+        icon="repeat"
+        look="secondary"
+        disabled={isBlankJob(job) && photos.length === 0}
+        onPress={repeat}
+      />
       <Button label="Delete job" icon="trash-outline" look="quietDanger" onPress={confirmDelete} />
     </Page>
   );

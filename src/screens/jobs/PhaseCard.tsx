@@ -1,22 +1,28 @@
-import { inPhase, PHASE_NAMES, type Phase } from '@/core/jobs';
+import { memo, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PHASE_NAMES, type Phase } from '@/core/jobs';
 import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { Card } from '@/src/components/Card';
 import { PhotoStrip } from '@/src/components/PhotoStrip';
+import { stripItems } from '@/src/components/PhotoThumb';
+import { space, TARGET } from '@/src/config/theme';
 import { useStamping } from '@/src/context/StampContext';
 import { useStore } from '@/src/context/StoreContext';
-import { usePhotoActions } from '@/src/hooks/usePhotoActions';
 import { useTask } from '@/src/hooks/useTask';
 import { importFromLibrary } from '@/src/services/photos/importPhotos';
 import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
 import type { ScreenProps } from '@/src/types/routes';
 import type { Photo } from '@/src/types/rows';
 import { pluralize } from '@/src/utils/pluralize';
+import { UnderThumb } from './UnderThumb';
 import { WeakSpots } from './WeakSpots';
 
-const THUMB_SIZE = 96;
+const THUMB_HEIGHT = 132;
+const THUMBS_IN_VIEW = 3;
 
 interface Props extends Pick<ScreenProps<'Job'>, 'navigation'> {
   jobId: string;
@@ -25,12 +31,16 @@ interface Props extends Pick<ScreenProps<'Job'>, 'navigation'> {
   photos: Photo[];
 }
 
-export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
+/** Not drawn again for a keystroke in the editor. */
+export const PhaseCard = memo(function PhaseCard({ navigation, jobId, phase, photos }: Props) {
   const store = useStore();
   const { reportImport } = useStamping();
-  const { retry, confirmDelete } = usePhotoActions();
   const importing = useTask('The photos were not imported');
-  const own = inPhase(photos, phase);
+  const open = useCallback(
+    (photoId: string) => navigation.navigate('Photo', { jobId, photoId }),
+    [jobId, navigation],
+  );
+  const items = stripItems(photos, phase);
   const name = PHASE_NAMES[phase];
   const isFull = photos.length >= MAX_PHOTOS_PER_JOB;
 
@@ -40,16 +50,29 @@ export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
     );
 
   return (
-    <Card title={name} aside={<AppText kind="hint">{pluralize(own.length, 'photo')}</AppText>}>
-      {own.length > 0 && (
-        <PhotoStrip
-          photos={own}
-          size={THUMB_SIZE}
-          onOpen={({ id }) => navigation.navigate('Photo', { jobId, photoId: id })}
-          onRetry={retry}
-          onDelete={confirmDelete}
-        />
-      )}
+    <Card
+      title={name}
+      aside={
+        <>
+          <AppText kind="hint">{pluralize(items.length, 'photo')}</AppText>
+          {items.length > THUMBS_IN_VIEW && (
+            <Button
+              label="See all"
+              aria-label={`See all ${name} photos`}
+              look="quiet"
+              style={styles.seeAll}
+              onPress={() => navigation.navigate('AllPhotos', { jobId, phase })}
+            />
+          )}
+        </>
+      }
+    >
+      <PhotoStrip
+        items={items}
+        height={THUMB_HEIGHT}
+        onOpen={open}
+        renderUnder={(item) => <UnderThumb {...item} />}
+      />
       <WeakSpots phase={phase} photos={photos} />
       <ButtonRow>
         <Button
@@ -74,4 +97,8 @@ export function PhaseCard({ navigation, jobId, phase, photos }: Props) {
       {isFull && <AppText kind="hint">{JOB_IS_FULL}</AppText>}
     </Card>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  seeAll: { minHeight: TARGET, marginVertical: -space.md, marginEnd: -space.md },
+});

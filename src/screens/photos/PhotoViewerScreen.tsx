@@ -1,6 +1,7 @@
-import { useCallback } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
+import { inPhase } from '@/core/jobs';
 import { photoDetailsSchema } from '@/core/records';
 import { Banner } from '@/src/components/Banner';
 import { Button } from '@/src/components/Button';
@@ -8,65 +9,67 @@ import { ButtonRow } from '@/src/components/ButtonRow';
 import { Card } from '@/src/components/Card';
 import { Field, textInputs } from '@/src/components/Field';
 import { Loaded } from '@/src/components/Loaded';
+import { NotStamped } from '@/src/components/NotStamped';
 import { Page } from '@/src/components/Page';
 import { PhasePills } from '@/src/components/PhasePills';
 import { SaveFailure } from '@/src/components/SaveFailure';
-import { StoredImage } from '@/src/components/StoredImage';
-import { colors, radius } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
 import { useAutosave } from '@/src/hooks/useAutosave';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { usePhotoActions } from '@/src/hooks/usePhotoActions';
-import { useAttempt, useTask } from '@/src/hooks/useTask';
-import { loadJobView } from '@/src/services/jobs/jobView';
-import { photoName, setCaption, setPhase, shownPath, stripIndex } from '@/src/services/photos/photos';
+import { useShareTask } from '@/src/hooks/useShareTask';
+import { useAttempt } from '@/src/hooks/useTask';
+import { loadJobView, type JobView } from '@/src/services/jobs/jobView';
+import { movePhoto, setCaption, setPhase } from '@/src/services/photos/editPhoto';
+import { photoName, stripIndex } from '@/src/services/photos/photos';
 import { shareOnePhoto } from '@/src/services/photos/sharePhotos';
 import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
-import type { Job, Photo } from '@/src/types/rows';
+import type { Photo } from '@/src/types/rows';
+import { MatchCard } from './MatchCard';
+import { PhotoStage } from './PhotoStage';
 import { StampCard } from './StampCard';
 
-const MAX_SHARE_OF_SCREEN = 0.6;
-
-interface Props {
-  job: Job;
+interface Props extends Pick<JobView, 'job' | 'photos'> {
   photo: Photo;
-  index: number;
+  onShow(photoId: string): void;
   onDeleted(): void;
 }
 
-function PhotoDetails({ job, photo, index, onDeleted }: Props) {
+function PhotoDetails({ job, photos, photo, onShow, onDeleted }: Props) {
   const store = useStore();
-  const { height } = useWindowDimensions();
-  const { retry, confirmDelete } = usePhotoActions();
-  const sharing = useTask('The photo could not be shared');
+  const { confirmDelete } = usePhotoActions();
+  const sharing = useShareTask('The photo could not be shared');
   const attemptMove = useAttempt('The photo could not be moved');
   const form = useAutosave(photo, ({ caption = '' }, previousValues) =>
     setCaption(store, photo.id, caption, previousValues),
   );
+  const captionInput = textInputs(photoDetailsSchema, form)('caption');
+  const captionField = useRef<TextInput>(null);
+  const hasTyped = useRef(false);
+  const index = stripIndex(photo, photos);
   const name = photoName(photo.phase, index);
-  const isReady = photo.state === 'ready';
-  const shape = {
-    aspectRatio: isReady ? photo.width / photo.height : 1,
-    maxHeight: height * MAX_SHARE_OF_SCREEN,
+
+  // Whoever has just typed a caption is about to type the next.
+  const show = useCallback(
+    (photoId: string) => {
+      onShow(photoId);
+      if (hasTyped.current) captionField.current?.focus();
+      hasTyped.current = false;
+    },
+    [onShow],
+  );
+  const typeCaption = (text: string) => {
+    hasTyped.current = true;
+    captionInput.onChange(text);
   };
+  const move = (step: -1 | 1) => attemptMove(() => movePhoto(store, photo, step));
 
   return (
     <Page>
-      <StoredImage
-        path={shownPath(photo, 'stamped')}
-        fit="contain"
-        label={name}
-        style={[styles.photo, shape]}
-      />
+      <PhotoStage photo={photo} photos={photos} onShow={show} />
       {photo.state === 'queued' && <Banner tone="info" message="The stamp is being burned in." />}
-      {photo.state === 'failed' && (
-        <Banner
-          tone="danger"
-          message={`The photo is kept, but not yet stamped. ${photo.failure ?? ''}`}
-          action={{ label: 'Retry', onPress: () => retry(photo) }}
-        />
-      )}
+      {photo.state === 'failed' && <NotStamped photo={photo} />}
       <SaveFailure form={form} />
       <Card
         title={name}
@@ -77,17 +80,27 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
           />
         }
       >
-        <Field lines={2} {...textInputs(photoDetailsSchema, form)('caption')} />
+        <Field ref={captionField} lines={2} {...captionInput} onChange={typeCaption} />
+        <ButtonRow>
+          <Button label="Move earlier" look="secondary" disabled={index === 0} onPress={() => move(-1)} />
+          <Button
+            label="Move later"
+            look="secondary"
+            disabled={photo === inPhase(photos, photo.phase).at(-1)}
+            onPress={() => move(1)}
+          />
+        </ButtonRow>
       </Card>
-      <StampCard photo={photo} />
+      <MatchCard photo={photo} photos={photos} />
+      <StampCard key={photo.id} photo={photo} />
       <ButtonRow>
         <Button
           label="Share photo"
           icon="share-outline"
           look="secondary"
-          disabled={!isReady}
+          disabled={photo.state !== 'ready'}
           busy={sharing.busy}
-          onPress={() => sharing.run(() => shareOnePhoto(store, job, photo, index))}
+          onPress={() => sharing.run((options) => shareOnePhoto(store, job, photo, index, options))}
         />
         <Button
           label="Delete photo"
@@ -101,24 +114,15 @@ function PhotoDetails({ job, photo, index, onDeleted }: Props) {
 }
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'Photo'>) {
-  const { jobId, photoId } = route.params;
-  const query = useLiveQuery(
-    useCallback(
-      async (store: Store) => {
-        const view = await loadJobView(store, jobId);
-        const photo = view?.photos.find(({ id }) => id === photoId);
-        return view && photo ? { job: view.job, photo, index: stripIndex(photo, view.photos) } : null;
-      },
-      [jobId, photoId],
-    ),
+  const { jobId } = route.params;
+  const [photoId, setPhotoId] = useState(route.params.photoId);
+  const { data: view, error } = useLiveQuery(
+    useCallback((store: Store) => loadJobView(store, jobId), [jobId]),
   );
+  const photo = view?.photos.find(({ id }) => id === photoId) ?? null;
   return (
-    <Loaded query={query} subject="photo">
-      {(found) => <PhotoDetails {...found} onDeleted={navigation.goBack} />}
+    <Loaded query={{ data: view && photo && { ...view, photo }, error }} subject="photo">
+      {(found) => <PhotoDetails {...found} onShow={setPhotoId} onDeleted={navigation.goBack} />}
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: '100%', borderRadius: radius.control, backgroundColor: colors.cameraBar },
-});

@@ -12,6 +12,7 @@ import { COLUMN, space } from '@/src/config/theme';
 import { useStore } from '@/src/context/StoreContext';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useProGate } from '@/src/hooks/useProGate';
+import { useShareTask } from '@/src/hooks/useShareTask';
 import { useTask } from '@/src/hooks/useTask';
 import { queuePublish } from '@/src/services/portal/portal';
 import { shareReport } from '@/src/services/reports/pdfFile';
@@ -71,7 +72,7 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'Report'>
   const store = useStore();
   const query = useLiveQuery(useCallback((from: Store) => loadReportState(from, jobId), [jobId]));
   const generation = useGeneration(jobId, generate);
-  const sharing = useTask('The PDF could not be shared');
+  const sharing = useShareTask('The PDF could not be shared');
   const publishing = useTask('The link was not published');
   const asPro = useProGate(navigation);
   const generating = generation.progress !== null;
@@ -102,7 +103,7 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'Report'>
                 icon="share-outline"
                 disabled={!sendable}
                 busy={sharing.busy}
-                onPress={() => sharing.run(() => shareReport(store, jobId))}
+                onPress={() => sharing.run((options) => shareReport(store, jobId, options))}
               />
               <Button
                 label="Regenerate"

@@ -1,8 +1,10 @@
+import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { SettingsRow } from '@/src/components/SettingsRow';
 import { useAccount } from '@/src/context/AccountContext';
 import { useDialogs } from '@/src/context/DialogContext';
 import { useStore } from '@/src/context/StoreContext';
+import { useShareTask } from '@/src/hooks/useShareTask';
 import { useTask } from '@/src/hooks/useTask';
 import { loadSession } from '@/src/services/account/session';
 import { exportEverything } from '@/src/services/settings/exportData';
@@ -13,12 +15,12 @@ export function DataCard({ onErased }: { onErased(): void }) {
   const store = useStore();
   const { connection } = useAccount();
   const { showConfirm, showAlert } = useDialogs();
-  const exporting = useTask('The export failed');
+  const exporting = useShareTask('The export failed');
   const erasing = useTask('The data could not be deleted');
 
   const exportAll = () =>
-    exporting.run(async (onProgress) => {
-      const missing = await exportEverything(store, onProgress);
+    exporting.run(async (options) => {
+      const missing = await exportEverything(store, options);
       if (missing.length > 0)
         void showAlert(`${pluralize(missing.length, 'file')} missing from the export`, missing.join('\n'));
     });
@@ -66,6 +68,7 @@ export function DataCard({ onErased }: { onErased(): void }) {
         task={exporting}
         onPress={exportAll}
       />
+      {exporting.busy && <Button label="Cancel export" look="quiet" onPress={exporting.cancel} />}
       <SettingsRow
         icon="trash-outline"
         label="Delete all data"

@@ -24,6 +24,7 @@ export const jobs = sqliteTable('jobs', {
   status: text({ enum: JOB_STATUSES }).notNull().default('draft'),
   syncState: text({ enum: SYNC_STATES }).notNull().default('localOnly'),
   searchText: optionalText(),
+  repeatedCaptions: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   /** True until the user first returns to the list, which discards the job if it is still blank. */
   isNew: integer({ mode: 'boolean' }).notNull().default(false),
   createdAt: integer().notNull(),
@@ -57,6 +58,7 @@ export const photos = sqliteTable('photos', {
   jobLine: text(),
   caption: optionalText(),
   order: integer().notNull(),
+  beforeId: text(),
   /** The stamped copy's size; 0 until there is one. */
   width: integer().notNull().default(0),
   height: integer().notNull().default(0),

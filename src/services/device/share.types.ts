@@ -5,5 +5,5 @@ export interface SharedFile {
   mimeType: string;
 }
 
-/** Resolves when the share sheet returns, whether or not anything was sent. */
+/** Settles when the share sheet returns. Only a browser can tell that nothing was sent, with a `CancelledError`. */
 export type OpenShareSheet = (file: SharedFile) => Promise<void>;

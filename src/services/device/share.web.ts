@@ -1,3 +1,4 @@
+import { CancelledError } from '@/src/utils/errors';
 import { logError } from '@/src/utils/log';
 import type { OpenShareSheet } from './share.types';
 import { blobOf } from './web/blobs';
@@ -6,11 +7,12 @@ import { blobOf } from './web/blobs';
 export const openShareSheet: OpenShareSheet = async ({ uri, name, mimeType }) => {
   const files = [new File([await blobOf(uri)], name, { type: mimeType })];
   if (navigator.canShare?.({ files })) {
-    const returned = await navigator.share({ files }).then(
-      () => true,
-      (error: Error) => error.name === 'AbortError' || logError('Opening the share sheet', error),
-    );
-    if (returned) return;
+    try {
+      return await navigator.share({ files });
+    } catch (error) {
+      if (error instanceof Error && error.name === 'AbortError') throw new CancelledError();
+      logError('Opening the share sheet', error);
+    }
   }
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 };

@@ -3,8 +3,20 @@ import type { View } from 'react-native';
 
 import type { Size } from '@/core/geometry';
 
-/** The shape of the photos that the camera inside `viewfinder` takes, once it can take one. Null for a phone's 3:4. */
-export type MeasureFrame = (viewfinder: View) => Promise<Size | null>;
+export interface CameraAbilities {
+  /** The shape of its photos. Null for a phone's 3:4. */
+  frame: Size | null;
+  hasTorch: boolean;
+  hasZoom: boolean;
+  /** Whether the live view is a mirror image of what is saved. */
+  isMirrored: boolean;
+}
+
+/** Resolves once the camera inside `viewfinder` can take a photo. */
+export type InspectCamera = (viewfinder: View) => Promise<CameraAbilities>;
+
+/** expo-camera's `zoom` for a level from 0 to 1, such that equal steps look about equal. */
+export type ZoomSetting = (level: number) => number;
 
 export const SHOT_QUALITY = 0.92;
 

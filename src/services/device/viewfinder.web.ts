@@ -1,7 +1,13 @@
 import type { View } from 'react-native';
 
 import { nextFrame } from '@/src/utils/async';
-import { SHOT_QUALITY, type MeasureFrame, type CaptureJpeg } from './viewfinder.types';
+import {
+  SHOT_QUALITY,
+  type CameraAbilities,
+  type CaptureJpeg,
+  type InspectCamera,
+  type ZoomSetting,
+} from './viewfinder.types';
 import type { JpegRequest } from './web/jpegWorker';
 
 /** Started with the app, while there is still a network to fetch it from. */
@@ -23,11 +29,26 @@ const grab = (video: HTMLVideoElement) =>
     ? new VideoFrame(video)
     : createImageBitmap(video);
 
+function abilitiesOf(video: HTMLVideoElement): CameraAbilities {
+  const [track] = (video.srcObject as MediaStream).getVideoTracks();
+  const { torch, zoom } = (track?.getCapabilities() ?? {}) as { torch?: boolean; zoom?: object };
+  return {
+    frame: sizeOf(video),
+    hasTorch: Boolean(torch),
+    hasZoom: Boolean(zoom),
+    // expo-camera mirrors any camera that does not say that it faces away.
+    isMirrored: (track?.getSettings().facingMode ?? 'user') === 'user',
+  };
+}
+
+/** expo-camera does not pass on a zoom of 0, which would leave the last one in force. */
+export const zoomSetting: ZoomSetting = (level) => Math.max(level ** 2, Number.EPSILON);
+
 /** A browser calls its camera ready before it can shoot, and always reports 640 × 480. */
-export const measureFrame: MeasureFrame = async (viewfinder) => {
+export const inspectCamera: InspectCamera = async (viewfinder) => {
   const video = videoIn(viewfinder);
   while (video?.isConnected) {
-    if (canShoot(video)) return sizeOf(video);
+    if (canShoot(video)) return abilitiesOf(video);
     await nextFrame();
   }
   throw new Error('The camera closed before it was ready.');

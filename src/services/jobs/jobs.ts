@@ -15,13 +15,21 @@ import { searchTextOf } from './searchText';
 
 export type JobChanges = Partial<JobDetails & Pick<Job, 'amountDraft'>>;
 
-export async function createJob({ database, now, newId }: Store, currency: string): Promise<string> {
+export async function insertJob(
+  db: Sql,
+  { now, newId }: Store,
+  values: Partial<Job> & Pick<Job, 'currency'>,
+): Promise<string> {
   const id = newId();
-  await database.write((db) =>
-    db.insert(jobs).values({ id, currency, isNew: true, createdAt: now(), updatedAt: now() }),
-  );
+  const createdAt = now();
+  // Sync holds back a new job for as long as these two are equal.
+  const updatedAt = isBlankJob(values) ? createdAt : createdAt + 1;
+  await db.insert(jobs).values({ ...values, id, isNew: true, createdAt, updatedAt });
   return id;
 }
+
+export const createJob = (store: Store, currency: string): Promise<string> =>
+  store.database.write((db) => insertJob(db, store, { currency }));
 
 /** Null once the job is deleted. */
 export async function selectJob(db: Sql, id: string): Promise<Job | null> {

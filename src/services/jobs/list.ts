@@ -25,7 +25,8 @@ export interface JobSummary extends Pick<
 const shownPhotos = sql.raw(
   `from photos where photos.jobId = jobs.id and photos.deletedAt is null and state <> 'pending'`,
 );
-const countOf = (phase: Phase) => sql<number>`(select count(*) ${shownPhotos} and phase = ${phase})`;
+const countOf = (phase: Phase) =>
+  sql<number>`(select count(*) ${shownPhotos} and phase = ${phase})`.as(phase);
 const cover = sql<
   string | null
 >`(select photos.id ${shownPhotos} and state = 'ready' order by phase, "order" limit 1)`;

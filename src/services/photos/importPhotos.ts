@@ -11,16 +11,13 @@ import { pluralize } from '@/src/utils/pluralize';
 import { loadPreferences } from '../settings/preferences';
 import type { Store } from '../store/store';
 import { isCameraFormat } from './bitmaps';
+import { whileImporting, type ImportOutcome } from './interruptedImports';
 import { makeOriginal } from './original';
 import { pendingImport, type JobPhase } from './pendingImport';
 import { pickerError, pickFiles, withPickedFile, type PickedFile } from './picker';
 import { savePhoto, JOB_IS_FULL, countFreePhotoSlots } from './savePhoto';
 
-export interface ImportOutcome {
-  added: number;
-  /** One sentence for each file that was left out, or for all that a limit left out. */
-  skipped: string[];
-}
+type Picked = PickedFile & { photoId: string; name: string };
 
 /** One file can be read while another is decoded and a third is encoded. */
 const READ_AT_ONCE = 3;
@@ -38,10 +35,10 @@ const readImport = ({ files }: Store, file: PickedFile, dateFormat: DateFormat) 
     };
   });
 
-async function importFiles(
+async function saveEach(
   store: Store,
   jobPhase: JobPhase,
-  picked: PickedFile[],
+  picked: Picked[],
   onProgress?: (fraction: number) => void,
 ): Promise<ImportOutcome> {
   const { dateFormat } = await loadPreferences(store);
@@ -60,12 +57,10 @@ async function importFiles(
         continue;
       }
       const { facts, source } = await read(index, Math.min(slots, READ_AT_ONCE));
-      await savePhoto(store, jobPhase, facts, Promise.resolve(source));
+      await savePhoto(store, { ...jobPhase, id: file.photoId }, facts, Promise.resolve(source));
       outcome.added += 1;
     } catch (error) {
-      outcome.skipped.push(
-        `${file.fileName ?? `Photo ${index + 1}`}: ${logAndDescribe('Importing a photo', error)}`,
-      );
+      outcome.skipped.push(`${file.name}: ${logAndDescribe('Importing a photo', error)}`);
     } finally {
       store.files.discardTemporary(file.uri);
     }
@@ -77,6 +72,21 @@ async function importFiles(
     outcome.skipped.push(`${pluralize(overLimit, 'photo')} skipped. ${limit}`);
   }
   return outcome;
+}
+
+function importFiles(
+  store: Store,
+  jobPhase: JobPhase,
+  chosen: PickedFile[],
+  onProgress?: (fraction: number) => void,
+): Promise<ImportOutcome> {
+  const picked = chosen.map((file, index) => ({
+    ...file,
+    photoId: store.newId(),
+    name: file.fileName ?? `Photo ${index + 1}`,
+  }));
+  const files = picked.map(({ photoId, name }) => ({ photoId, name }));
+  return whileImporting(store, { ...jobPhase, files }, () => saveEach(store, jobPhase, picked, onProgress));
 }
 
 /** Lets the user choose photos, and queues each for stamping with the time and place in its own file. */

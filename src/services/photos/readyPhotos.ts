@@ -1,24 +1,26 @@
 import type { PhotoCopy } from '@/core/photoCopies';
 import type { Photo } from '@/src/types/rows';
-import { UserError } from '@/src/utils/errors';
+import { stopIfCancelled, UserError } from '@/src/utils/errors';
 import { photoPath } from '../store/paths';
 import type { Store } from '../store/store';
 import { addMissingFingerprints } from './fingerprints';
-import { listPhotos, photoName, stripIndex } from './photos';
+import { listPhotos, nameAmong } from './photos';
 
-const namesOf = (some: Photo[], all: Photo[]) =>
-  some.map((photo) => photoName(photo.phase, stripIndex(photo, all))).join(', ');
+const namesOf = (some: Photo[], all: Photo[]) => some.map((photo) => nameAmong(photo, all)).join(', ');
 
 /** A job's photos, once all have their stamps and fingerprints. Names those that could not be stamped. */
 export async function waitForStamps(
   store: Store,
   jobId: string,
   onProgress?: (done: number, total: number) => void,
+  signal?: AbortSignal,
 ): Promise<Photo[]> {
   let wake = () => {};
   const unsubscribe = store.database.subscribe(() => wake());
+  signal?.addEventListener('abort', () => wake());
   try {
     for (;;) {
+      stopIfCancelled(signal);
       const changed = new Promise<void>((resolve) => (wake = resolve));
       await addMissingFingerprints(store, { jobId });
       const all = await listPhotos(store, jobId);

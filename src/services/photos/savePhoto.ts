@@ -2,6 +2,7 @@ import { and, count, eq, isNull } from 'drizzle-orm';
 
 import { MAX_PHOTOS_PER_JOB } from '@/core/limits';
 import type { StampFacts } from '@/core/stamp/facts';
+import type { Photo } from '@/src/types/rows';
 import { errorMessage, UserError } from '@/src/utils/errors';
 import { logAs } from '@/src/utils/log';
 import type { Sql } from '../database/database';
@@ -13,6 +14,9 @@ import type { JobPhase } from './pendingImport';
 import { lastInJob } from './photos';
 
 export const JOB_IS_FULL = `A job holds at most ${MAX_PHOTOS_PER_JOB} photos.`;
+
+/** Where a photo goes, and what it is given from the start. */
+export type NewPhoto = JobPhase & Partial<Pick<Photo, 'id' | 'caption' | 'beforeId'>>;
 
 /** How many more photos the job can take. */
 export async function countFreePhotoSlots(db: Sql, jobId: string): Promise<number> {
@@ -26,7 +30,7 @@ export async function countFreePhotoSlots(db: Sql, jobId: string): Promise<numbe
 function insertPendingRow(
   { database, now }: Store,
   id: string,
-  { jobId, phase }: JobPhase,
+  { jobId, phase, caption, beforeId }: NewPhoto,
   facts: StampFacts,
 ): Promise<void> {
   return database.writeQuietly(async (db) => {
@@ -36,6 +40,8 @@ function insertPendingRow(
       id,
       jobId,
       phase,
+      caption,
+      beforeId,
       localUri: incomingPath(id),
       state: 'pending',
       order: lastInJob(jobId),
@@ -59,13 +65,13 @@ function finishPendingRow({ database }: Store, id: string, hasFile: boolean): Pr
  */
 export async function savePhoto(
   store: Store,
-  jobPhase: JobPhase,
+  photo: NewPhoto,
   facts: StampFacts,
   file: Promise<string | Original>,
 ): Promise<string> {
-  const id = store.newId();
+  const id = photo.id ?? store.newId();
   const path = incomingPath(id);
-  const inserted = insertPendingRow(store, id, jobPhase, facts);
+  const inserted = insertPendingRow(store, id, photo, facts);
   try {
     const [source] = await Promise.all([file, inserted]);
     await (typeof source === 'string'

@@ -14,9 +14,8 @@ import type { Store } from '../store/store';
 import { withPicture } from './bitmaps';
 import { sampleOf } from './captureChecks';
 import { requireUri } from './drawing';
-import type { JobPhase } from './pendingImport';
-import { deletePhoto } from './photos';
-import { savePhoto } from './savePhoto';
+import { deletePhoto } from './editPhoto';
+import { savePhoto, type NewPhoto } from './savePhoto';
 
 const CAMERA_TIMEOUT_MS = 15_000;
 /** A JPEG of one colour is smaller than this, and a usual photo several times larger. */
@@ -52,14 +51,14 @@ async function isBlackFrame({ files }: Store, id: string, { width, height }: Siz
 /** Takes one picture and saves it. The caller starts one at a time, and keeps stamping paused meanwhile. */
 export async function takePhoto(
   store: Store,
-  jobPhase: JobPhase,
+  photo: NewPhoto,
   facts: StampFacts,
   ...camera: Camera
 ): Promise<string> {
   const shot = capture(camera);
   const id = await savePhoto(
     store,
-    jobPhase,
+    photo,
     facts,
     shot.then(({ uri }) => uri),
   );

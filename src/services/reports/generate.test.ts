@@ -8,7 +8,7 @@ import { connectionTo } from '@/tests/support/sqlite';
 import { openDatabase } from '../database/database';
 import { photos, reports } from '../database/schema';
 import { createJob, deleteJob, updateJob } from '../jobs/jobs';
-import { deletePhoto, setCaption, setPhase } from '../photos/photos';
+import { deletePhoto, setCaption, setPhase } from '../photos/editPhoto';
 import { saveBusinessProfile } from '../settings/profile';
 import { generateReport } from './generate';
 import { shareReport } from './pdfFile';

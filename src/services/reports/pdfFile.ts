@@ -1,6 +1,6 @@
 import { UserError } from '@/src/utils/errors';
 import { markShared } from '../jobs/jobs';
-import { shareFile } from '../sharing/shareFiles';
+import { shareFile, type ShareOptions } from '../sharing/shareFiles';
 import type { Store } from '../store/store';
 import { loadReportState } from './reports';
 
@@ -16,18 +16,14 @@ export async function readPdfBase64(store: Store, pdfUri: string): Promise<strin
 }
 
 /** Opens the share sheet on the job's report, which must be up to date. */
-export async function shareReport(store: Store, jobId: string): Promise<void> {
+export async function shareReport(store: Store, jobId: string, options?: ShareOptions): Promise<void> {
   const state = await loadReportState(store, jobId);
   if (!state?.report) throw new UserError('Generate the report before sharing it.');
   if (state.stale) throw new UserError('This report is out of date. Regenerate it before sharing.');
 
   const { pdfUri, snapshot } = state.report;
   await requirePdf(store, pdfUri);
-  await shareFile(store, pdfUri, {
-    subject: snapshot.job.clientName,
-    date: snapshot.job.createdAt,
-    suffix: 'report',
-    extension: 'pdf',
-  });
+  const { clientName: subject, createdAt: date } = snapshot.job;
+  await shareFile(store, pdfUri, { subject, date, suffix: 'report', extension: 'pdf' }, options);
   await markShared(store, jobId);
 }

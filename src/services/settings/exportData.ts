@@ -12,7 +12,7 @@ import { addMissingFingerprints } from '../photos/fingerprints';
 import { selectPhotosByJob } from '../photos/photos';
 import { photoEntries } from '../photos/sharePhotos';
 import { withoutStamping } from '../photos/stampLock';
-import { shareArchive } from '../sharing/shareFiles';
+import { shareArchive, type ShareOptions } from '../sharing/shareFiles';
 import { nameOf } from '../store/paths';
 import type { Store } from '../store/store';
 import { selectProfile } from './profile';
@@ -81,7 +81,7 @@ async function gather({ database }: Store) {
 }
 
 /** Shares a ZIP of every job, photo and report. Gives the names of files that were missing from the device. */
-export function exportEverything(store: Store, onProgress: (fraction: number) => void): Promise<string[]> {
+export function exportEverything(store: Store, options?: ShareOptions): Promise<string[]> {
   return withoutStamping(async () => {
     await addMissingFingerprints(store);
     const { profile, described } = await gather(store);
@@ -104,7 +104,7 @@ export function exportEverything(store: Store, onProgress: (fraction: number) =>
       store,
       entries,
       { subject: 'Job Documentation', date: store.now(), suffix: 'export' },
-      onProgress,
+      options,
     );
     return missingFiles;
   });

@@ -8,12 +8,15 @@ export interface Preferences {
   dateFormat: DateFormat;
   /** Whether a shot's band names the business and the job's address. */
   stampsJobLine: boolean;
+  /** Whether the After camera offers each Before photo to match. */
+  matchesBefore: boolean;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
   units: 'metres',
   dateFormat: DATE_FORMATS[0],
   stampsJobLine: false,
+  matchesBefore: false,
 };
 const chosen = defineSetting<Partial<Preferences>>('preferences');
 

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 
 import { safeFileName } from '@/core/fileNames';
 import { MEDIA_TYPES } from '@/core/wire/media';
+import { stopIfCancelled } from '@/src/utils/errors';
 import { openShareSheet } from '../device/share';
 import { scratchPath } from '../store/paths';
 import type { Store } from '../store/store';
@@ -22,10 +23,19 @@ export interface ShareName {
 
 export type ArchiveEntry = { name: string } & ({ path: string } | { text: string });
 
+export interface ShareOptions {
+  onProgress?(fraction: number): void;
+  /** Once it is aborted, the work stops with a `CancelledError` and no share sheet opens. */
+  signal?: AbortSignal;
+  /** Called when the file is ready. If it throws, nothing is shared. */
+  lastCheck?(): Promise<void>;
+}
+
 /** The sheet shows a file under its name on disk. The copy stays until the next launch, as its receiver may read it late. */
 async function share(
   { files }: Store,
   parts: ShareName,
+  { signal, lastCheck }: ShareOptions,
   make: (path: string) => Promise<void>,
 ): Promise<void> {
   const name = `${safeFileName(parts.subject)} ${format(parts.date, 'yyyy-MM-dd')} ${parts.suffix}.${parts.extension}`;
@@ -33,11 +43,23 @@ async function share(
   await make(path);
   const uri = await files.uriOf(path);
   if (uri === null) throw new Error('The file to share could not be written.');
+  try {
+    await lastCheck?.();
+    stopIfCancelled(signal);
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
   await openShareSheet({ uri, name, mimeType: MEDIA_TYPES[parts.extension] });
 }
 
-export function shareFile(store: Store, path: string, name: ShareName): Promise<void> {
-  return share(store, name, (target) => store.files.copy(path, target));
+export function shareFile(
+  store: Store,
+  path: string,
+  name: ShareName,
+  options: ShareOptions = {},
+): Promise<void> {
+  return share(store, name, options, (target) => store.files.copy(path, target));
 }
 
 async function* inChunks(bytes: Uint8Array) {
@@ -50,7 +72,7 @@ export function shareArchive(
   store: Store,
   entries: ArchiveEntry[],
   name: Omit<ShareName, 'extension'>,
-  onProgress?: (share: number) => void,
+  options: ShareOptions = {},
 ): Promise<void> {
   const read = async (entry: ArchiveEntry) => ({
     name: entry.name,
@@ -60,11 +82,12 @@ export function shareArchive(
   });
   async function* contents() {
     for (let first = 0; first < entries.length; first += ENTRIES_AT_ONCE) {
-      onProgress?.(first / entries.length);
+      stopIfCancelled(options.signal);
+      options.onProgress?.(first / entries.length);
       yield* await Promise.all(entries.slice(first, first + ENTRIES_AT_ONCE).map(read));
     }
   }
-  return share(store, { ...name, extension: 'zip' }, (target) =>
+  return share(store, { ...name, extension: 'zip' }, options, (target) =>
     store.files.writeStream(target, makeZip(contents())),
   );
 }

@@ -5,7 +5,8 @@ import { logAs } from '@/src/utils/log';
 import { openDatabase } from '../database/database';
 import { deviceFiles } from '../device/files';
 import { addMissingFingerprints } from '../photos/fingerprints';
-import { resumeImport, type ImportOutcome } from '../photos/importPhotos';
+import { resumeImport } from '../photos/importPhotos';
+import { takeInterruptedImports, type ImportOutcome } from '../photos/interruptedImports';
 import { recoverPendingPhotos } from '../photos/savePhoto';
 import { requeueFailedStamps } from '../photos/stampQueue';
 import { finishErasing } from '../settings/erase';
@@ -27,11 +28,12 @@ export async function openStore(): Promise<Store> {
   return store;
 }
 
-/** The launch work that the first screen need not wait for. Gives the outcome of an import that it resumed. */
-export async function finishLaunch(store: Store): Promise<ImportOutcome | null> {
-  const outcome = await resumeImport(store);
+/** The launch work that the first screen need not wait for. Gives the outcomes of the last run's imports. */
+export async function finishLaunch(store: Store): Promise<ImportOutcome[]> {
+  const interrupted = await takeInterruptedImports(store).catch(logAs('Looking for interrupted imports'));
+  const resumed = await resumeImport(store);
   await purge(store).catch(logAs('Purging'));
-  // This reads every old photo once, so the outcome does not wait for it.
+  // This reads every old photo once, so the outcomes do not wait for it.
   addMissingFingerprints(store).catch(logAs('Adding fingerprints'));
-  return outcome;
+  return [...(interrupted ?? []), ...(resumed ? [resumed] : [])];
 }

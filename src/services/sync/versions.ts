@@ -2,10 +2,11 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import { hasSameContent, type DeviceContent } from '@/core/sync/merge';
 import { keyOf } from '@/core/wire/sync';
-import type { Version } from '@/src/types/rows';
+import type { Photo, Version } from '@/src/types/rows';
 import type { Sql } from '../database/database';
 import { jobs } from '../database/schema';
 import { syncRecords, versions } from '../database/syncSchema';
+import { selectPhotos } from '../photos/photos';
 import type { Store } from '../store/store';
 import { readLocalRecords, writeLocalRecords } from './localRecords';
 import { applyRemoteRecords, type DeviceRecord } from './remoteRecords';
@@ -18,6 +19,8 @@ export interface VersionPair extends Version {
   clientName: string | null;
   /** The version in use on this device. */
   current: DeviceContent | undefined;
+  /** For a photo: all of its job's. */
+  photos: Photo[];
 }
 
 /** Conflicts first, then the newest. */
@@ -33,10 +36,15 @@ export function listVersions({ database }: Store): Promise<VersionPair[]> {
       db,
       rows.map(({ version }) => version.content),
     );
+    const photosByJob = new Map<string | null, Photo[]>();
+    for (const { content, jobId } of rows.map(({ version }) => version))
+      if (content.kind === 'photo' && jobId && !photosByJob.has(jobId))
+        photosByJob.set(jobId, await selectPhotos(db, jobId));
     return rows.map(({ version, clientName }) => ({
       ...version,
       clientName,
       current: current.get(keyOf(version.content)),
+      photos: photosByJob.get(version.jobId) ?? [],
     }));
   });
 }

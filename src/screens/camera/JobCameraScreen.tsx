@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -8,22 +8,31 @@ import { Banner } from '@/src/components/Banner';
 import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { PhasePills } from '@/src/components/PhasePills';
-import { colors, space } from '@/src/config/theme';
-import { useLiveQuery } from '@/src/hooks/useLiveQuery';
+import { PhotoStepper } from '@/src/components/PhotoStepper';
+import { stripItems } from '@/src/components/PhotoThumb';
+import { PillButton } from '@/src/components/PillButton';
+import { colors, COLUMN, space } from '@/src/config/theme';
+import { useJobPhotos } from '@/src/hooks/useJobPhotos';
 import { useWarmTracker } from '@/src/hooks/useWarmTracker';
-import { listPhotos, photoName } from '@/src/services/photos/photos';
+import { nameAmong } from '@/src/services/photos/photos';
 import { JOB_IS_FULL } from '@/src/services/photos/savePhoto';
-import type { Store } from '@/src/services/store/store';
 import type { ScreenProps } from '@/src/types/routes';
+import type { Photo } from '@/src/types/rows';
 import { logAndDescribe } from '@/src/utils/errors';
+import { CaptionButton } from './CaptionButton';
+import { CaptionSuggestions } from './CaptionSuggestions';
 import { ShutterBar, type Flash } from './ShutterBar';
 import { Tray } from './Tray';
 import { TrayPreview } from './TrayPreview';
 import { useCameraAccess } from './useCameraAccess';
+import { useMatching } from './useMatching';
+import { useCaptionSuggestions, useShotCaption } from './useShotCaption';
 import { useShotFacts } from './useShotFacts';
 import { useShutter } from './useShutter';
 import { useSystemSettings } from './useSystemSettings';
 import { Viewfinder } from './Viewfinder';
+
+const NO_PHOTOS: Photo[] = [];
 
 function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
   const { jobId } = route.params;
@@ -35,13 +44,14 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
   const [previewId, setPreviewId] = useState<string | null>(null);
   const [starts, setStarts] = useState(1);
   const { factsNow, isLoaded } = useShotFacts(tracker, jobId);
-  const { camera, view, blink, shoot, busy } = useShutter(factsNow, { jobId, phase }, () => {
+  const { camera, view, blink, shoot, busy } = useShutter(factsNow, () => {
     setReady(false);
     setStarts((count) => count + 1);
   });
-  const { data: photos = [] } = useLiveQuery(
-    useCallback((store: Store) => listPhotos(store, jobId), [jobId]),
-  );
+  const { data: photos = NO_PHOTOS } = useJobPhotos(jobId);
+  const matching = useMatching(phase, photos);
+  const [caption, setCaption] = useShotCaption(matching.target);
+  const suggestions = useCaptionSuggestions(jobId, photos);
 
   useEffect(() => {
     void tracker.askPermission();
@@ -59,6 +69,14 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
     <View style={styles.fill}>
       <View style={[styles.top, preview && styles.covered]}>
         <PhasePills look="camera" value={phase} onChange={setPhase} />
+        {matching.isOffered && (
+          <PillButton
+            label="Match Before"
+            isOn={matching.isOn}
+            onPress={matching.toggle}
+            style={styles.match}
+          />
+        )}
       </View>
       {failure === null ? (
         <Viewfinder
@@ -68,6 +86,9 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
           tracker={tracker}
           factsNow={factsNow}
           flash={flash}
+          target={
+            matching.target && stripItems(photos, 'before').find(({ photo }) => photo === matching.target)
+          }
           blink={blink}
           covered={preview !== undefined}
           onReady={() => setReady(true)}
@@ -83,22 +104,33 @@ function LiveCamera({ navigation, route }: ScreenProps<'Camera'>) {
         </View>
       )}
       <View style={[styles.bottom, preview && styles.covered]}>
-        {isFull && <Banner tone="warning" message={JOB_IS_FULL} />}
+        {isFull ? (
+          <Banner tone="warning" message={JOB_IS_FULL} />
+        ) : (
+          <View style={styles.captions}>
+            <CaptionButton caption={caption} suggestions={suggestions} onChange={setCaption} />
+            {matching.isOn ? (
+              <PhotoStepper label={matching.count} onStep={matching.step} />
+            ) : (
+              <CaptionSuggestions
+                suggestions={suggestions}
+                lastUsed={tray.at(-1)?.caption}
+                onChoose={setCaption}
+              />
+            )}
+          </View>
+        )}
         <Tray photos={photos} phase={phase} onOpen={setPreviewId} />
         <ShutterBar
           flash={flash}
-          canShoot={ready && isLoaded && !busy && !isFull}
+          canShoot={ready && isLoaded && photos !== NO_PHOTOS && !busy && !isFull}
           onFlash={setFlash}
-          onShoot={shoot}
+          onShoot={() => shoot({ jobId, phase, caption, beforeId: matching.target?.id }, matching.onShot)}
           onDone={navigation.goBack}
         />
       </View>
       {preview && (
-        <TrayPreview
-          photo={preview}
-          name={photoName(phase, tray.indexOf(preview))}
-          onClose={() => setPreviewId(null)}
-        />
+        <TrayPreview photo={preview} name={nameAmong(preview, photos)} onClose={() => setPreviewId(null)} />
       )}
     </View>
   );
@@ -132,7 +164,21 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Out of the way of screen readers and the Tab key while the preview is in front.
   covered: { display: 'none' },
-  top: { alignItems: 'center', paddingVertical: space.sm },
+  top: {
+    ...COLUMN,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+  },
+  match: { flexShrink: 1 },
+  captions: { ...COLUMN, flexDirection: 'row', gap: space.sm },
   failure: { flex: 1, justifyContent: 'center', padding: space.lg },
-  bottom: { gap: space.md, padding: space.md, backgroundColor: colors.cameraBar },
+  bottom: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.cameraBar,
+  },
 });

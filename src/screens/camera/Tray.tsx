@@ -1,11 +1,11 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { inPhase, PHASE_NAMES, type Phase } from '@/core/jobs';
+import { PHASE_NAMES, type Phase } from '@/core/jobs';
 import { AppText } from '@/src/components/AppText';
 import { PhotoStrip } from '@/src/components/PhotoStrip';
+import { stripItems } from '@/src/components/PhotoThumb';
 import { colors } from '@/src/config/theme';
-import { usePhotoActions } from '@/src/hooks/usePhotoActions';
 import type { Photo } from '@/src/types/rows';
 
 const THUMB_SIZE = 60;
@@ -19,11 +19,9 @@ interface Props {
 
 /** The camera's thumbnails. They are not drawn again for the shutter's sake, so a full tray does not slow a shot. */
 export const Tray = memo(function Tray({ photos, phase, onOpen }: Props) {
-  const { retry } = usePhotoActions();
-  const open = useCallback(({ id }: Photo) => onOpen(id), [onOpen]);
-  const own = inPhase(photos, phase);
-  return own.length > 0 ? (
-    <PhotoStrip key={phase} photos={own} size={THUMB_SIZE} startAtEnd onOpen={open} onRetry={retry} />
+  const items = stripItems(photos, phase);
+  return items.length > 0 ? (
+    <PhotoStrip key={phase} items={items} height={THUMB_SIZE} startAtEnd onOpen={onOpen} />
   ) : (
     <View style={styles.empty}>
       <AppText kind="hint" color={colors.hairline} centred>{`No ${PHASE_NAMES[phase]} photos yet`}</AppText>

@@ -5,15 +5,17 @@ import { stampLines } from '@/core/stamp/text';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
-import { StoredImage } from '@/src/components/StoredImage';
+import { useDoubleTapGuard } from '@/src/components/DoubleTapGuard';
+import { NotStamped } from '@/src/components/NotStamped';
+import { ZoomablePhotos } from '@/src/components/ZoomablePhotos';
 import { colors, COLUMN, space } from '@/src/config/theme';
 import { usePhotoActions } from '@/src/hooks/usePhotoActions';
-import { shownPath } from '@/src/services/photos/photos';
 import type { Photo } from '@/src/types/rows';
 
 /** Lies over the camera, which stays open beneath it. */
 export function TrayPreview({ photo, name, onClose }: { photo: Photo; name: string; onClose(): void }) {
   const { confirmDelete } = usePhotoActions();
+  useDoubleTapGuard();
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -29,11 +31,12 @@ export function TrayPreview({ photo, name, onClose }: { photo: Photo; name: stri
       <AppText kind="title" color={colors.white} centred role="heading" aria-level={2}>
         {name}
       </AppText>
-      <StoredImage path={shownPath(photo, 'stamped')} fit="contain" label={name} style={styles.photo} />
+      <ZoomablePhotos shown={[photo]} nameOf={() => name} style={styles.photo} />
       <AppText kind="label" color={colors.white} centred>
         {stampLines(photo).join('\n')}
       </AppText>
       <View style={styles.actions}>
+        {photo.state === 'failed' && <NotStamped photo={photo} />}
         <ButtonRow>
           <Button
             label="Delete"
@@ -56,5 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.black,
   },
   photo: { flex: 1 },
-  actions: { ...COLUMN, paddingHorizontal: space.lg },
+  actions: { ...COLUMN, gap: space.md, paddingHorizontal: space.lg },
 });

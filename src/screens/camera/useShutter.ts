@@ -7,7 +7,7 @@ import { Animated, type View } from 'react-native';
 import { useStamping } from '@/src/context/StampContext';
 import { useStore } from '@/src/context/StoreContext';
 import { useTask } from '@/src/hooks/useTask';
-import type { JobPhase } from '@/src/services/photos/pendingImport';
+import type { NewPhoto } from '@/src/services/photos/savePhoto';
 import { CameraStoppedError, takePhoto } from '@/src/services/photos/takePhoto';
 import { logAs } from '@/src/utils/log';
 import type { FactsNow } from './useShotFacts';
@@ -16,7 +16,7 @@ const BLINK_MS = 90;
 /** Stamping waits this long after a shot, so that it does not slow the next one of a burst. */
 const QUIET_MS = 700;
 
-export function useShutter(factsNow: FactsNow, jobPhase: JobPhase, restartCamera: () => void) {
+export function useShutter(factsNow: FactsNow, restartCamera: () => void) {
   const store = useStore();
   const navigation = useNavigation();
   const { pauseDuring } = useStamping();
@@ -37,20 +37,22 @@ export function useShutter(factsNow: FactsNow, jobPhase: JobPhase, restartCamera
     [navigation],
   );
 
-  const shoot = () =>
+  /** The shutter is ready again only after `onSaved`. */
+  const shoot = (photo: NewPhoto, onSaved: (id: string) => Promise<void>) =>
     run(async () => {
       if (!camera.current || !view.current) return;
       const facts = factsNow();
-      const shot = pauseDuring(takePhoto(store, jobPhase, facts, camera.current, view.current), QUIET_MS);
+      const shot = pauseDuring(takePhoto(store, photo, facts, camera.current, view.current), QUIET_MS);
       saving.current = Promise.allSettled([shot]).then(() => (saving.current = null));
       // Not every device can vibrate.
       impactAsync(ImpactFeedbackStyle.Medium).catch(logAs('Vibrating'));
       blink.setValue(0.8);
       setTimeout(() => blink.setValue(0), BLINK_MS);
-      await shot.catch((error: unknown) => {
+      const id = await shot.catch((error: unknown) => {
         if (error instanceof CameraStoppedError) restartCamera();
         throw error;
       });
+      await onSaved(id);
     });
 
   return { camera, view, blink, shoot, busy };
