@@ -53,8 +53,8 @@ export function PhotoStrip({ items, height, startAtEnd, onOpen, renderUnder }: P
         keyExtractor={({ photo }) => photo.id}
         getItemLayout={(_, index) => ({ length: lengthOf(index), offset: offsetOf(index), index })}
         onContentSizeChange={showAdded}
-        // A photo that is not yet stamped is shown from its full-size file, so few are kept mounted.
-        windowSize={startAtEnd ? 2 : 11}
+        // A photo that is not yet stamped is shown from its full-size file, so the camera keeps few mounted.
+        windowSize={startAtEnd ? 2 : 21}
         initialNumToRender={6}
         keyboardShouldPersistTaps="handled"
         style={styles.strip}

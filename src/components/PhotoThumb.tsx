@@ -75,7 +75,12 @@ function Thumb({ photo, name, partner, width, height, onOpen }: Props) {
       onPress={() => onOpen(photo.id)}
       style={[styles.photo, { width, height }]}
     >
-      <StoredImage path={shownPath(photo, 'thumb')} fit="contain" style={{ width, height }} />
+      <StoredImage
+        path={shownPath(photo, 'thumb')}
+        fit="contain"
+        cachePolicy={photo.state === 'ready' ? 'memory' : 'none'}
+        style={{ width, height }}
+      />
       <View style={styles.tags}>
         {imported && <Tag label={IMPORTED_MARK} />}
         {partner && (
