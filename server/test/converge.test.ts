@@ -157,6 +157,8 @@ async function settle(devices, users) {
       for (const version of await listVersions(device.store))
         if (version.reason === 'conflict') await users.choose(device, version);
     }
+    // Hearing that a job is back releases its photos, which can conflict, and which the others have to pull.
+    for (const device of [...devices, ...devices]) await device.sync();
     const unsettled = devices.flatMap((device) =>
       device.rows(
         `select 1 from syncRecords where state = 'conflict' or state = 'pending' and (jobId is null or kind = 'job' or jobId in (select id from jobs where deletedAt is null))`,
@@ -164,8 +166,6 @@ async function settle(devices, users) {
     );
     if (unsettled.length === 0) break;
   }
-  // Hearing that a job is back releases its photos, which the other devices then have to pull.
-  for (const device of [...devices, ...devices]) await device.sync();
 }
 
 for (let seed = 1; seed <= SEEDS; seed++) {
