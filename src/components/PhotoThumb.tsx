@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Size } from '@/core/geometry';
-import { inPhase, PHASE_NAMES, type Phase } from '@/core/jobs';
+import { inPhase, type Phase } from '@/core/jobs';
 import { partnerOf } from '@/core/matches';
 import { IMPORTED_MARK } from '@/core/stamp/text';
 import { colors, radius } from '@/src/config/theme';
-import { photoName, shownPath, stripIndex } from '@/src/services/photos/photos';
+import { photoName, shortPhotoName, shownPath, stripIndex } from '@/src/services/photos/photos';
 import type { Photo } from '@/src/types/rows';
 import { hasChanges } from '@/src/utils/hasChanges';
 import { AppText } from './AppText';
@@ -30,7 +30,7 @@ export interface StripItem {
 export const stripItems = (all: Photo[], phase: Phase): StripItem[] =>
   inPhase(all, phase).map((photo, index) => {
     const other = partnerOf(photo, all);
-    const partner = other ? `${PHASE_NAMES[other.phase]} ${stripIndex(other, all) + 1}` : null;
+    const partner = other ? shortPhotoName(other.phase, stripIndex(other, all)) : null;
     return { photo, index, name: photoName(phase, index), partner };
   });
 
@@ -59,7 +59,15 @@ function Tag({
   );
 }
 
-/** The whole photo, so that its band is never cut. Tags keep to the top, away from the band. */
+/** The whole photo, so that its band is never cut. Until it is stamped it comes from a file too large to cache. */
+export function ThumbImage({ photo, style }: { photo: Photo; style: StyleProp<ViewStyle> }) {
+  const cachePolicy = photo.state === 'ready' ? 'memory' : 'none';
+  return (
+    <StoredImage path={shownPath(photo, 'thumb')} fit="contain" cachePolicy={cachePolicy} style={style} />
+  );
+}
+
+/** Tags keep to the top, away from the band. */
 function Thumb({ photo, name, partner, width, height, onOpen }: Props) {
   const imported = photo.source === 'library';
   const notes = [
@@ -75,12 +83,7 @@ function Thumb({ photo, name, partner, width, height, onOpen }: Props) {
       onPress={() => onOpen(photo.id)}
       style={[styles.photo, { width, height }]}
     >
-      <StoredImage
-        path={shownPath(photo, 'thumb')}
-        fit="contain"
-        cachePolicy={photo.state === 'ready' ? 'memory' : 'none'}
-        style={{ width, height }}
-      />
+      <ThumbImage photo={photo} style={{ width, height }} />
       <View style={styles.tags}>
         {imported && <Tag label={IMPORTED_MARK} />}
         {partner && (

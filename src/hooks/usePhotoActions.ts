@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { useDialogs } from '@/src/context/DialogContext';
 import { useStore } from '@/src/context/StoreContext';
 import { deletePhoto } from '@/src/services/photos/editPhoto';
@@ -14,7 +12,7 @@ export function usePhotoActions() {
   const { showConfirm } = useDialogs();
   const { run } = useTask('The photo could not be changed');
   return {
-    retry: useCallback(({ id }: Photo) => run(() => retryStamp(store, id)), [run, store]),
+    retry: ({ id }: Photo) => run(() => retryStamp(store, id)),
     confirmDelete: (photo: Photo, name: string, onDeleted?: () => void) =>
       run(async () => {
         const published = (await isPublished(store, photo))

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
-import type { StripItem } from '@/src/components/PhotoThumb';
-import { StoredImage } from '@/src/components/StoredImage';
+import { ThumbImage, type StripItem } from '@/src/components/PhotoThumb';
 import { toggleProps, Touchable } from '@/src/components/Touchable';
 import { colors, radius, space } from '@/src/config/theme';
-import { shownPath } from '@/src/services/photos/photos';
+import { shortPhotoName } from '@/src/services/photos/photos';
 
 interface Props extends StripItem {
   /** The long edge of its picture. */
@@ -16,7 +15,7 @@ interface Props extends StripItem {
 }
 
 /** The Before photo to match, in a corner of the live view. */
-export function MatchInset({ photo, name, partner, size, isOverlaid, onPress }: Props) {
+export function MatchInset({ photo, index, name, partner, size, isOverlaid, onPress }: Props) {
   const caption = photo.caption.trim();
   const [backgroundColor, color] = isOverlaid
     ? [colors.white, colors.black]
@@ -33,12 +32,7 @@ export function MatchInset({ photo, name, partner, size, isOverlaid, onPress }: 
       onPress={onPress}
       style={[styles.inset, { backgroundColor }]}
     >
-      <StoredImage
-        key={photo.id}
-        path={shownPath(photo, 'thumb')}
-        fit="contain"
-        style={[styles.picture, shape]}
-      />
+      <ThumbImage key={photo.id} photo={photo} style={[styles.picture, shape]} />
       <View style={[styles.marks, { backgroundColor }]}>
         {partner && <Icon name="link" color={color} size={14} />}
         <Icon name="layers-outline" color={color} size={14} />
@@ -51,7 +45,7 @@ export function MatchInset({ photo, name, partner, size, isOverlaid, onPress }: 
         allowFontScaling={false}
         style={{ width: shape.width }}
       >
-        {caption || name.replace(' photo', '')}
+        {caption || shortPhotoName(photo.phase, index)}
       </AppText>
     </Touchable>
   );

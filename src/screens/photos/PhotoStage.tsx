@@ -1,13 +1,13 @@
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { inPhase, inReportOrder, PHASE_NAMES } from '@/core/jobs';
+import { inPhase, inReportOrder } from '@/core/jobs';
 import { partnerOf } from '@/core/matches';
 import { PhotoStepper } from '@/src/components/PhotoStepper';
 import { PillButton } from '@/src/components/PillButton';
 import { ZoomablePhotos } from '@/src/components/ZoomablePhotos';
 import { colors, radius, space } from '@/src/config/theme';
-import { nameAmong } from '@/src/services/photos/photos';
+import { nameAmong, shortPhotoName } from '@/src/services/photos/photos';
 import type { Photo } from '@/src/types/rows';
 
 /** The same for every photo, so that the buttons stay under the thumb from one to the next. */
@@ -56,7 +56,7 @@ export const PhotoStage = memo(function PhotoStage({ photo, photos, onShow }: Pr
           />
         )}
         <PhotoStepper
-          label={`${PHASE_NAMES[photo.phase]} ${strip.indexOf(photo) + 1}\u00a0of\u00a0${strip.length}`}
+          label={`${shortPhotoName(photo.phase, strip.indexOf(photo))}\u00a0of\u00a0${strip.length}`}
           hasPrevious={index > 0}
           hasNext={index < all.length - 1}
           onStep={step}

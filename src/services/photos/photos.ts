@@ -34,6 +34,9 @@ export const stripIndex = (photo: Photo, all: readonly Photo[]): number =>
 /** `Before photo 1`: how screens and messages name a photo. */
 export const photoName = (phase: Phase, index: number): string => `${PHASE_NAMES[phase]} photo ${index + 1}`;
 
+/** `Before 1`, where there is little room. */
+export const shortPhotoName = (phase: Phase, index: number): string => `${PHASE_NAMES[phase]} ${index + 1}`;
+
 export const nameAmong = (photo: Photo, all: readonly Photo[]): string =>
   photoName(photo.phase, stripIndex(photo, all));
 

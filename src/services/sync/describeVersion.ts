@@ -15,9 +15,9 @@ export function describeVersion(
 
   const { phase, order, beforeId = null } = shown.data;
   if (order !== other.data.order) {
+    const isLater = order > other.data.order;
     // Where another photo has this number, a swap gave it to that one.
-    const isAhead = (each: Photo) =>
-      each.order === order ? order > Number(other.data?.order) : each.order < order;
+    const isAhead = (each: Photo) => (each.order === order ? isLater : each.order < order);
     const ahead = inPhase(photos, phase).filter((each) => each.id !== shown.id && isAhead(each));
     fields.push(['Place', photoName(phase, ahead.length)]);
   }
